@@ -1,0 +1,32 @@
+import "./polyfills";
+
+import { createInstance } from "i18next";
+import { Settings } from "luxon";
+import { initReactI18next } from "react-i18next";
+
+import { getDeviceLanguage, getFormatLocale, LANGUAGES } from "./languages";
+import { en } from "./locales/en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.on("languageChanged", (language) => {
+  Settings.defaultLocale = getFormatLocale(language);
+});
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { translation: en } },
+  lng: getDeviceLanguage(),
+  fallbackLng: "en",
+  supportedLngs: LANGUAGES,
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show as entities.
+  interpolation: { escapeValue: false },
+});
+
+export { getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from "./languages";

@@ -1,0 +1,18 @@
+import type { Services } from ".";
+import { createDeviceConnectivity } from "./connectivity";
+import { DeviceDatePicker } from "./DatePicker";
+import { deviceHaptics } from "./haptics";
+import { deviceLinks } from "./links";
+import { deviceTokenStorage } from "./tokens";
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    connectivity: createDeviceConnectivity(apiUrl),
+    DatePicker: DeviceDatePicker,
+    fetch: (input, init) => fetch(input, init),
+    haptics: deviceHaptics,
+    links: deviceLinks,
+    tokens: deviceTokenStorage,
+  };
+}

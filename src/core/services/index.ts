@@ -1,0 +1,27 @@
+import { type ComponentType, createContext, useContext } from "react";
+
+import type { Connectivity } from "./connectivity";
+import type { DatePickerProps } from "./DatePicker";
+import type { Haptics } from "./haptics";
+import type { Links } from "./links";
+import type { TokenStorage } from "./tokens";
+
+/** Everything that the app needs from the device. The entry point passes it to `App`. */
+export interface Services {
+  /** The API's base URL, without a trailing slash. */
+  apiUrl: string;
+  connectivity: Connectivity;
+  DatePicker: ComponentType<DatePickerProps>;
+  fetch: typeof fetch;
+  haptics: Haptics;
+  links: Links;
+  tokens: TokenStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error("useServices requires a ServicesContext provider.");
+  return services;
+}
