@@ -1,0 +1,1 @@
+"""Development and test additions to the server. Nothing in `quorate` imports them."""
