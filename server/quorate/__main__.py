@@ -1,0 +1,3 @@
+from quorate.cli import main
+
+main()

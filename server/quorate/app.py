@@ -1,0 +1,53 @@
+"""The API's entry point: `uvicorn --factory quorate.app:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import anyio
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+
+import quorate.jobs.media
+import quorate.models  # noqa: F401 - registers every table
+from quorate.core.database import POOL_SIZE
+from quorate.core.error_handlers import ErrorBody, add_error_handlers
+from quorate.core.logs import configure_logging
+from quorate.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from quorate.core.settings import get_settings
+from quorate.health.router import router as health_router
+from quorate.members.router import router as members_router
+
+ROUTERS = [
+    health_router,
+    members_router,
+]
+
+
+@asynccontextmanager
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    configure_logging()
+    get_settings().media_directory.mkdir(parents=True, exist_ok=True)
+    app.state.database_semaphore = anyio.Semaphore(POOL_SIZE)
+    yield
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+def create_app() -> FastAPI:
+    app = FastAPI(
+        title="Quorate",
+        version="1.0.0",
+        lifespan=_run_lifespan,
+        generate_unique_id_function=_get_operation_id,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        # The documentation pages load scripts from a third-party host.
+        docs=None,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestContextMiddleware)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

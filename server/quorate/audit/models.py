@@ -1,0 +1,23 @@
+from typing import Any
+
+from sqlalchemy import JSON, ForeignKey, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from quorate.audit.subject import SubjectType
+from quorate.core.models import Id, Record
+
+
+class AuditEvent(Record):
+    """One change. Rows are only ever inserted, and outlive their subject."""
+
+    __tablename__ = "audit_events"
+
+    org_id: Mapped[Id] = mapped_column(ForeignKey("organisations.id"), index=True)
+    actor_id: Mapped[Id | None] = mapped_column(ForeignKey("members.id"), index=True)
+    """Null for the operator and for background jobs."""
+    subject_type: Mapped[SubjectType]
+    subject_id: Mapped[Id] = mapped_column(index=True)
+    subject_title: Mapped[str] = mapped_column(String(200))
+    action: Mapped[str] = mapped_column(String(40))
+    changes: Mapped[dict[str, Any]] = mapped_column(JSON)
+    """`{field name: {"old": value, "new": value}}`, with camelCase field names."""

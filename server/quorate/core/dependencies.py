@@ -1,0 +1,66 @@
+"""One database transaction per request."""
+
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import asynccontextmanager
+from typing import Annotated, TypeVar
+
+import anyio
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
+from sqlalchemy.orm import Session
+
+from quorate.core.database import open_transaction
+from quorate.core.errors import UnavailableError
+
+CONNECTION_WAIT_SECONDS = 8
+
+Result = TypeVar("Result")
+
+
+@asynccontextmanager
+async def _hold_connection_permit(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait for a database connection on the event loop.
+
+    Waiting in the pool instead would block the threads that the holders need to finish.
+    """
+    semaphore: anyio.Semaphore = connection.app.state.database_semaphore
+    with anyio.move_on_after(CONNECTION_WAIT_SECONDS) as wait_scope:
+        await semaphore.acquire()
+    if wait_scope.cancelled_caught:
+        raise UnavailableError(
+            "unavailable", f"No database connection was free within {CONNECTION_WAIT_SECONDS} s."
+        )
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+async def _acquire_connection_permit(connection: HTTPConnection) -> AsyncIterator[None]:
+    async with _hold_connection_permit(connection):
+        yield
+
+
+def _open_request_transaction(
+    _permit: Annotated[None, Depends(_acquire_connection_permit, scope="function")],
+) -> Iterator[Session]:
+    with open_transaction() as session:
+        yield session
+
+
+# With scope="function" the commit precedes the response, and a download holds no connection.
+DatabaseSession = Annotated[Session, Depends(_open_request_transaction, scope="function")]
+
+
+async def run_in_transaction(
+    connection: HTTPConnection, operation: Callable[[Session], Result]
+) -> Result:
+    """Run `operation` in a transaction of its own, for uploads and WebSockets."""
+
+    def run_operation() -> Result:
+        with open_transaction() as session:
+            return operation(session)
+
+    async with _hold_connection_permit(connection):
+        return await run_in_threadpool(run_operation)

@@ -1,0 +1,91 @@
+"""ASGI middleware: the body size limit, and the request id, security headers and access log."""
+
+import logging
+import time
+
+from fastapi import Request
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from quorate.core.errors import TooLargeError
+from quorate.core.logs import request_id_variable
+from quorate.core.models import generate_id
+
+logger = logging.getLogger(__name__)
+
+MEBIBYTE = 1024 * 1024
+MAX_JSON_BODY_BYTES = 2 * MEBIBYTE
+
+_BODY_LIMIT_KEY = "body_limit"
+
+
+def build_too_large_error(max_bytes: int) -> TooLargeError:
+    return TooLargeError("too_large", f"The limit is {max_bytes // MEBIBYTE} MiB.")
+
+
+def set_body_limit(request: Request, max_bytes: int, overhead_bytes: int) -> None:
+    """Replace the JSON limit for this request, before its body is read."""
+    request.scope["state"][_BODY_LIMIT_KEY] = (max_bytes, overhead_bytes)
+
+
+class BodyLimitMiddleware:
+    """Starlette's own limit answers in plain text; this one raises an `ApiError`."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        state = scope.setdefault("state", {})
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        received_bytes = 0
+
+        def check_size(size_bytes: int) -> None:
+            max_bytes, overhead_bytes = state.get(_BODY_LIMIT_KEY, (MAX_JSON_BODY_BYTES, 0))
+            if size_bytes > max_bytes + overhead_bytes:
+                raise build_too_large_error(max_bytes)
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            check_size(declared_bytes)
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            check_size(received_bytes)
+            return message
+
+        await self.app(scope, receive_within_limit, send)
+
+
+class RequestContextMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        request_id = generate_id()
+        request_id_variable.set(request_id)
+        start_time = time.perf_counter()
+
+        async def send_with_headers(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-Id"] = request_id
+                headers["X-Content-Type-Options"] = "nosniff"
+                headers["Cache-Control"] = "no-store"
+                # The query string is omitted: it holds search text.
+                logger.info(
+                    "request",
+                    extra={
+                        "method": scope["method"],
+                        "path": scope["path"],
+                        "status": message["status"],
+                        "duration_ms": round((time.perf_counter() - start_time) * 1000, 1),
+                    },
+                )
+            await send(message)
+
+        await self.app(scope, receive, send_with_headers)

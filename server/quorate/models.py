@@ -1,0 +1,18 @@
+"""Imports every table into `Base.metadata`."""
+
+# ruff: noqa: F401
+
+import quorate.attachments.models
+import quorate.audit.models
+import quorate.auth.models
+import quorate.decisions.models
+import quorate.jobs.models
+import quorate.meetings.models
+import quorate.members.models
+import quorate.minutes.models
+import quorate.notifications.models
+import quorate.organisations.models
+import quorate.recordings.models
+import quorate.risks.models
+import quorate.search.models
+import quorate.tasks.models

@@ -1,0 +1,60 @@
+"""Writes to the search index. Services reach it through `record_change`."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from quorate.audit.subject import Subject
+from quorate.core.text import normalise_text
+from quorate.search.models import SearchDocument, SearchExcerptText, SearchSource
+
+SEARCH_MODELS = (SearchDocument, SearchExcerptText)
+
+
+@dataclass(frozen=True)
+class SearchText:
+    """The plain text of one source, with a line per field. Empty text removes the source."""
+
+    source: SearchSource
+    source_id: str
+    """The id of the meeting (also for minutes), recording, decision, task or risk."""
+    text: str
+
+
+def split_words(text: str) -> list[str]:
+    """Return the distinct normalised words of `text`.
+
+    A query word has no whitespace, so it occurs in the text exactly when it occurs in one of these.
+    """
+    return list(dict.fromkeys(normalise_text(text).split()))
+
+
+def store_search_text(session: Session, subject: Subject, search_text: SearchText) -> None:
+    key = {
+        "org_id": subject.org_id,
+        "source": search_text.source,
+        "subject_id": subject.id,
+        "source_id": search_text.source_id,
+    }
+    if not search_text.text:
+        for model in SEARCH_MODELS:
+            session.execute(delete(model).filter_by(**key))
+        return
+    words = " ".join(split_words(search_text.text)).encode()
+    document = insert(SearchDocument).values(**key, words=words)
+    session.execute(document.on_duplicate_key_update(words=document.inserted.words))
+    excerpt = insert(SearchExcerptText).values(**key, text=search_text.text)
+    session.execute(excerpt.on_duplicate_key_update(text=excerpt.inserted.text))
+
+
+def remove_subject_text(session: Session, subject: Subject) -> None:
+    for model in SEARCH_MODELS:
+        session.execute(
+            delete(model).where(
+                model.org_id == subject.org_id,
+                model.source.in_(list(SearchSource)),
+                model.subject_id == subject.id,
+            )
+        )

@@ -1,0 +1,30 @@
+"""The worker's entry point: `celery -A quorate.worker worker --beat`."""
+
+import quorate.app  # noqa: F401 - importing the features registers their jobs
+from quorate.core.database import open_transaction
+from quorate.core.logs import configure_logging
+from quorate.jobs.broker import RUN_JOB_TASK, get_celery
+from quorate.jobs.registry import periodic_job_definitions
+from quorate.jobs.service import run_job
+
+RUN_PERIODIC_JOB_TASK = "run_periodic_job"
+
+
+def run_periodic_job(job_name: str) -> None:
+    with open_transaction() as session:
+        periodic_job_definitions[job_name].handler(session)
+
+
+configure_logging()
+app = get_celery()
+app.task(name=RUN_JOB_TASK)(run_job)
+app.task(name=RUN_PERIODIC_JOB_TASK)(run_periodic_job)
+app.conf.beat_schedule = {
+    job_name: {
+        "task": RUN_PERIODIC_JOB_TASK,
+        "schedule": definition.interval,
+        "args": [job_name],
+        "options": {"expires": definition.interval.total_seconds()},
+    }
+    for job_name, definition in periodic_job_definitions.items()
+}
