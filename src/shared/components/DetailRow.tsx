@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../core/theme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface DetailRowProps extends PropsWithChildren {
+  label: string;
+  /** Shown as a link when `onPress` is set. */
+  value?: string;
+  /** Makes the row one button. */
+  onPress?: () => void;
+}
+
+/** A label beside its value. `children` follow `value` in a wrapping row. */
+export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
+  const content = (
+    <>
+      <Text variant="bodySmall" color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.values}>
+        {!!value && (
+          <Text variant={onPress ? "labelStrong" : "bodySmall"} color={onPress ? "accent" : "text"} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {children}
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={[styles.row, styles.staticRow]}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xs },
+  staticRow: { minHeight: 38 },
+  label: { width: "28%" },
+  values: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,10 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { type ColorName, useTheme } from "../../core/theme";
+
+export function Spinner({ color = "textMuted" }: { color?: ColorName }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={t("common.loading")} color={colors[color]} />;
+}

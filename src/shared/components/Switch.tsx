@@ -1,0 +1,24 @@
+import { Switch as PaperSwitch } from "react-native-paper";
+
+import { useTheme } from "../../core/theme";
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function Switch({ label, value, onChange, disabled }: SwitchProps) {
+  const { colors } = useTheme();
+  return (
+    <PaperSwitch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      color={colors.accentSolid}
+      hitSlop={12}
+    />
+  );
+}
