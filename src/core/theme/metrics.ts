@@ -1,6 +1,15 @@
 import type { TextStyle } from "react-native";
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, gutter: 16 } as const;
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  xxxl: 32,
+  gutter: 16,
+} as const;
 
 export const radius = { control: 8, card: 12, drawer: 20, pill: 999 } as const;
 

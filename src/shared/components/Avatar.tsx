@@ -30,9 +30,17 @@ function InitialsTile({ text, size, label }: InitialsTileProps) {
       role={label ? "img" : undefined}
       aria-label={label}
       aria-hidden={!label}
-      style={[styles.tile, { width: side, height: side, borderRadius, backgroundColor: colors.fill }]}
+      style={[
+        styles.tile,
+        { width: side, height: side, borderRadius, backgroundColor: colors.fill },
+      ]}
     >
-      <Text variant="labelStrong" color="textSecondary" allowFontScaling={false} style={{ fontSize, lineHeight: side }}>
+      <Text
+        variant="labelStrong"
+        color="textSecondary"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: side }}
+      >
         {text}
       </Text>
     </View>
@@ -47,7 +55,9 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, size = "medium", isLabelled = false }: AvatarProps) {
-  return <InitialsTile text={getInitials(name)} size={size} label={isLabelled ? name : undefined} />;
+  return (
+    <InitialsTile text={getInitials(name)} size={size} label={isLabelled ? name : undefined} />
+  );
 }
 
 interface AvatarGroupProps {
@@ -58,12 +68,21 @@ interface AvatarGroupProps {
   maxTileCount?: number;
 }
 
-export function AvatarGroup({ names, totalCount = names.length, maxTileCount = 2 }: AvatarGroupProps) {
+export function AvatarGroup({
+  names,
+  totalCount = names.length,
+  maxTileCount = 2,
+}: AvatarGroupProps) {
   const { t } = useTranslation();
   const visibleNames = names.slice(0, totalCount > maxTileCount ? maxTileCount - 1 : maxTileCount);
   const remainingCount = totalCount - visibleNames.length;
   return (
-    <View accessible role="img" aria-label={t("common.peopleCount", { count: totalCount })} style={styles.group}>
+    <View
+      accessible
+      role="img"
+      aria-label={t("common.peopleCount", { count: totalCount })}
+      style={styles.group}
+    >
       {visibleNames.map((name, index) => (
         <Avatar key={index} name={name} size="tiny" />
       ))}

@@ -18,7 +18,14 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = "neutral", hasDot = false, icon, trailingIcon, style }: BadgeProps) {
+export function Badge({
+  label,
+  tone = "neutral",
+  hasDot = false,
+  icon,
+  trailingIcon,
+  style,
+}: BadgeProps) {
   const { colors } = useTheme();
   const color = tone === "critical" ? "onSolid" : tone;
   const backgroundColor = tone === "critical" ? colors.errorSolid : colors[`${tone}Tint`];

@@ -26,12 +26,32 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ message, tone = "warning", icon = TONE_ICONS[tone], action, isRounded = false, style }: BannerProps) {
+export function Banner({
+  message,
+  tone = "warning",
+  icon = TONE_ICONS[tone],
+  action,
+  isRounded = false,
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[`${tone}Tint`] }, style]}>
+    <View
+      style={[
+        styles.banner,
+        isRounded && styles.rounded,
+        { backgroundColor: colors[`${tone}Tint`] },
+        style,
+      ]}
+    >
       <Icon name={icon} size={16} color={tone} />
-      <Text role={tone === "error" ? "alert" : undefined} aria-live="polite" variant="label" color={tone} style={styles.message}>
+      <Text
+        role={tone === "error" ? "alert" : undefined}
+        aria-live="polite"
+        variant="label"
+        color={tone}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
@@ -51,7 +71,13 @@ export function OfflineBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: sizes.smallControl, flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  banner: {
+    minHeight: sizes.smallControl,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
   rounded: { paddingHorizontal: spacing.md, borderRadius: radius.control },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: { maxWidth: "40%" },

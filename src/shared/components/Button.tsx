@@ -9,7 +9,10 @@ import { Touchable } from "./Touchable";
 
 export type ButtonVariant = "primary" | "secondary" | "destructive" | "text" | "subtle";
 
-const VARIANT_COLORS: Record<ButtonVariant, { label: ColorName; background?: ColorName; border?: ColorName }> = {
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { label: ColorName; background?: ColorName; border?: ColorName }
+> = {
   primary: { label: "onPrimary", background: "primary", border: "primary" },
   secondary: { label: "text", border: "border" },
   destructive: { label: "onSolid", background: "errorSolid", border: "errorSolid" },
@@ -60,9 +63,16 @@ export function Button({
           background && { backgroundColor: colors[background] },
         ]}
       >
-        <View style={[styles.labelRow, isSmall && styles.smallLabelRow, isLoading && styles.hidden]}>
+        <View
+          style={[styles.labelRow, isSmall && styles.smallLabelRow, isLoading && styles.hidden]}
+        >
           {icon && <Icon name={icon} size={isSmall ? 16 : 18} color={labelColor} strokeWidth={2} />}
-          <Text variant={isSmall ? "labelStrong" : "sectionTitle"} color={labelColor} align="center" style={styles.label}>
+          <Text
+            variant={isSmall ? "labelStrong" : "sectionTitle"}
+            color={labelColor}
+            align="center"
+            style={styles.label}
+          >
             {label}
           </Text>
         </View>
@@ -87,7 +97,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   smallFrame: { flexGrow: 0, minHeight: sizes.smallControl, paddingHorizontal: spacing.md },
-  labelRow: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  labelRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+  },
   smallLabelRow: { gap: spacing.xs },
   label: { flexShrink: 1 },
   spinner: { position: "absolute", alignSelf: "center" },

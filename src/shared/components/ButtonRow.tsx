@@ -12,7 +12,10 @@ export function ButtonRow({ children }: PropsWithChildren) {
     <View style={styles.row}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>{child}</View>,
+        (child) =>
+          child && (
+            <View style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>{child}</View>
+          ),
       )}
     </View>
   );

@@ -12,7 +12,13 @@ interface CardProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ variant = "outlined", onPress, "aria-label": ariaLabel, style, children }: CardProps) {
+export function Card({
+  variant = "outlined",
+  onPress,
+  "aria-label": ariaLabel,
+  style,
+  children,
+}: CardProps) {
   const { colors } = useTheme();
   const cardStyle = [
     styles.card,
@@ -22,12 +28,23 @@ export function Card({ variant = "outlined", onPress, "aria-label": ariaLabel, s
   ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable feedback="highlight" aria-label={ariaLabel} onPress={() => onPress()} style={cardStyle}>
+    <Touchable
+      feedback="highlight"
+      aria-label={ariaLabel}
+      onPress={() => onPress()}
+      style={cardStyle}
+    >
       {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: "flex-start", gap: spacing.sm, padding: 14, borderWidth: 1, borderRadius: radius.card },
+  card: {
+    justifyContent: "flex-start",
+    gap: spacing.sm,
+    padding: 14,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
 });

@@ -22,7 +22,11 @@ export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
       </Text>
       <View style={styles.values}>
         {!!value && (
-          <Text variant={onPress ? "labelStrong" : "bodySmall"} color={onPress ? "accent" : "text"} style={styles.value}>
+          <Text
+            variant={onPress ? "labelStrong" : "bodySmall"}
+            color={onPress ? "accent" : "text"}
+            style={styles.value}
+          >
             {value}
           </Text>
         )}
@@ -42,6 +46,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xs },
   staticRow: { minHeight: 38 },
   label: { width: "28%" },
-  values: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  values: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
   value: { flexShrink: 1 },
 });

@@ -17,7 +17,15 @@ export interface EmptyStateProps extends PropsWithChildren {
   isCompact?: boolean;
 }
 
-export function EmptyState({ icon, title, description, tone, action, isCompact = false, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  description,
+  tone,
+  action,
+  isCompact = false,
+  children,
+}: EmptyStateProps) {
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <IconCircle icon={icon} tone={tone} size={isCompact ? 48 : 80} />
@@ -38,7 +46,13 @@ export function EmptyState({ icon, title, description, tone, action, isCompact =
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xl, padding: spacing.xxxl },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xl,
+    padding: spacing.xxxl,
+  },
   compactContainer: { flexGrow: 0, gap: spacing.md, padding: spacing.xxl },
   texts: { alignSelf: "stretch", gap: spacing.xs },
 });

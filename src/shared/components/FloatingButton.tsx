@@ -19,7 +19,11 @@ export function FloatingButton({ "aria-label": ariaLabel, onPress }: FloatingBut
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={ariaLabel} onPress={() => onPress()} style={[styles.button, { backgroundColor: colors.primary }]}>
+    <Touchable
+      aria-label={ariaLabel}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor: colors.primary }]}
+    >
       <Icon name="plus" color="onPrimary" strokeWidth={2} />
       <Text variant="sectionTitle" color="onPrimary" maxFontSizeMultiplier={1.5}>
         {t("common.new")}

@@ -16,7 +16,12 @@ export function Icon({ name, size = 20, color = "text", strokeWidth = 1.8, label
   const { colors } = useTheme();
   const Glyph = icons[name];
   return (
-    <View accessible={!!label} role={label ? "img" : undefined} aria-label={label} aria-hidden={!label}>
+    <View
+      accessible={!!label}
+      role={label ? "img" : undefined}
+      aria-label={label}
+      aria-hidden={!label}
+    >
       <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );

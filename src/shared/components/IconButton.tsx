@@ -45,7 +45,12 @@ export function IconButton({
       </View>
       {badgeCount > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.errorSolid }]}>
-          <Text variant="tabLabel" color="onSolid" allowFontScaling={false} style={styles.badgeText}>
+          <Text
+            variant="tabLabel"
+            color="onSolid"
+            allowFontScaling={false}
+            style={styles.badgeText}
+          >
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>

@@ -13,7 +13,9 @@ interface IconCircleProps {
 export function IconCircle({ icon, tone = "neutral", size = 40 }: IconCircleProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}>
+    <View
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}
+    >
       <Icon name={icon} color={tone} size={Math.round(size * 0.48)} />
     </View>
   );

@@ -33,7 +33,13 @@ export function IconHeader({ icon, title, description }: IconHeaderProps) {
       <View aria-hidden style={styles.grid}>
         <Svg width={GRID_SIZE} height={GRID_SIZE}>
           <Defs>
-            <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx={GRID_SIZE / 2} cy={GRID_SIZE / 2} r={GRID_SIZE / 2}>
+            <RadialGradient
+              id={gradientId}
+              gradientUnits="userSpaceOnUse"
+              cx={GRID_SIZE / 2}
+              cy={GRID_SIZE / 2}
+              r={GRID_SIZE / 2}
+            >
               <Stop offset={0} stopColor={colors.divider} stopOpacity={1} />
               <Stop offset={1} stopColor={colors.divider} stopOpacity={0} />
             </RadialGradient>
@@ -42,7 +48,9 @@ export function IconHeader({ icon, title, description }: IconHeaderProps) {
         </Svg>
       </View>
       {icon ? (
-        <View style={[styles.tile, { borderColor: colors.border, backgroundColor: colors.background }]}>
+        <View
+          style={[styles.tile, { borderColor: colors.border, backgroundColor: colors.background }]}
+        >
           <Icon name={icon} size={28} />
         </View>
       ) : (
@@ -62,7 +70,18 @@ export function IconHeader({ icon, title, description }: IconHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", gap: spacing.xs, paddingTop: spacing.xxxl },
-  grid: { position: "absolute", top: spacing.xxxl + (TILE_SIZE - GRID_SIZE) / 2, pointerEvents: "none" },
-  tile: { width: TILE_SIZE, height: TILE_SIZE, alignItems: "center", justifyContent: "center", borderWidth: 1, borderRadius: radius.card },
+  grid: {
+    position: "absolute",
+    top: spacing.xxxl + (TILE_SIZE - GRID_SIZE) / 2,
+    pointerEvents: "none",
+  },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
   title: { marginTop: spacing.md },
 });

@@ -16,9 +16,21 @@ interface IconTextProps {
 }
 
 /** One line of metadata: a small icon and its text. */
-export function IconText({ icon, text, variant = "bodySmall", color = "textSecondary", numberOfLines, "aria-label": ariaLabel }: IconTextProps) {
+export function IconText({
+  icon,
+  text,
+  variant = "bodySmall",
+  color = "textSecondary",
+  numberOfLines,
+  "aria-label": ariaLabel,
+}: IconTextProps) {
   return (
-    <View accessible={!!ariaLabel} role={ariaLabel ? "img" : undefined} aria-label={ariaLabel} style={styles.row}>
+    <View
+      accessible={!!ariaLabel}
+      role={ariaLabel ? "img" : undefined}
+      aria-label={ariaLabel}
+      style={styles.row}
+    >
       <Icon name={icon} size={variant === "caption" ? 14 : 16} color={color} />
       <Text variant={variant} color={color} numberOfLines={numberOfLines} style={styles.text}>
         {text}

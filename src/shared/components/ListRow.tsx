@@ -47,7 +47,12 @@ export function ListRow({
   style,
 }: ListRowProps) {
   const { colors } = useTheme();
-  const contentStyle = [styles.content, align === "top" && styles.topAligned, hasGutter && styles.gutter, style];
+  const contentStyle = [
+    styles.content,
+    align === "top" && styles.topAligned,
+    hasGutter && styles.gutter,
+    style,
+  ];
   const content = (
     <>
       {leading}
@@ -70,7 +75,13 @@ export function ListRow({
   return (
     <View style={[styles.row, hasDivider && styles.divider, { borderColor: colors.divider }]}>
       {onPress ? (
-        <Touchable feedback="highlight" aria-label={ariaLabel} disabled={disabled} onPress={() => onPress()} style={contentStyle}>
+        <Touchable
+          feedback="highlight"
+          aria-label={ariaLabel}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={contentStyle}
+        >
           {content}
         </Touchable>
       ) : (
@@ -95,7 +106,13 @@ const styles = StyleSheet.create({
   topAligned: { alignItems: "flex-start" },
   gutter: { paddingHorizontal: spacing.gutter },
   texts: { flex: 1 },
-  subtitleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, rowGap: 2 },
+  subtitleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   action: { maxWidth: "60%" },
   actionGutter: { marginRight: spacing.gutter },
 });

@@ -15,7 +15,12 @@ interface PillTabsProps<Value extends string> {
   hasDivider?: boolean;
 }
 
-export function PillTabs<Value extends string>({ tabs, value, onChange, hasDivider = true }: PillTabsProps<Value>) {
+export function PillTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+  hasDivider = true,
+}: PillTabsProps<Value>) {
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const tabOffsetsRef = useRef(new Map<Value, number>());
@@ -27,8 +32,18 @@ export function PillTabs<Value extends string>({ tabs, value, onChange, hasDivid
   }
 
   return (
-    <View style={[hasDivider && styles.divider, { borderColor: colors.divider, backgroundColor: colors.background }]}>
-      <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <View
+      style={[
+        hasDivider && styles.divider,
+        { borderColor: colors.divider, backgroundColor: colors.background },
+      ]}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="tablist" style={styles.tabs}>
           {tabs.map((tab) => {
             const isSelected = tab.value === value;
@@ -37,11 +52,17 @@ export function PillTabs<Value extends string>({ tabs, value, onChange, hasDivid
                 key={tab.value}
                 role="tab"
                 aria-selected={isSelected}
-                onLayout={(event) => tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)}
+                onLayout={(event) =>
+                  tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)
+                }
                 onPress={() => selectTab(tab.value)}
               >
                 <View style={[styles.pill, isSelected && { backgroundColor: colors.accentTint }]}>
-                  <Text variant="labelStrong" color={isSelected ? "accent" : "textMuted"} align="center">
+                  <Text
+                    variant="labelStrong"
+                    color={isSelected ? "accent" : "textMuted"}
+                    align="center"
+                  >
                     {tab.label}
                   </Text>
                 </View>

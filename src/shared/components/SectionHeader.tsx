@@ -17,7 +17,15 @@ interface SectionHeaderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, count, countTone, detail, action, hasGutter = false, style }: SectionHeaderProps) {
+export function SectionHeader({
+  title,
+  count,
+  countTone,
+  detail,
+  action,
+  hasGutter = false,
+  style,
+}: SectionHeaderProps) {
   return (
     <View style={[styles.header, hasGutter && styles.gutter, style]}>
       <View style={styles.titleRow}>
@@ -37,9 +45,20 @@ export function SectionHeader({ title, count, countTone, detail, action, hasGutt
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   gutter: { paddingHorizontal: spacing.gutter },
-  titleRow: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  titleRow: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
   title: { flexShrink: 1 },
   action: { maxWidth: "50%", alignItems: "flex-end" },
 });

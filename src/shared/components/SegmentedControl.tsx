@@ -25,7 +25,13 @@ interface SegmentedControlProps<Value> {
   disabled?: boolean;
 }
 
-export function SegmentedControl<Value extends string | number>({ label, segments, value, onChange, disabled }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  segments,
+  value,
+  onChange,
+  disabled,
+}: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -51,8 +57,15 @@ export function SegmentedControl<Value extends string | number>({ label, segment
                 isSelected && { backgroundColor: colors[`${tone}Tint`] },
               ]}
             >
-              {isSelected && segment.icon && <Icon name={segment.icon} size={14} color={tone} strokeWidth={2} />}
-              <Text variant="label" color={isSelected ? tone : "textMuted"} align="center" style={styles.label}>
+              {isSelected && segment.icon && (
+                <Icon name={segment.icon} size={14} color={tone} strokeWidth={2} />
+              )}
+              <Text
+                variant="label"
+                color={isSelected ? tone : "textMuted"}
+                align="center"
+                style={styles.label}
+              >
                 {segment.label}
               </Text>
             </View>
@@ -77,7 +90,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderLeftWidth: 0,
   },
-  firstSegment: { borderLeftWidth: 1, borderTopLeftRadius: radius.control, borderBottomLeftRadius: radius.control },
+  firstSegment: {
+    borderLeftWidth: 1,
+    borderTopLeftRadius: radius.control,
+    borderBottomLeftRadius: radius.control,
+  },
   lastSegment: { borderTopRightRadius: radius.control, borderBottomRightRadius: radius.control },
   label: { flexShrink: 1 },
 });

@@ -53,7 +53,15 @@ interface SettingRowProps extends SettingTextProps {
   onPress?: () => void;
 }
 
-export function SettingRow({ label, description, icon, value, isDestructive = false, disabled, onPress }: SettingRowProps) {
+export function SettingRow({
+  label,
+  description,
+  icon,
+  value,
+  isDestructive = false,
+  disabled,
+  onPress,
+}: SettingRowProps) {
   return (
     <ListRow
       title={label}
@@ -82,7 +90,15 @@ interface SwitchRowProps extends SettingTextProps {
   hasGutter?: boolean;
 }
 
-export function SwitchRow({ label, description, icon, value, onChange, disabled, hasGutter }: SwitchRowProps) {
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  value,
+  onChange,
+  disabled,
+  hasGutter,
+}: SwitchRowProps) {
   return (
     <ListRow
       title={label}

@@ -1,7 +1,18 @@
 import { type PropsWithChildren, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+import {
+  type DimensionValue,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
 
 import { radius, sizes, spacing, useTheme } from "../../core/theme";
 
@@ -31,7 +42,11 @@ interface SkeletonBlockProps {
   borderRadius?: number;
 }
 
-export function SkeletonBlock({ width = "100%", height = 16, borderRadius = radius.control }: SkeletonBlockProps) {
+export function SkeletonBlock({
+  width = "100%",
+  height = 16,
+  borderRadius = radius.control,
+}: SkeletonBlockProps) {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius, backgroundColor: colors.fill }} />;
 }
@@ -48,7 +63,11 @@ interface ListSkeletonProps {
   hasTrailing?: boolean;
 }
 
-export function ListSkeleton({ rowCount = TITLE_WIDTHS.length, leading = "icon", hasTrailing = true }: ListSkeletonProps) {
+export function ListSkeleton({
+  rowCount = TITLE_WIDTHS.length,
+  leading = "icon",
+  hasTrailing = true,
+}: ListSkeletonProps) {
   const { colors } = useTheme();
   return (
     <Skeleton>
@@ -82,7 +101,13 @@ export function DetailSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: 14, borderBottomWidth: 1 },
+  row: {
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 14,
+    borderBottomWidth: 1,
+  },
   lines: { flex: 1, gap: spacing.md, paddingTop: 2 },
   detail: { gap: spacing.lg, padding: spacing.gutter },
 });

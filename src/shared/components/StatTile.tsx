@@ -16,7 +16,11 @@ interface StatTileProps {
 export function StatTile({ value, label, color = "text", onPress }: StatTileProps) {
   const { t, i18n } = useTranslation();
   return (
-    <Card onPress={onPress} aria-label={t("common.labelledValue", { label, value })} style={styles.tile}>
+    <Card
+      onPress={onPress}
+      aria-label={t("common.labelledValue", { label, value })}
+      style={styles.tile}
+    >
       <Text variant="pageTitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value.toLocaleString(i18n.language)}
       </Text>
@@ -28,5 +32,11 @@ export function StatTile({ value, label, color = "text", onPress }: StatTileProp
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0, paddingHorizontal: spacing.md, paddingTop: 6, paddingBottom: spacing.sm },
+  tile: {
+    flex: 1,
+    gap: 0,
+    paddingHorizontal: spacing.md,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,0 +1,101 @@
+import { FormikProvider } from "formik";
+import { useLayoutEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, type ButtonVariant } from "../Button";
+import { ButtonRow } from "../ButtonRow";
+import { Drawer, type DrawerProps } from "../Drawer";
+import { FormError } from "./FormError";
+import { TextField } from "./TextField";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
+import { useForm } from "./useForm";
+
+interface TextEditDrawerProps extends Pick<DrawerProps, "isOpen" | "onClose" | "title"> {
+  label: string;
+  /** The field's name in the API, which places a server error under the input. */
+  name?: string;
+  initialText?: string;
+  placeholder?: string;
+  hint?: string;
+  maxLength: number;
+  multiline?: boolean;
+  isOptional?: boolean;
+  submitLabel?: string;
+  submitVariant?: ButtonVariant;
+  /** Receives the trimmed text. The drawer closes if it resolves and shows the error if not. */
+  onSubmit: (text: string, idempotencyKey: string) => Promise<unknown>;
+}
+
+/** A drawer that edits one text, and asks before discarding it. */
+export function TextEditDrawer({ isOpen, title, ...formProps }: TextEditDrawerProps) {
+  const confirmDiscard = useDiscardConfirmation();
+  const isDirtyRef = useRef(false);
+
+  async function requestClose() {
+    if (!isDirtyRef.current || (await confirmDiscard())) formProps.onClose();
+  }
+
+  return (
+    <Drawer isOpen={isOpen} title={title} onClose={requestClose} isPadded isSwipeable={false}>
+      <TextEditForm
+        {...formProps}
+        onCancel={requestClose}
+        onDirtyChange={(isDirty) => (isDirtyRef.current = isDirty)}
+      />
+    </Drawer>
+  );
+}
+
+interface TextEditFormProps extends Omit<TextEditDrawerProps, "isOpen" | "title"> {
+  onCancel: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
+function TextEditForm({
+  name = "text",
+  initialText = "",
+  maxLength,
+  multiline = true,
+  submitLabel,
+  submitVariant,
+  onSubmit,
+  onClose,
+  onCancel,
+  onDirtyChange,
+  ...fieldProps
+}: TextEditFormProps) {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { [name]: initialText },
+    validate(values) {
+      const characterCount = [...values[name].trim()].length;
+      if (characterCount === 0 && !fieldProps.isOptional)
+        return { [name]: t("common.validation.required") };
+      if (characterCount > maxLength)
+        return { [name]: t("common.validation.maxLength", { count: maxLength }) };
+      return {};
+    },
+    onSubmit: (values, idempotencyKey) => onSubmit(values[name].trim(), idempotencyKey),
+    onSuccess: onClose,
+  });
+
+  useLayoutEffect(() => {
+    onDirtyChange(form.dirty);
+  }, [form.dirty, onDirtyChange]);
+
+  return (
+    <FormikProvider value={form}>
+      <TextField name={name} multiline={multiline} autoFocus {...fieldProps} />
+      <FormError />
+      <ButtonRow>
+        <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
+        <Button
+          variant={submitVariant}
+          label={submitLabel ?? t("common.save")}
+          isLoading={form.isSubmitting}
+          onPress={form.handleSubmit}
+        />
+      </ButtonRow>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from "expo-crypto";
+import { type FormikConfig, type FormikProps, type FormikValues, useFormik } from "formik";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { useIsOnline } from "../../../core/connectivity";
+import { OFFLINE_ERROR } from "../../api/errors";
+
+/** Formik's `status` after a failed submission. Validation would clear it from `errors`. */
+export interface SubmitFailure {
+  error: unknown;
+  submittedValues: FormikValues;
+}
+
+export interface FormOptions<Values, Result> extends Pick<
+  FormikConfig<Values>,
+  "initialValues" | "validationSchema" | "validate"
+> {
+  /** Sends `values` and rejects on failure, as a mutation's `unwrap()` does. */
+  onSubmit: (values: Values, idempotencyKey: string) => Promise<Result>;
+  /** Runs once the form counts as saved, so it can navigate without the discard question. */
+  onSuccess?: (result: Result) => void;
+}
+
+/**
+ * Formik with the app's submission rules: offline it refuses, a failure keeps the input, and all
+ * attempts to save one entry share an idempotency key.
+ */
+export function useForm<Values extends FormikValues, Result>({
+  onSubmit,
+  onSuccess,
+  ...formikConfig
+}: FormOptions<Values, Result>): FormikProps<Values> {
+  const isOnline = useIsOnline();
+  const submissionRef = useRef<{ idempotencyKey: string; isSaved: boolean } | null>(null);
+  const [success, setSuccess] = useState<{ result: Result } | null>(null);
+
+  const form: FormikProps<Values> = useFormik<Values>({
+    ...formikConfig,
+    async onSubmit(values, { resetForm, setStatus }) {
+      // An edit after a successful save starts a new entry; a repeated press does not.
+      if (!submissionRef.current || (submissionRef.current.isSaved && form.dirty)) {
+        submissionRef.current = { idempotencyKey: randomUUID(), isSaved: false };
+      }
+      const submission = submissionRef.current;
+      const reportFailure = (error: unknown) =>
+        setStatus({ error, submittedValues: values } satisfies SubmitFailure);
+
+      if (!isOnline) return reportFailure(OFFLINE_ERROR);
+      setStatus(undefined);
+      try {
+        const result = await onSubmit(values, submission.idempotencyKey);
+        submission.isSaved = true;
+        resetForm({ values });
+        setSuccess({ result });
+      } catch (error) {
+        reportFailure(error);
+      }
+    },
+  });
+
+  const reportSuccess = useEffectEvent((result: Result) => onSuccess?.(result));
+  useEffect(() => {
+    if (success) reportSuccess(success.result);
+  }, [success]);
+
+  return form;
+}
