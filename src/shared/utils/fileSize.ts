@@ -2,19 +2,20 @@ import { Settings } from "luxon";
 
 import { i18n } from "../../core/i18n";
 
-const UNITS = ["bytes", "kilobytes", "megabytes", "gigabytes"] as const;
-const UNIT_FACTOR = 1024;
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+function formatNumber(value: number, maximumFractionDigits: number): string {
+  return value.toLocaleString(Settings.defaultLocale, { maximumFractionDigits });
+}
 
 /** "512 B", "48 KB" or "2.5 MB", in binary multiples like the upload limits. */
 export function formatFileSize(sizeBytes: number): string {
-  let size = sizeBytes;
-  let unitIndex = 0;
-  while (Math.round(size) >= UNIT_FACTOR && unitIndex < UNITS.length - 1) {
-    size /= UNIT_FACTOR;
-    unitIndex += 1;
+  if (sizeBytes < KILOBYTE) {
+    return i18n.t("common.fileSize.bytes", { size: formatNumber(sizeBytes, 0) });
   }
-  const maximumFractionDigits = unitIndex >= UNITS.indexOf("megabytes") ? 1 : 0;
-  return i18n.t(`common.fileSize.${UNITS[unitIndex]}`, {
-    size: size.toLocaleString(Settings.defaultLocale, { maximumFractionDigits }),
-  });
+  if (sizeBytes < 1000 * KILOBYTE) {
+    return i18n.t("common.fileSize.kilobytes", { size: formatNumber(sizeBytes / KILOBYTE, 0) });
+  }
+  return i18n.t("common.fileSize.megabytes", { size: formatNumber(sizeBytes / MEGABYTE, 1) });
 }

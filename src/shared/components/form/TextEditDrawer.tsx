@@ -65,17 +65,18 @@ function TextEditForm({
   ...fieldProps
 }: TextEditFormProps) {
   const { t } = useTranslation();
+  const getText = (values: Record<string, string>) => (values[name] ?? "").trim();
   const form = useForm({
     initialValues: { [name]: initialText },
     validate(values) {
-      const characterCount = [...values[name].trim()].length;
+      const characterCount = [...getText(values)].length;
       if (characterCount === 0 && !fieldProps.isOptional)
         return { [name]: t("common.validation.required") };
       if (characterCount > maxLength)
         return { [name]: t("common.validation.maxLength", { count: maxLength }) };
       return {};
     },
-    onSubmit: (values, idempotencyKey) => onSubmit(values[name].trim(), idempotencyKey),
+    onSubmit: (values, idempotencyKey) => onSubmit(getText(values), idempotencyKey),
     onSuccess: onClose,
   });
 
