@@ -1,4 +1,3 @@
-/* global __dirname */
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
@@ -6,6 +5,16 @@ const i18next = require("eslint-plugin-i18next");
 const { readdirSync } = require("node:fs");
 
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+const TEXT_PROPS = [
+  "aria-label",
+  "accessibilityLabel",
+  "description",
+  "label",
+  "message",
+  "placeholder",
+  "title",
+];
 
 // A layer may import only the layers after it.
 const LAYERS = ["navigators", "features", "hooks", "store", "shared", "core"];
@@ -45,6 +54,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },
   },
@@ -58,13 +71,12 @@ module.exports = defineConfig([
         "error",
         { zones: [...layerZones, ...featureZones, releaseZone] },
       ],
-      "i18next/no-literal-string": [
+      "i18next/no-literal-string": ["error", { mode: "jsx-text-only" }],
+      "no-restricted-syntax": [
         "error",
         {
-          mode: "jsx-only",
-          "jsx-attributes": {
-            include: ["label", "title", "message", "placeholder", "accessibility(Label|Hint)"],
-          },
+          selector: `JSXAttribute[name.name=/^(${TEXT_PROPS.join("|")})$/] > Literal[value=/[A-Za-z]/]`,
+          message: "Visible text must come from i18next.",
         },
       ],
     },

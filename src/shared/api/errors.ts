@@ -3,12 +3,7 @@ import type { ParseKeys } from "i18next";
 
 import { i18n } from "../../core/i18n";
 import { en } from "../../core/i18n/locales/en";
-
-interface ErrorBody {
-  code?: string;
-  fields?: Record<string, string> | null;
-  retryAt?: string | null;
-}
+import type { ErrorBody } from "./generated";
 
 /** The error of a request that was not sent because the device is offline. */
 export const OFFLINE_ERROR: FetchBaseQueryError = {
@@ -16,12 +11,17 @@ export const OFFLINE_ERROR: FetchBaseQueryError = {
   error: "The device is offline.",
 };
 
-function isQueryError(error: unknown): error is FetchBaseQueryError {
+export const TIMEOUT_ERROR: FetchBaseQueryError = {
+  status: "TIMEOUT_ERROR",
+  error: "The request timed out.",
+};
+
+export function isQueryError(error: unknown): error is FetchBaseQueryError {
   return typeof error === "object" && error !== null && "status" in error;
 }
 
 /** Returns the `{code, fields, retryAt}` that the server sent, or an empty object. */
-export function getErrorBody(error: unknown): ErrorBody {
+export function getErrorBody(error: unknown): Partial<ErrorBody> {
   return isQueryError(error) && typeof error.data === "object" ? (error.data ?? {}) : {};
 }
 

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
+
+const releaseConfig = require("../metro.config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = releaseConfig.resolver.blockList;
+
+module.exports = config;

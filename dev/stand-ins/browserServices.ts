@@ -1,0 +1,17 @@
+import type { Services } from "../../src/core/services";
+import { BrowserDatePicker } from "./BrowserDatePicker";
+import { browserConnectivity } from "./connectivity";
+import { browserLinks } from "./links";
+import { browserTokenStorage } from "./tokens";
+
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    connectivity: browserConnectivity,
+    DatePicker: BrowserDatePicker,
+    fetch: (input, init) => fetch(input, init),
+    haptics: { playImpact() {}, playSuccess() {} },
+    links: browserLinks,
+    tokens: browserTokenStorage,
+  };
+}

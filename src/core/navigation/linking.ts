@@ -1,0 +1,32 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { StackParams } from "./routes";
+
+/** Paths of `quorate://` links. Query parameters become route params. */
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ["quorate://"],
+  config: {
+    // Puts the tabs under a linked screen, so that Back has a destination.
+    initialRouteName: "Tabs",
+    screens: {
+      SignIn: "sign-in",
+
+      Tabs: {
+        screens: {
+          Home: "",
+          Meetings: "meetings",
+          Tasks: "tasks",
+          Risks: "risks",
+          Dashboard: "dashboard",
+        },
+      },
+      MeetingDetail: "meetings/:meetingId",
+      Recording: "recordings/:recordingId",
+      TaskDetail: "tasks/:taskId",
+      RiskDetail: "risks/:riskId",
+      Notifications: "notifications",
+      Search: "search",
+      Settings: "settings",
+    },
+  },
+};

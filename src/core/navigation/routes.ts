@@ -1,0 +1,75 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+
+export type TabParams = {
+  Home: undefined;
+
+  Meetings: { view?: "upcoming" | "past" | "completed" } | undefined;
+
+  Tasks: { filter?: "mine" | "review" | "overdue" | "upcoming" | "all" } | undefined;
+
+  Risks: undefined;
+
+  Dashboard: undefined;
+};
+
+export type SignedOutParams = {
+  SignIn: undefined;
+};
+
+export type SignedInParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  MeetingDetail: { meetingId: string };
+  MeetingEditor: { meetingId?: string; parentId?: string };
+  ConnectedView: { meetingId: string };
+
+  MinutesEditor: { meetingId: string };
+
+  Recorder: { meetingId: string };
+  Recording: { recordingId: string };
+
+  TaskDetail: { taskId: string };
+  TaskEditor: {
+    taskId?: string;
+    meetingId?: string;
+    parentTaskId?: string;
+    summaryItemId?: string;
+    title?: string;
+  };
+
+  RiskDetail: { riskId: string };
+  RiskEditor: { riskId?: string; meetingId?: string };
+
+  Notifications: undefined;
+  Search: undefined;
+
+  Settings: undefined;
+  Admin: undefined;
+};
+
+export type StackParams = SignedOutParams & SignedInParams;
+
+/** The props of a stack page: `function TaskDetailPage({ route }: PageProps<"TaskDetail">)`. */
+export type PageProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabPageProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+/** What a feature's `screens.ts` exports: its pages by route name, for each navigator. */
+export interface FeatureScreens {
+  signedOut?: { [Name in keyof SignedOutParams]?: ComponentType<PageProps<Name>> };
+  signedIn?: { [Name in keyof SignedInParams]?: ComponentType<PageProps<Name>> };
+  tabs?: { [Name in keyof TabParams]?: ComponentType<TabPageProps<Name>> };
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation()`
+    interface RootParamList extends StackParams {}
+  }
+}

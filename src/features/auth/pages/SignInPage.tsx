@@ -1,0 +1,5 @@
+import { Logo } from "../../../shared/components";
+
+export function SignInPage() {
+  return <Logo />;
+}

@@ -1,0 +1,3 @@
+import type { FeatureScreens } from "../../core/navigation/routes";
+
+export const searchScreens: FeatureScreens = {};

@@ -1,0 +1,29 @@
+import { setupListeners } from "@reduxjs/toolkit/query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { useServices } from "../core/services";
+import { useAppDispatch } from "../store";
+
+/** Refetches the queries in use when the app returns to the foreground or the device reconnects. */
+export function useRefetchTriggers(): void {
+  const dispatch = useAppDispatch();
+  const { connectivity } = useServices();
+
+  useEffect(
+    () =>
+      setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+        const subscription = AppState.addEventListener("change", (appState) =>
+          dispatch(appState === "active" ? onFocus() : onFocusLost()),
+        );
+        const unsubscribe = connectivity.subscribe(() =>
+          dispatch(connectivity.isOnline() ? onOnline() : onOffline()),
+        );
+        return () => {
+          subscription.remove();
+          unsubscribe();
+        };
+      }),
+    [connectivity, dispatch],
+  );
+}

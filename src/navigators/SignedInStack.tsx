@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useTimeZoneReport } from "../hooks/useTimeZoneReport";
+import { getScreens } from "./screens";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator();
+
+export function SignedInStack() {
+  useTimeZoneReport();
+
+  return (
+    <Stack.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        // Editors slide up but are not native modals, which would cover drawers and toasts on iOS.
+        animation: route.name.endsWith("Editor") ? "slide_from_bottom" : "default",
+      })}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {Object.entries(getScreens("signedIn")).map(([name, Page]) => (
+        <Stack.Screen key={name} name={name} component={Page} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { QueryStatus } from "@reduxjs/toolkit/query";
+import { createTransform, type PersistedState } from "redux-persist";
+
+import { type ApiState, CACHE_PERSIST_KEY } from "../shared/api/baseApi";
+import { isUnavailableError } from "../shared/api/errors";
+
+/** Increment when a response changes shape; a cache of another version is discarded. */
+const CACHE_VERSION = 1;
+
+/** Android limits an AsyncStorage entry to about 2 MB, and a character takes up to 3 bytes. */
+export const MAX_CACHE_LENGTH = 600_000;
+
+/** Transcripts are too large and too sensitive for unencrypted storage; searches are transient. */
+const UNPERSISTED_ENDPOINTS = ["getRecording", "search"];
+
+/** Returns the most recently loaded entries that fit `MAX_CACHE_LENGTH`, marked as fulfilled. */
+function selectPersistedCache({ queries, provided }: ApiState) {
+  const entries = Object.entries(queries).sort(
+    ([, first], [, second]) => (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
+  );
+  const persistedQueries: Record<string, unknown> = {};
+  const persistedTags: Record<string, unknown> = {};
+  let totalLength = 0;
+
+  for (const [cacheKey, entry] of entries) {
+    if (entry?.data === undefined || isUnavailableError(entry.error)) continue;
+    if (UNPERSISTED_ENDPOINTS.includes(entry.endpointName ?? "")) continue;
+    const entryLength = JSON.stringify(entry).length;
+    if (totalLength + entryLength > MAX_CACHE_LENGTH) continue;
+
+    totalLength += entryLength;
+    // RTK Query drops pending entries on rehydration, which would lose a list during its refetch.
+    persistedQueries[cacheKey] = { ...entry, status: QueryStatus.fulfilled, error: undefined };
+    persistedTags[cacheKey] = provided.keys[cacheKey as keyof typeof provided.keys];
+  }
+  return { queries: persistedQueries, mutations: {}, provided: { tags: {}, keys: persistedTags } };
+}
+
+export const cachePersistConfig = {
+  key: CACHE_PERSIST_KEY,
+  storage: AsyncStorage,
+  version: CACHE_VERSION,
+  whitelist: ["api"],
+  throttle: 250,
+  transforms: [
+    createTransform(selectPersistedCache, (storedCache) => storedCache as ApiState, {
+      whitelist: ["api"],
+    }),
+  ],
+  migrate: async (state: PersistedState) =>
+    state?._persist.version === CACHE_VERSION ? state : undefined,
+  // The API's own reducer merges the stored entries, through `extractRehydrationInfo`.
+  stateReconciler: false as const,
+};

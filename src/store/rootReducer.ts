@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { combineReducers, type Reducer } from "@reduxjs/toolkit";
+import { persistReducer } from "redux-persist";
+
+import { baseApi } from "../shared/api/baseApi";
+import { cachePersistConfig } from "./cachePersistence";
+import { preferencesSlice } from "./preferencesSlice";
+import { sessionSlice } from "./sessionSlice";
+
+/** Persists `slice` under its own storage key: every field, or only `fieldNames`. */
+function persistSlice<State>(
+  slice: { name: string; reducer: Reducer<State> },
+  fieldNames?: (keyof State & string)[],
+) {
+  // With a timeout, a slow read would rehydrate as empty and then overwrite the stored state.
+  const config = { key: slice.name, storage: AsyncStorage, whitelist: fieldNames, timeout: 0 };
+  return persistReducer(config, slice.reducer);
+}
+
+const combinedReducer = combineReducers({
+  api: baseApi.reducer,
+  preferences: persistSlice(preferencesSlice),
+  session: persistSlice(sessionSlice, ["member"]),
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const rootReducer = persistReducer<RootState>(cachePersistConfig, combinedReducer);

@@ -1,0 +1,45 @@
+import type { ThunkAction, UnknownAction } from "@reduxjs/toolkit";
+
+import type { Tokens } from "../core/services/tokens";
+import { baseApi } from "../shared/api/baseApi";
+import type { ThunkExtra } from "../shared/api/baseQuery";
+import type { RootState } from "./rootReducer";
+import { sessionEnded, type SessionEndReason, sessionStarted } from "./sessionSlice";
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+
+/** Decides at start-up, without the network, whether the stored tokens permit a session. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenManager }) => {
+    // The keystore can lose its key, as when the screen lock is reset; signing in replaces the entry.
+    const tokenStatus = await tokenManager.restoreTokens().catch(() => "missing");
+    if (tokenStatus === "valid") dispatch(sessionStarted());
+    else await dispatch(endSession(tokenStatus === "expired" ? "expired" : null));
+  };
+}
+
+/** Stores `tokens` and opens the signed-in screens. */
+export function startSession(tokens: Tokens): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenManager }) => {
+    await tokenManager.saveTokens(tokens);
+    dispatch(sessionStarted());
+  };
+}
+
+/** Purges the tokens and the API cache, and returns to sign-in. It does not call the server. */
+export function endSession(reason: SessionEndReason | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenManager }) => {
+    const clearing = tokenManager.clearTokens();
+    dispatch(sessionEnded(reason));
+    dispatch(baseApi.util.resetApiState());
+    await clearing;
+  };
+}
+
+/**
+ * Returns a bearer token for a request outside RTK Query: an upload, audio or the WebSocket.
+ * Rejects with an error that `getErrorMessage` understands.
+ */
+export function getAccessToken(): AppThunk<Promise<string>> {
+  return (_dispatch, _getState, { tokenManager }) => tokenManager.getValidAccessToken();
+}

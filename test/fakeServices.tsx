@@ -1,0 +1,48 @@
+import { View } from "react-native";
+
+import type { Services } from "../src/core/services";
+import type { Tokens } from "../src/core/services/tokens";
+import { API_URL } from "./fakeApi";
+
+export function createFakeConnectivity() {
+  const listeners = new Set<() => void>();
+  let isOnline = true;
+  return {
+    isOnline: () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value: boolean) {
+      isOnline = value;
+      listeners.forEach((listener) => listener());
+    },
+  };
+}
+
+export function createFakeTokenStorage(initialTokens: Tokens | null) {
+  let storedTokens = initialTokens;
+  return {
+    loadTokens: async () => storedTokens,
+    saveTokens: async (tokens) => void (storedTokens = tokens),
+    clearTokens: async () => void (storedTokens = null),
+  };
+}
+
+/** Select a date with `fireEvent(screen.getByTestId("date-picker"), "confirm", date)`. */
+function FakeDatePicker(props) {
+  return <View testID="date-picker" {...props} />;
+}
+
+export function createFakeServices(overrides: Partial<Services> = {}) {
+  return {
+    apiUrl: API_URL,
+    connectivity: createFakeConnectivity(),
+    DatePicker: FakeDatePicker,
+    fetch: jest.fn(),
+    haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
+    links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    tokens: createFakeTokenStorage(null),
+    ...overrides,
+  };
+}
