@@ -7,19 +7,26 @@ import anyio
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
-import quorate.jobs.media
 import quorate.models  # noqa: F401 - registers every table
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
 from quorate.core.logs import configure_logging
 from quorate.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from quorate.core.settings import get_settings
+from quorate.events.router import router as events_router
 from quorate.health.router import router as health_router
 from quorate.members.router import router as members_router
+from quorate.notifications.router import router as notifications_router
+from quorate.risks.router import router as risks_router
+from quorate.search.router import router as search_router
 
 ROUTERS = [
+    events_router,
     health_router,
     members_router,
+    notifications_router,
+    risks_router,
+    search_router,
 ]
 
 

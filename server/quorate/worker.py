@@ -1,6 +1,7 @@
 """The worker's entry point: `celery -A quorate.worker worker --beat`."""
 
-import quorate.app  # noqa: F401 - importing the features registers their jobs
+import quorate.app
+import quorate.notifications.jobs  # noqa: F401 - importing a job registers it
 from quorate.core.database import open_transaction
 from quorate.core.logs import configure_logging
 from quorate.jobs.broker import RUN_JOB_TASK, get_celery

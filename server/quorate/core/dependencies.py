@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated, TypeVar
 
 import anyio
-from fastapi import Depends
+from fastapi import Depends, FastAPI
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session
@@ -19,12 +19,12 @@ Result = TypeVar("Result")
 
 
 @asynccontextmanager
-async def _hold_connection_permit(connection: HTTPConnection) -> AsyncIterator[None]:
+async def _hold_connection_permit(app: FastAPI) -> AsyncIterator[None]:
     """Wait for a database connection on the event loop.
 
     Waiting in the pool instead would block the threads that the holders need to finish.
     """
-    semaphore: anyio.Semaphore = connection.app.state.database_semaphore
+    semaphore: anyio.Semaphore = app.state.database_semaphore
     with anyio.move_on_after(CONNECTION_WAIT_SECONDS) as wait_scope:
         await semaphore.acquire()
     if wait_scope.cancelled_caught:
@@ -38,7 +38,7 @@ async def _hold_connection_permit(connection: HTTPConnection) -> AsyncIterator[N
 
 
 async def _acquire_connection_permit(connection: HTTPConnection) -> AsyncIterator[None]:
-    async with _hold_connection_permit(connection):
+    async with _hold_connection_permit(connection.app):
         yield
 
 
@@ -53,14 +53,19 @@ def _open_request_transaction(
 DatabaseSession = Annotated[Session, Depends(_open_request_transaction, scope="function")]
 
 
-async def run_in_transaction(
-    connection: HTTPConnection, operation: Callable[[Session], Result]
-) -> Result:
-    """Run `operation` in a transaction of its own, for uploads and WebSockets."""
+async def run_in_app_transaction(app: FastAPI, operation: Callable[[Session], Result]) -> Result:
+    """Run `operation` from the event loop, in a transaction of its own."""
 
     def run_operation() -> Result:
         with open_transaction() as session:
             return operation(session)
 
-    async with _hold_connection_permit(connection):
+    async with _hold_connection_permit(app):
         return await run_in_threadpool(run_operation)
+
+
+async def run_in_transaction(
+    connection: HTTPConnection, operation: Callable[[Session], Result]
+) -> Result:
+    """Run one short transaction of a long-lived upload or WebSocket."""
+    return await run_in_app_transaction(connection.app, operation)

@@ -13,6 +13,12 @@ class EventType(StrEnum):
     READY = "ready"
 
 
+class EventCredentials(Schema):
+    """The first message that a client sends."""
+
+    access_token: str
+
+
 class LiveEvent(Schema):
     """A message of `WS /events`."""
 

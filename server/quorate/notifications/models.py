@@ -44,6 +44,14 @@ class Notification(Record):
     parameters: Mapped[dict[str, Any]] = mapped_column(JSON)
     read: Mapped[bool] = mapped_column(default=False)
 
+    @property
+    def target_type(self) -> str:
+        return "recording" if self.recording_id else self.subject_type.value
+
+    @property
+    def target_id(self) -> str:
+        return self.recording_id or self.subject_id
+
 
 class DueReminder(Base):
     """Marks that `due_soon` was sent, so that it is sent once."""

@@ -1,7 +1,9 @@
 from datetime import date, datetime
+from enum import StrEnum
 
+from quorate.core.pagination import Page, PageQuery
 from quorate.core.schemas import Schema
-from quorate.notifications.models import NotificationVariant
+from quorate.notifications.models import NotificationKind, NotificationVariant
 
 
 class NotificationParameters(Schema):
@@ -12,3 +14,28 @@ class NotificationParameters(Schema):
     variant: NotificationVariant | None
     start: datetime | None
     due_date: date | None
+
+
+class TargetType(StrEnum):
+    MEETING = "meeting"
+    RECORDING = "recording"
+    TASK = "task"
+    RISK = "risk"
+
+
+class NotificationItem(Schema):
+    id: str
+    kind: NotificationKind
+    target_type: TargetType
+    target_id: str
+    parameters: NotificationParameters
+    read: bool
+    created_at: datetime
+
+
+class NotificationQuery(PageQuery):
+    read: bool | None = None
+
+
+class NotificationPage(Page[NotificationItem]):
+    unread_count: int

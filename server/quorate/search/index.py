@@ -8,9 +8,17 @@ from sqlalchemy.orm import Session
 
 from quorate.audit.subject import Subject
 from quorate.core.text import normalise_text
-from quorate.search.models import SearchDocument, SearchExcerptText, SearchSource
+from quorate.search.models import SearchDocument, SearchExcerptText, SearchGroup, SearchSource
 
 SEARCH_MODELS = (SearchDocument, SearchExcerptText)
+GROUP_BY_SOURCE = {
+    SearchSource.MEETING: SearchGroup.MEETINGS,
+    SearchSource.MINUTES: SearchGroup.MEETINGS,
+    SearchSource.TRANSCRIPT: SearchGroup.MEETINGS,
+    SearchSource.DECISION: SearchGroup.DECISIONS,
+    SearchSource.TASK: SearchGroup.TASKS,
+    SearchSource.RISK: SearchGroup.RISKS,
+}
 
 
 @dataclass(frozen=True)
@@ -32,8 +40,11 @@ def split_words(text: str) -> list[str]:
 
 
 def store_search_text(session: Session, subject: Subject, search_text: SearchText) -> None:
+    group = GROUP_BY_SOURCE[search_text.source]
     key = {
         "org_id": subject.org_id,
+        "group": group,
+        "result_id": search_text.source_id if group == SearchGroup.DECISIONS else subject.id,
         "source": search_text.source,
         "subject_id": subject.id,
         "source_id": search_text.source_id,
@@ -51,10 +62,4 @@ def store_search_text(session: Session, subject: Subject, search_text: SearchTex
 
 def remove_subject_text(session: Session, subject: Subject) -> None:
     for model in SEARCH_MODELS:
-        session.execute(
-            delete(model).where(
-                model.org_id == subject.org_id,
-                model.source.in_(list(SearchSource)),
-                model.subject_id == subject.id,
-            )
-        )
+        session.execute(delete(model).where(model.subject_id == subject.id))

@@ -15,13 +15,24 @@ class SearchSource(StrEnum):
     RISK = "risk"
 
 
-class _SearchKey:
-    """Clusters rows so that a search scans one contiguous range per source, newest first."""
+class SearchGroup(StrEnum):
+    MEETINGS = "meetings"
+    DECISIONS = "decisions"
+    TASKS = "tasks"
+    RISKS = "risks"
 
-    org_id: Mapped[Id] = mapped_column(primary_key=True, sort_order=-4)
-    source: Mapped[SearchSource] = mapped_column(primary_key=True, sort_order=-3)
-    subject_id: Mapped[Id] = mapped_column(primary_key=True, sort_order=-2)
+
+class _SearchKey:
+    """Clusters rows so that a group's search scans one range, newest first, and can stop early."""
+
+    org_id: Mapped[Id] = mapped_column(primary_key=True, sort_order=-5)
+    group: Mapped[SearchGroup] = mapped_column(primary_key=True, sort_order=-4)
+    result_id: Mapped[Id] = mapped_column(primary_key=True, sort_order=-3)
+    """The meeting, decision, task or risk that a match returns."""
+    source: Mapped[SearchSource] = mapped_column(primary_key=True, sort_order=-2)
     source_id: Mapped[Id] = mapped_column(primary_key=True, sort_order=-1)
+    subject_id: Mapped[Id] = mapped_column(index=True)
+    """The meeting, task or risk whose visibility applies."""
 
 
 class SearchDocument(_SearchKey, Base):

@@ -8,7 +8,7 @@ from dataclasses import dataclass, replace
 from quorate.summaries.interface import Segment
 from quorate.summaries.languages.rules import LanguageRules
 
-_PUNCTUATION = ".,;:!?¿¡।॥…\"'“”‘«»()[]-–—"  # noqa: RUF001
+_PUNCTUATION = ".,;:!?¿¡।॥…\"'“”‘«»()[]-–—"
 _TRANSLATION = str.maketrans({"\u2019": "'", "\u200c": None, "\u200d": None})
 _TERMINATOR = re.compile(r"(?:[!?।॥]|(?<!\.)\.)[\"'”»)]*$")
 _ABBREVIATION = re.compile(r"(?i:mrs?|ms|dr|dra|prof|rs|sr|sra|st|vs|e\.g|i\.e|डॉ|रु|రూ|ರೂ)\.")

@@ -17,6 +17,87 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.meUpdate,
       }),
     }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          read: queryArg.read,
+        },
+      }),
+    }),
+    markAllNotificationsRead: build.mutation<
+      MarkAllNotificationsReadApiResponse,
+      MarkAllNotificationsReadApiArg
+    >({
+      query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+    }),
+    markNotificationRead: build.mutation<
+      MarkNotificationReadApiResponse,
+      MarkNotificationReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+        method: "POST",
+      }),
+    }),
+    listRisks: build.query<ListRisksApiResponse, ListRisksApiArg>({
+      query: (queryArg) => ({
+        url: `/risks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          status: queryArg.status,
+          probability: queryArg.probability,
+          severity: queryArg.severity,
+          riskLevel: queryArg.riskLevel,
+          meetingId: queryArg.meetingId,
+        },
+      }),
+    }),
+    createRisk: build.mutation<CreateRiskApiResponse, CreateRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks`,
+        method: "POST",
+        body: queryArg.riskCreate,
+      }),
+    }),
+    getRisk: build.query<GetRiskApiResponse, GetRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.riskId))}`,
+      }),
+    }),
+    updateRisk: build.mutation<UpdateRiskApiResponse, UpdateRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.riskId))}`,
+        method: "PATCH",
+        body: queryArg.riskUpdate,
+      }),
+    }),
+    deleteRisk: build.mutation<DeleteRiskApiResponse, DeleteRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.riskId))}`,
+        method: "DELETE",
+      }),
+    }),
+    searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
+      query: (queryArg) => ({
+        url: `/search`,
+        params: {
+          q: queryArg.q,
+          group: queryArg.group,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -32,6 +113,66 @@ export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   meUpdate: MeUpdate;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  read?: boolean | null;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse =
+  /** status 200 Successful Response */ NotificationItem;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type ListRisksApiResponse =
+  /** status 200 Successful Response */ RiskPage;
+export type ListRisksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  status?: RiskStatus | null;
+  probability?: number | null;
+  severity?: number | null;
+  riskLevel?: RiskLevel | null;
+  meetingId?: string | null;
+};
+export type CreateRiskApiResponse =
+  /** status 201 Successful Response */ RiskDetail;
+export type CreateRiskApiArg = {
+  riskCreate: RiskCreate;
+};
+export type GetRiskApiResponse =
+  /** status 200 Successful Response */ RiskDetail;
+export type GetRiskApiArg = {
+  riskId: string;
+};
+export type UpdateRiskApiResponse =
+  /** status 200 Successful Response */ RiskDetail;
+export type UpdateRiskApiArg = {
+  riskId: string;
+  riskUpdate: RiskUpdate;
+};
+export type DeleteRiskApiResponse = unknown;
+export type DeleteRiskApiArg = {
+  riskId: string;
+};
+export type SearchRecordsApiResponse =
+  /** status 200 Successful Response */ SearchResults;
+export type SearchRecordsApiArg = {
+  q: string;
+  /** Search only this group; the others come back empty. */
+  group?: SearchGroup | null;
+  /** The group's entry in `nextCursors`. */
+  cursor?: string | null;
+  /** The most results in each group. */
+  limit?: number;
 };
 export type HealthStatus = {
   status: "ok";
@@ -71,3 +212,159 @@ export type MeUpdate = {
   locale?: Locale;
   timeZone?: string;
 };
+export type NotificationKind =
+  | "invite"
+  | "rescheduled"
+  | "cancelled"
+  | "transcript_ready"
+  | "assignment"
+  | "review"
+  | "comment"
+  | "due_soon"
+  | "risk_update";
+export type TargetType = "meeting" | "recording" | "task" | "risk";
+export type NotificationVariant =
+  "as_reviewer" | "as_owner" | "submitted" | "returned" | "approved";
+export type NotificationParameters = {
+  title: string;
+  actorName: string | null;
+  variant: NotificationVariant | null;
+  start: string | null;
+  dueDate: string | null;
+};
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  targetType: TargetType;
+  targetId: string;
+  parameters: NotificationParameters;
+  read: boolean;
+  createdAt: string;
+};
+export type NotificationPage = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type RiskLevel = "low" | "medium" | "high" | "critical";
+export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
+export type MemberReference = {
+  id: string;
+  name: string;
+  active: boolean;
+};
+export type RiskRow = {
+  id: string;
+  title: string;
+  probability: number;
+  severity: number;
+  score: number;
+  riskLevel: RiskLevel;
+  status: RiskStatus;
+  ownerId: string;
+  owner: MemberReference;
+  meetingId: string | null;
+};
+export type RiskPage = {
+  items: RiskRow[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type RiskAction = "update" | "edit" | "delete";
+export type RiskDetail = {
+  id: string;
+  title: string;
+  probability: number;
+  severity: number;
+  score: number;
+  riskLevel: RiskLevel;
+  status: RiskStatus;
+  ownerId: string;
+  owner: MemberReference;
+  meetingId: string | null;
+  orgId: string;
+  mitigation: string;
+  contingency: string;
+  createdAt: string;
+  updatedAt: string;
+  /** Null when the caller may not see the meeting. */
+  meetingTitle: string | null;
+  allowedActions: RiskAction[];
+};
+export type RiskCreate = {
+  idempotencyKey?: string | null;
+  title: string;
+  probability: number;
+  severity: number;
+  ownerId: string;
+  status?: RiskStatus;
+  mitigation?: string;
+  contingency?: string;
+  meetingId?: string | null;
+};
+export type RiskUpdate = {
+  title?: string;
+  probability?: number;
+  severity?: number;
+  ownerId?: string;
+  status?: RiskStatus;
+  mitigation?: string;
+  contingency?: string;
+  meetingId?: string | null;
+};
+export type SearchSource =
+  "meeting" | "minutes" | "transcript" | "decision" | "task" | "risk";
+export type Excerpt = {
+  source: SearchSource;
+  /** For a transcript, the recording's id. */
+  sourceId: string;
+  text: string;
+};
+export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
+export type MeetingHit = {
+  id: string;
+  title: string;
+  excerpt?: Excerpt | null;
+  start: string;
+  status: MeetingStatus;
+};
+export type DecisionHit = {
+  id: string;
+  text: string;
+  decidedAt: string;
+  meetingId: string;
+  meetingTitle: string;
+};
+export type TaskStatus =
+  "open" | "in_progress" | "in_review" | "done" | "cancelled";
+export type TaskPriority = "low" | "medium" | "high" | "critical";
+export type TaskHit = {
+  id: string;
+  title: string;
+  excerpt?: Excerpt | null;
+  status: TaskStatus;
+  priority: TaskPriority;
+  dueDate: string;
+};
+export type RiskHit = {
+  id: string;
+  title: string;
+  excerpt?: Excerpt | null;
+  status: RiskStatus;
+  score: number;
+  riskLevel: RiskLevel;
+};
+export type SearchCursors = {
+  meetings: string | null;
+  decisions: string | null;
+  tasks: string | null;
+  risks: string | null;
+};
+export type SearchResults = {
+  meetings: MeetingHit[];
+  decisions: DecisionHit[];
+  tasks: TaskHit[];
+  risks: RiskHit[];
+  nextCursors: SearchCursors;
+};
+export type SearchGroup = "meetings" | "decisions" | "tasks" | "risks";

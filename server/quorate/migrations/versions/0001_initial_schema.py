@@ -49,30 +49,19 @@ def upgrade() -> None:
         "search_documents",
         sa.Column("org_id", sa.String(length=32), nullable=False),
         sa.Column(
-            "source",
+            "group",
             sa.Enum(
-                "meeting",
-                "minutes",
-                "transcript",
-                "decision",
-                "task",
-                "risk",
-                name="searchsource",
+                "meetings",
+                "decisions",
+                "tasks",
+                "risks",
+                name="searchgroup",
                 native_enum=False,
                 length=32,
             ),
             nullable=False,
         ),
-        sa.Column("subject_id", sa.String(length=32), nullable=False),
-        sa.Column("source_id", sa.String(length=32), nullable=False),
-        sa.Column("words", mysql.MEDIUMBLOB(), nullable=False),
-        sa.PrimaryKeyConstraint("org_id", "source", "subject_id", "source_id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_table(
-        "search_excerpt_texts",
-        sa.Column("org_id", sa.String(length=32), nullable=False),
+        sa.Column("result_id", sa.String(length=32), nullable=False),
         sa.Column(
             "source",
             sa.Enum(
@@ -88,12 +77,60 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("subject_id", sa.String(length=32), nullable=False),
         sa.Column("source_id", sa.String(length=32), nullable=False),
-        sa.Column("text", mysql.MEDIUMTEXT(), nullable=False),
-        sa.PrimaryKeyConstraint("org_id", "source", "subject_id", "source_id"),
+        sa.Column("words", mysql.MEDIUMBLOB(), nullable=False),
+        sa.Column("subject_id", sa.String(length=32), nullable=False),
+        sa.PrimaryKeyConstraint("org_id", "group", "result_id", "source", "source_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(
+        op.f("ix_search_documents_subject_id"), "search_documents", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "search_excerpt_texts",
+        sa.Column("org_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "group",
+            sa.Enum(
+                "meetings",
+                "decisions",
+                "tasks",
+                "risks",
+                name="searchgroup",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("result_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "meeting",
+                "minutes",
+                "transcript",
+                "decision",
+                "task",
+                "risk",
+                name="searchsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.String(length=32), nullable=False),
+        sa.Column("text", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("subject_id", sa.String(length=32), nullable=False),
+        sa.PrimaryKeyConstraint("org_id", "group", "result_id", "source", "source_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(
+        op.f("ix_search_excerpt_texts_subject_id"),
+        "search_excerpt_texts",
+        ["subject_id"],
+        unique=False,
     )
     op.create_table(
         "members",
@@ -520,7 +557,16 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_0900_bin",
     )
     op.create_index(op.f("ix_risks_meeting_id"), "risks", ["meeting_id"], unique=False)
+    op.create_index(
+        op.f("ix_risks_org_id_probability_severity_status_created_at"),
+        "risks",
+        ["org_id", "probability", "severity", "status", "created_at"],
+        unique=False,
+    )
     op.create_index(op.f("ix_risks_org_id_score"), "risks", ["org_id", "score"], unique=False)
+    op.create_index(
+        op.f("ix_risks_org_id_status_score"), "risks", ["org_id", "status", "score"], unique=False
+    )
     op.create_index(op.f("ix_risks_owner_id"), "risks", ["owner_id"], unique=False)
     op.create_table(
         "tasks",

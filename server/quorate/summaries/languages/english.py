@@ -123,7 +123,7 @@ ENGLISH = LanguageRules(
     ),
     question=compile_phrases(
         rf"^(?:(?:now|then) )?(?:{_AUXILIARY}|what|who|why|how|which|where)",
-        rf"(?:should|shall|can|could|would|will|did|do|have|has|are|were)(?:n't)? (?:i|we|he|she)",
+        r"(?:should|shall|can|could|would|will|did|do|have|has|are|were)(?:n't)? (?:i|we|he|she)",
         rf"(?:can|could|would|will|did) you|(?:did|is|was|are|have|do)n't (?:{_PRONOUN}|it)",
         "(?:or not|(?<!is )(?<!'s )(?<!the )(?<!all )(?<!it )right)$",
     ),

@@ -1,0 +1,26 @@
+"""The predicates that the risk list and the dashboard share."""
+
+from sqlalchemy import Select
+
+from quorate.core.clock import get_day_end
+from quorate.members.models import Member
+from quorate.risks.access import select_visible_risks
+from quorate.risks.models import SCORE_RANGE_BY_LEVEL, Risk, RiskStatus
+from quorate.risks.schemas import RiskFilters
+
+
+def select_filtered_risks(member: Member, filters: RiskFilters) -> Select[Risk]:
+    exact_values = filters.model_dump(
+        include={"status", "probability", "severity", "meeting_id"},
+        exclude_none=True,
+        by_alias=False,
+    )
+    statement = select_visible_risks(member).filter_by(**exact_values)
+    if filters.risk_level:
+        statement = statement.where(Risk.score.in_(SCORE_RANGE_BY_LEVEL[filters.risk_level]))
+    if (filters.from_date or filters.to_date) and not filters.status:
+        statement = statement.where(Risk.status != RiskStatus.CLOSED)
+    if filters.to_date:
+        range_end = get_day_end(filters.to_date, member.get_time_zone(filters.time_zone))
+        statement = statement.where(Risk.created_at < range_end)
+    return statement

@@ -1,0 +1,100 @@
+"""A test that expects no event sends a later one to the same socket and asserts that it is next."""
+
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import delete, update
+from starlette.websockets import WebSocketDisconnect
+
+from quorate.auth.models import AuthSession
+from quorate.core.database import open_transaction
+from quorate.events.service import publish_session_check
+from quorate.members.models import Member, Role
+from tests.support.risks import create_risk
+
+
+@contextmanager
+def open_socket(member):
+    with member.client.websocket_connect("/events") as socket:
+        socket.send_json({"accessToken": member.access_token})
+        assert socket.receive_json()["type"] == "ready"
+        yield socket
+
+
+def execute_with_session_check(statement, member):
+    with open_transaction() as session:
+        session.execute(statement)
+        publish_session_check(session, session.get(Member, member.id))
+
+
+def test_viewer_receives_change(organiser, member):
+    with open_socket(member) as socket:
+        risk = create_risk(organiser, member)
+
+        assert socket.receive_json() == {"type": "risk", "id": risk["id"], "evicted": False}
+
+
+def test_organiser_receives_every_change(organiser, admin, member):
+    with open_socket(admin) as socket:
+        risk = create_risk(organiser, member)
+
+        assert socket.receive_json()["id"] == risk["id"]
+
+
+def test_member_without_access_receives_nothing(organiser, member, other_member):
+    with open_socket(member) as socket:
+        create_risk(organiser, other_member)
+        later_risk = create_risk(organiser, member)
+
+        assert socket.receive_json()["id"] == later_risk["id"]
+
+
+def test_other_organisation_receives_nothing(organiser, external_admin):
+    with open_socket(external_admin) as socket:
+        create_risk(organiser, organiser)
+        later_risk = create_risk(external_admin, external_admin)
+
+        assert socket.receive_json()["id"] == later_risk["id"]
+
+
+def test_lost_access_sends_eviction(organiser, member, other_member):
+    risk = create_risk(organiser, member)
+    with open_socket(member) as socket:
+        organiser.patch(f"/risks/{risk['id']}", json={"ownerId": other_member.id})
+
+        assert socket.receive_json() == {"type": "risk", "id": risk["id"], "evicted": True}
+
+
+def test_deletion_sends_eviction(organiser, member):
+    risk = create_risk(organiser, member)
+    with open_socket(member) as socket:
+        organiser.delete(f"/risks/{risk['id']}")
+
+        assert socket.receive_json()["evicted"] is True
+
+
+def test_demoted_organiser_stops_receiving_changes(admin, organiser):
+    with open_socket(organiser) as socket:
+        demotion = update(Member).filter_by(id=organiser.id).values(role=Role.MEMBER)
+        execute_with_session_check(demotion, organiser)
+        create_risk(admin, admin)
+        later_risk = create_risk(admin, organiser)
+
+        assert socket.receive_json()["id"] == later_risk["id"]
+
+
+def test_socket_closes_when_session_ends(member):
+    with open_socket(member) as socket:
+        execute_with_session_check(delete(AuthSession).filter_by(id=member.session_id), member)
+
+        with pytest.raises(WebSocketDisconnect, check=lambda error: error.code == 4401):
+            socket.receive_json()
+
+
+@pytest.mark.parametrize("message", ['{"accessToken": "invalid"}', "[]", "not JSON"])
+def test_invalid_first_message_closes_socket(client, message):
+    with client.websocket_connect("/events") as socket:
+        socket.send_text(message)
+
+        with pytest.raises(WebSocketDisconnect, check=lambda error: error.code == 4401):
+            socket.receive_json()
