@@ -72,8 +72,8 @@ def _split_runs(
         is_pause = sentence[index].starts_segment and not is_punctuated
         if len(run) < _MIN_CLAUSE_WORDS and not is_pause:
             continue
-        # A condition stays attached to its consequence, and both that and a hedge or negation
-        # stay attached to the rest of a punctuated sentence.
+        # A condition is never split from its consequence. In a punctuated sentence, a condition,
+        # hedge or initial negation governs every later clause.
         text = _join_tokens(run[-_MAX_SENTENCE_WORDS:])
         if is_punctuated and (rules.hedge.search(text) or rules.veto_before_cue.match(text)):
             continue

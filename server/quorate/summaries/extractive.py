@@ -25,7 +25,7 @@ _MIN_LINE_CONTENT_WORDS = 2
 _MAX_TOPIC_OVERLAP = 0.5
 # Implicit cues count only among this many best candidates of a kind. Explicit cues have no limit.
 _MAX_IMPLICIT_RANK = 5
-_MIN_IMPLICIT_PROBABILITY: dict[ProposalKind, float] = {"decision": 0.08, "task": 0.08}
+_MIN_IMPLICIT_PROBABILITY: dict[ProposalKind, float] = {"decision": 0.08, "task": 0.05}
 
 
 @dataclass(frozen=True)

@@ -37,6 +37,7 @@ both_formats = pytest.mark.parametrize(
         "We decided not to renew the lease.",
         "We decided not to renew.",
         "We agreed to sell.",
+        "We will postpone the election.",
     ],
 )
 def test_explicit_decision_is_proposed_whole(text, format_text):
@@ -58,6 +59,7 @@ def test_explicit_decision_is_proposed_whole(text, format_text):
         "I'll check if the hall is free.",
         "Please send the invoice to the council.",
         "Ravi will do it by Friday.",
+        "The plumber will send the quote by Monday.",
     ],
 )
 def test_explicit_commitment_is_proposed_whole(text, format_text):
@@ -147,6 +149,9 @@ def test_hypothetical_is_not_proposed(text, format_text):
         "I'll see you tomorrow.",
         "Let's move on to the next item.",
         "I'll share my screen.",
+        "Let's go for a lunch break.",
+        "The new hall will be very large.",
+        "The system will send a reminder.",
         "I agree with Priya about the weather.",
     ],
 )

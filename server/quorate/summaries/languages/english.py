@@ -11,7 +11,8 @@ _AUXILIARY = (
 _ADVERBS = "(?:(?:all|also|just|now|then|already|finally|both|definitely|therefore|[a-z]+ly) ){0,2}"
 _GROUP = (
     "(?:team|board|committee|council|members|management|department|group|company|trustees"
-    "|directors|chair|secretary|treasurer|manager|director|officer|president|everyone|everybody)"
+    "|directors|chair|secretary|treasurer|manager|director|officer|president|auditor|lawyer"
+    "|accountant|contractor|engineer|coordinator|everyone|everybody)"
 )
 _NOT_A_NAME = (
     "(?!(?:it|that|this|which|who|what|there|they|people|users?|customers?|one|and|or|so|but"
@@ -24,6 +25,7 @@ _DECIDED = "(?:decided|agreed|resolved|approved|voted|rejected|ratified|settled 
 _PASSED = (
     "(?:approved|agreed|decided|rejected|adopted|ratified|cancelled|postponed|appointed|elected)"
 )
+_CHOICE = "(?:use|keep|choose|include|drop|omit|leave out|stick|buy|sell|move(?! on)|launch)"
 _ACTION = (
     "(?:send|e-?mail|mail|call|phone|contact|write|draft|prepare|circulate|submit|book"
     "|share(?! (?:my|the) screen)|schedule|arrange|organi[sz]e|update|review|finish|complete"
@@ -97,29 +99,35 @@ ENGLISH = LanguageRules(
         "(?<=motion )(?:is |was |has )?(?:carried|carries|passed|passes)",
         "^(?:decision(?= (?:we|to|the) )|(?:decided|agreed|resolved) (?:to|that))",
         rf"(?:we{_FUTURE}|let's) {_ADVERBS}(?:go (?:ahead )?with|go for|stick (?:with|to)|adopt)",
+        rf"we{_FUTURE} {_ADVERBS}(?:hire|appoint|postpone|cancel|purchase|proceed with)",
         "(?:we're|we are) going (?:for|with|ahead with)",
     ),
     explicit_task=compile_phrases(
         rf"(?:i|we|you|he|she|{_GROUP}|(?<!the ){_NAME}){_FUTURE} {_ADVERBS}{_ACTION}",
         rf"(?:i|we|you|he|she|{_GROUP}|(?<!the ){_NAME}){_FUTURE} {_ADVERBS}{_NOT_AN_ACTION}\S+"
         rf"(?= (?:{_DETERMINER}|an?|it|them|him|her) (?:.* )?{_DEADLINE})",
-        rf"(?:i|you|he|she|{_NAME}){_OBLIGATION} {_ACTION}(?= (?:.* )?{_DEADLINE})",
+        rf"(?:i|you|he|she|{_NAME})(?:{_FUTURE}|{_OBLIGATION}) {_ACTION}(?= (?:.* )?{_DEADLINE})",
         rf"(?:i|he|she|{_NAME})(?:'ve| have| has)? (?:agreed|promised?|volunteer(?:ed)?) to",
         rf"(?:please|(?:i'd like|i would like|i need|i want) you to) {_ACTION}",
         "action (?:item|point)(?= (?:is|for) )|^action item",
         "(?:will be|'ll be) (?:responsible for|in charge of)",
     ),
     implicit_decision=compile_phrases(
-        rf"(?:we{_FUTURE}|let's) {_ADVERBS}{_NOT_AN_ACTION}\S+",
+        rf"(?:we(?:{_FUTURE}|{_OBLIGATION})?|let's) {_ADVERBS}{_CHOICE}",
+        rf"(?:we{_FUTURE}|let's) {_ADVERBS}(?:have(?! to)|make|put|add)",
         "(?:we're|we are) (?:using|having|keeping|making|aiming|targeting|sticking|dropping)",
-        rf"(?:it|{_NAME})(?:{_FUTURE}| has to| must| needs to) {_ADVERBS}(?:be|have|use|include)",
-        rf"we(?:{_OBLIGATION}|) {_ADVERBS}(?:use|keep|choose|include|drop|go for|go with|stick)",
+        rf"(?:it|{_NAME}) (?:must|has to|needs to) {_ADVERBS}(?:be|have|use|include)",
+        "we (?:went|opted) (?:for|with)",
     ),
     implicit_task=compile_phrases(
-        rf"(?:i|you|you two|you guys|he|she|{_NAME})(?:{_FUTURE}|{_OBLIGATION}) {_ADVERBS}"
+        rf"(?:i|you|you two|you guys|he|she|{_NAME})(?:{_FUTURE}|{_OBLIGATION}| gonna) {_ADVERBS}"
         rf"{_NOT_AN_ACTION}\S+",
+        rf"(?:you|{_NAME} to|you (?:can|should|get to)|we {_ADVERBS}(?:have|need) to) {_ACTION}",
+        rf"^(?:try to|{_ACTION})",
         r"(?:i'd like|i would like|i need|i want) (?:\S+ ){1,4}to",
-        "you(?:'re| are) (?:working|looking|doing)",
+        "you(?:'re| are) (?:working|looking|doing)|you (?:do|get to)",
+        r"your (?:\S+ )?(?:task|job|assignment|action)s? (?:is|are)",
+        "(?:for|by) (?:the )?next meeting(?!.*(?:not|n't|never|nobody))",
     ),
     question=compile_phrases(
         rf"^(?:(?:now|then) )?(?:{_AUXILIARY}|what|who|why|how|which|where)",
@@ -136,9 +144,9 @@ ENGLISH = LanguageRules(
     veto_before_cue=compile_phrases(
         r"not|\S+n't|cannot|never|nobody|nothing|none|neither|no(?! (?:i|we|let's)\b)",
         "think|thought|hope|wish|doubt|wonder|assume|believe|suggest|propose|recommend|pretend",
-        "would|could|should|once|when|until|before|after$|^say|almost|nearly|claims?|rumou?r",
+        "would|could|should|once|when|until|before|(?:after|what)$|^say|almost|nearly|claims?|rumou?r",
     ),
     veto_after_cue=compile_phrases(
-        "^(?:(?:on|to) )?(?:nothing|none|neither|nobody|no one)", "^(?:yet|later|no)"
+        "^(?:(?:on|to) )?(?:nothing|none|neither|nobody|no one)", "^(?:yet|later|no|(?:on|upon)$)", r"^(?:an? |the )?(?:\S+ )?(?:lunch|coffee|break|walk)$"
     ),
 )
