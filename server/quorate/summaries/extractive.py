@@ -1,5 +1,6 @@
 """The extractive engine: every output line is a clause of the transcript."""
 
+import math
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
@@ -68,20 +69,19 @@ class ExtractiveSummariser:
         rules = RULES_BY_LANGUAGE[language]
         clauses = split_clauses(segments, rules)
         cues = [find_cues(clause, rules) for clause in clauses]
-        scores: list[dict[Target, float]]
+        scores: list[dict[Target, float]] = [
+            {"summary": centrality, "decision": centrality, "task": centrality}
+            for centrality in compute_centralities(clauses)
+        ]
         if language == "en":
-            scores = [
-                {
-                    target: predict_probability(features, weights)
-                    for target, weights in self._english_weights.items()
-                }
-                for features in extract_features(clauses, cues)
-            ]
-        else:
-            scores = [
-                {"summary": centrality, "decision": centrality, "task": centrality}
-                for centrality in compute_centralities(clauses)
-            ]
+            weights = self._english_weights
+            rows = extract_features(clauses, cues)
+            for clause, features, score in zip(clauses, rows, scores, strict=True):
+                score["decision"] = predict_probability(features, weights["decision"])
+                score["task"] = predict_probability(features, weights["task"])
+                # The classifier and centrality both grow with length; the divisor offsets that.
+                score["summary"] *= predict_probability(features, weights["summary"])
+                score["summary"] /= math.sqrt(len(clause.words))
         return [_Candidate(*fields) for fields in zip(clauses, cues, scores, strict=True)]
 
 

@@ -72,7 +72,8 @@ ENGLISH = LanguageRules(
     ),
     clause_start=compile_phrases(
         rf"(?:i|we|he|she|they)(?:'[a-z]+)?|you'[a-z]+|you {_AUXILIARY}",
-        "(?:it|that|there)'(?:s|ll)|let's|let us|please|okay|maybe|perhaps|suppose|action item",
+        "(?:it|that|there)'(?:s|ll)|let's|let us|please|okay|suppose|action item",
+        r"(?:maybe|perhaps) \S+|(?:the|our) decision (?:is|was)|(?:first|next) (?:item )?is",
         rf"(?:it|there|this) {_AUXILIARY}",
         rf"(?:(?:what|who|when|where|why|how) )?{_AUXILIARY} (?:i|we|he|she|they)",
         r"(?:do|did|can|could|would|will|are) you|what if|(?:who|what) (?:will|is)",
@@ -147,6 +148,8 @@ ENGLISH = LanguageRules(
         "would|could|should|once|when|until|before|(?:after|what)$|^say|almost|nearly|claims?|rumou?r",
     ),
     veto_after_cue=compile_phrases(
-        "^(?:(?:on|to) )?(?:nothing|none|neither|nobody|no one)", "^(?:yet|later|no|(?:on|upon)$)", r"^(?:an? |the )?(?:\S+ )?(?:lunch|coffee|break|walk)$"
+        "^(?:(?:on|to) )?(?:nothing|none|neither|nobody|no one)",
+        "^(?:yet|later|no|(?:on|upon)$)",
+        r"^(?:an? |the )?(?:\S+ )?(?:lunch|coffee|break|walk)$",
     ),
 )
