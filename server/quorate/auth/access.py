@@ -21,12 +21,27 @@ def decode_session_id(access_token: str) -> str:
     return str(decode_token(access_token, ACCESS_AUDIENCE)["sid"])
 
 
-async def _get_session_id(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
-) -> str:
-    if credentials is None:
+def require_session_id(access_token: str | None) -> str:
+    if access_token is None:
         raise UnauthorisedError("invalid_token", "The Authorization header has no bearer token.")
-    return decode_session_id(credentials.credentials)
+    return decode_session_id(access_token)
+
+
+def build_session_ended_error() -> UnauthorisedError:
+    return UnauthorisedError("session_ended", "The session has ended.")
+
+
+async def _get_bearer_token(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
+) -> str | None:
+    return credentials.credentials if credentials else None
+
+
+BearerToken = Annotated[str | None, Depends(_get_bearer_token)]
+
+
+async def _get_session_id(access_token: BearerToken) -> str:
+    return require_session_id(access_token)
 
 
 # The session that the bearer token names. Only `authenticate_session` shows that it is still open.
@@ -50,7 +65,7 @@ def authenticate_session(session: Session, session_id: str) -> Member:
         .options(joinedload(Member.organisation, innerjoin=True))
     )
     if member is None:
-        raise UnauthorisedError("session_ended", "The session has ended.")
+        raise build_session_ended_error()
     return member
 
 

@@ -1,6 +1,7 @@
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
+from quorate.audit.subject import Subject, SubjectType
 from quorate.core.errors import ForbiddenError, InvalidFieldError
 from quorate.core.lookup import get_referenced_record
 from quorate.members.models import Member
@@ -8,6 +9,10 @@ from quorate.members.models import Member
 
 def select_visible_members(member: Member) -> Select[Member]:
     return select(Member).where(Member.org_id == member.org_id)
+
+
+def build_member_subject(member: Member) -> Subject:
+    return Subject(SubjectType.MEMBER, member.id, member.org_id, member.name)
 
 
 def require_organiser(member: Member) -> None:

@@ -1,4 +1,6 @@
+from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
@@ -27,7 +29,11 @@ class Locale(StrEnum):
 
 class Member(Record):
     __tablename__ = "members"
-    __table_args__ = (UniqueConstraint("org_id", "email"), Index(None, "org_id", "normalised_name"))
+    __table_args__ = (
+        UniqueConstraint("org_id", "email"),
+        UniqueConstraint("invited_by_id", "idempotency_key"),
+        Index(None, "org_id", "normalised_name"),
+    )
 
     org_id: Mapped[Id] = mapped_column(ForeignKey("organisations.id"))
     auth_uid: Mapped[Id] = mapped_column(unique=True, default=generate_id)
@@ -41,6 +47,17 @@ class Member(Record):
     active: Mapped[bool] = mapped_column(default=True)
     password_hash: Mapped[str | None] = mapped_column(String(200))
     """Null until the invitation is accepted."""
+    invited_by_id: Mapped[Id | None] = mapped_column(ForeignKey("members.id"))
+    idempotency_key: Mapped[UUID | None]
+
+    totp_secret: Mapped[str | None] = mapped_column(String(200))
+    """Encrypted. Null unless 2FA is on."""
+    pending_totp_secret: Mapped[str | None] = mapped_column(String(200))
+    """Encrypted. It becomes `totp_secret` when a code confirms it."""
+    last_totp_timecode: Mapped[int] = mapped_column(default=0)
+    """The time step of the last accepted code. Codes up to that step are refused."""
+    otp_failure_count: Mapped[int] = mapped_column(default=0)
+    locked_until: Mapped[datetime | None]
 
     organisation: Mapped[Organisation] = relationship(lazy="raise")
 
@@ -57,6 +74,18 @@ class Member(Record):
     def is_organiser(self) -> bool:
         """Admins have every permission of organisers."""
         return self.role != Role.MEMBER
+
+    @property
+    def invitation_pending(self) -> bool:
+        return self.password_hash is None
+
+    @property
+    def two_factor_enabled(self) -> bool:
+        return self.totp_secret is not None
+
+    @property
+    def must_set_up_two_factor(self) -> bool:
+        return self.organisation.require_2fa and not self.two_factor_enabled
 
     def get_time_zone(self, requested_name: str | None = None) -> ZoneInfo:
         """Return the request's `timeZone`, or else the last zone that the member reported."""

@@ -1,6 +1,36 @@
-from quorate.core.schemas import Omittable, RequestBody, Schema, TimeZoneName
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, StringConstraints
+
+from quorate.core.idempotency import CreateBody
+from quorate.core.pagination import Page, PageQuery
+from quorate.core.schemas import (
+    Omittable,
+    RequestBody,
+    Schema,
+    TimeZoneName,
+    Title,
+    build_field_error,
+)
 from quorate.members.models import Locale, Role
 from quorate.organisations.schemas import OrganisationDetail
+
+
+def _normalise_email(email: str) -> str:
+    try:
+        # test_environment admits the .test domain and makes no DNS query.
+        address = validate_email(email, test_environment=True, allow_smtputf8=False)
+    except EmailNotValidError as error:
+        raise build_field_error("invalid_email", "Expected an e-mail address") from error
+    return str(address.ascii_email).lower()
+
+
+Email = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=254),
+    AfterValidator(_normalise_email),
+]
 
 
 class MemberReference(Schema):
@@ -11,12 +41,46 @@ class MemberReference(Schema):
     active: bool
 
 
+class MemberDetail(MemberReference):
+    email: str
+    role: Role
+    invitation_pending: bool | None
+    """Null unless the caller is an admin."""
+    two_factor_enabled: bool | None
+    """Null unless the caller is an admin."""
+
+
+class MemberQuery(PageQuery):
+    q: Annotated[str, StringConstraints(max_length=200)] = ""
+    """Words that the name or the e-mail address contains."""
+    active: bool | None = None
+
+
+class MemberPage(Page[MemberDetail]):
+    total_count: int
+
+
+class MemberInvitation(CreateBody):
+    name: Title
+    email: Email
+    role: Role
+    locale: Locale | None = None
+    """The language of the invitation mail; by default the caller's."""
+
+
+class MemberUpdate(RequestBody):
+    name: Omittable[Title] = None
+    role: Omittable[Role] = None
+    active: Omittable[bool] = None
+
+
 class Me(MemberReference):
     org_id: str
     email: str
     role: Role
     locale: Locale
     time_zone: str
+    two_factor_enabled: bool
     organisation: OrganisationDetail
 
 

@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from quorate.core.schemas import Schema
+from quorate.core.schemas import Omittable, RequestBody, Schema, Title
 
 
 class OrganisationDetail(Schema):
@@ -10,3 +10,10 @@ class OrganisationDetail(Schema):
     ai_enabled: bool
     require_2fa: bool = Field(alias="require2fa")
     mask_screens: bool
+
+
+class OrganisationUpdate(RequestBody):
+    name: Omittable[Title] = None
+    ai_enabled: Omittable[bool] = None
+    require_2fa: Omittable[bool] = Field(default=None, alias="require2fa")
+    mask_screens: Omittable[bool] = None
