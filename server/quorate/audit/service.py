@@ -1,10 +1,10 @@
 """`record_change`: the one call with which a service reports what it changed."""
 
+import re
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from typing import Any
 
-from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
 from sqlalchemy.orm import Session
 
@@ -42,6 +42,11 @@ def get_initial_values(record: object, *names: str) -> dict[str, FieldChange]:
     return {name: FieldChange(None, getattr(record, name)) for name in names}
 
 
+def _convert_to_camel_case(name: str) -> str:
+    """Pydantic's converter would give `require2Fa` for the API's `require2fa`."""
+    return re.sub("_(.)", lambda match: match[1].upper(), name)
+
+
 def record_change(
     session: Session,
     actor: Member | None,
@@ -66,7 +71,7 @@ def record_change(
             subject_title=subject.title,
             action=action,
             changes={
-                to_camel(name): to_jsonable_python(change)
+                _convert_to_camel_case(name): to_jsonable_python(change)
                 for name, change in (changes or {}).items()
             },
         )

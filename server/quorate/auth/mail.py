@@ -26,8 +26,7 @@ DETAILS_BY_LOCALE = {
     "Or open this link on your phone:\n{link}",
     Locale.HI: "कोड: {code}\nसंगठन कोड: {org_code}\nई-मेल: {email}\n\n"
     "या अपने फ़ोन पर यह लिंक खोलें:\n{link}",
-    Locale.TE: "కోడ్: {code}\nసంస్థ కోడ్: {org_code}\nఇ-మెయిల్: {email}\n\n"
-    "లేదా మీ ఫోన్‌లో ఈ లింక్‌ను తెరవండి:\n{link}",
+    Locale.TE: "కోడ్: {code}\nసంస్థ కోడ్: {org_code}\nఇ-మెయిల్: {email}\n\nలేదా మీ ఫోన్‌లో ఈ లింక్‌ను తెరవండి:\n{link}",
     Locale.KN: "ಕೋಡ್: {code}\nಸಂಸ್ಥೆಯ ಕೋಡ್: {org_code}\nಇ-ಮೇಲ್: {email}\n\n"
     "ಅಥವಾ ನಿಮ್ಮ ಫೋನ್‌ನಲ್ಲಿ ಈ ಲಿಂಕ್ ತೆರೆಯಿರಿ:\n{link}",
     Locale.ES: "Código: {code}\nCódigo de la organización: {org_code}\nCorreo: {email}\n\n"

@@ -17,6 +17,54 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.meUpdate,
       }),
     }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/members`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          q: queryArg.q,
+          active: queryArg.active,
+        },
+      }),
+    }),
+    inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members`,
+        method: "POST",
+        body: queryArg.memberInvitation,
+      }),
+    }),
+    getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.memberUpdate,
+      }),
+    }),
+    resendInvitation: build.mutation<
+      ResendInvitationApiResponse,
+      ResendInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/resend-invitation`,
+        method: "POST",
+      }),
+    }),
+    resetMemberTwoFactor: build.mutation<
+      ResetMemberTwoFactorApiResponse,
+      ResetMemberTwoFactorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/reset-2fa`,
+        method: "POST",
+      }),
+    }),
     listNotifications: build.query<
       ListNotificationsApiResponse,
       ListNotificationsApiArg
@@ -114,6 +162,41 @@ export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   meUpdate: MeUpdate;
 };
+export type ListMembersApiResponse =
+  /** status 200 Successful Response */ MemberPage;
+export type ListMembersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** Words that the name or the e-mail address contains. */
+  q?: string;
+  active?: boolean | null;
+};
+export type InviteMemberApiResponse =
+  /** status 201 Successful Response */ MemberDetail;
+export type InviteMemberApiArg = {
+  memberInvitation: MemberInvitation;
+};
+export type GetMemberApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type GetMemberApiArg = {
+  id: string;
+};
+export type UpdateMemberApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type UpdateMemberApiArg = {
+  id: string;
+  memberUpdate: MemberUpdate;
+};
+export type ResendInvitationApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type ResendInvitationApiArg = {
+  id: string;
+};
+export type ResetMemberTwoFactorApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type ResetMemberTwoFactorApiArg = {
+  id: string;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -206,11 +289,41 @@ export type Me = {
   role: Role;
   locale: Locale;
   timeZone: string;
+  twoFactorEnabled: boolean;
   organisation: OrganisationDetail;
 };
 export type MeUpdate = {
   locale?: Locale;
   timeZone?: string;
+};
+export type MemberDetail = {
+  id: string;
+  name: string;
+  active: boolean;
+  email: string;
+  role: Role;
+  /** Null unless the caller is an admin. */
+  invitationPending: boolean | null;
+  /** Null unless the caller is an admin. */
+  twoFactorEnabled: boolean | null;
+};
+export type MemberPage = {
+  items: MemberDetail[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type MemberInvitation = {
+  idempotencyKey?: string | null;
+  name: string;
+  email: string;
+  role: Role;
+  /** The language of the invitation mail; by default the caller's. */
+  locale?: Locale | null;
+};
+export type MemberUpdate = {
+  name?: string;
+  role?: Role;
+  active?: boolean;
 };
 export type NotificationKind =
   | "invite"

@@ -46,6 +46,21 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_0900_bin",
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.String(length=64), nullable=False),
+        sa.Column("attempt_timestamps", sa.JSON(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "search_documents",
         sa.Column("org_id", sa.String(length=32), nullable=False),
         sa.Column(
@@ -154,9 +169,24 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.String(length=64), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.String(length=200), nullable=True),
+        sa.Column("invited_by_id", sa.String(length=32), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column("totp_secret", sa.String(length=200), nullable=True),
+        sa.Column("pending_totp_secret", sa.String(length=200), nullable=True),
+        sa.Column("last_totp_timecode", sa.Integer(), nullable=False),
+        sa.Column("otp_failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invited_by_id"], ["members.id"], name=op.f("fk_members_invited_by_id")
+        ),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_members_org_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("auth_uid", name=op.f("uq_members_auth_uid")),
+        sa.UniqueConstraint(
+            "invited_by_id",
+            "idempotency_key",
+            name=op.f("uq_members_invited_by_id_idempotency_key"),
+        ),
         sa.UniqueConstraint("org_id", "email", name=op.f("uq_members_org_id_email")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
@@ -166,6 +196,24 @@ def upgrade() -> None:
         "members",
         ["org_id", "normalised_name"],
         unique=False,
+    )
+    op.create_table(
+        "account_codes",
+        sa.Column("member_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("invitation", "reset", name="codepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_account_codes_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "purpose"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
     )
     op.create_table(
         "audit_events",
@@ -212,6 +260,7 @@ def upgrade() -> None:
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("member_id", sa.String(length=32), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_auth_sessions_member_id")
         ),
@@ -333,6 +382,17 @@ def upgrade() -> None:
         "notifications",
         ["member_id", "read"],
         unique=False,
+    )
+    op.create_table(
+        "recovery_codes",
+        sa.Column("member_id", sa.String(length=32), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_recovery_codes_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "code_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
     )
     op.create_table(
         "agenda_items",
