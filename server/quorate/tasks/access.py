@@ -1,7 +1,9 @@
 from sqlalchemy import Select, select, union_all
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import Session, aliased
 
 from quorate.audit.subject import Subject, SubjectType
+from quorate.core.errors import ConflictError
+from quorate.core.lookup import get_record
 from quorate.members.models import Member
 from quorate.tasks.models import Task
 
@@ -26,8 +28,36 @@ def select_visible_tasks(member: Member) -> Select[Task]:
     )
 
 
-def build_task_subject(task: Task) -> Subject:
-    viewer_ids = select(_GRANTS.c.member_id).where(
+def select_task_viewer_ids(task: Task) -> Select[str]:
+    """Select the members who see `task` through a role on it or on its parent."""
+    return select(_GRANTS.c.member_id).where(
         _GRANTS.c.record_id == task.id, _GRANTS.c.member_id.is_not(None)
     )
-    return Subject(SubjectType.TASK, task.id, task.org_id, task.title, viewer_ids)
+
+
+def build_task_subject(task: Task) -> Subject:
+    return Subject(SubjectType.TASK, task.id, task.org_id, task.title, select_task_viewer_ids(task))
+
+
+def can_add_subtask(member: Member, parent: Task) -> bool:
+    return member.is_organiser or member.id == parent.assignee_id
+
+
+def can_edit_task(member: Member, task: Task, parent: Task | None) -> bool:
+    if member.is_organiser:
+        return True
+    return parent is not None and member.id == parent.assignee_id == task.created_by_id
+
+
+def lock_task(session: Session, member: Member, task_id: str) -> tuple[Task, Task | None]:
+    """Lock a visible task and return it with its parent.
+
+    Every write locks the parent first, so that row serialises the rules that span sub-tasks.
+    """
+    visible_tasks = select_visible_tasks(member)
+    parent_id = get_record(session, visible_tasks, task_id).parent_task_id
+    parent = get_record(session, select(Task), parent_id, lock=True) if parent_id else None
+    task = get_record(session, visible_tasks, task_id, lock=True)
+    if task.parent_task_id != parent_id:
+        raise ConflictError("task_changed", "parentTaskId changed during the request; retry.")
+    return task, parent

@@ -42,6 +42,10 @@ class Task(CreatedRecord):
         ForeignKey("meetings.id", ondelete="SET NULL"), index=True
     )
     parent_task_id: Mapped[Id | None] = mapped_column(ForeignKey("tasks.id"), index=True)
+    summary_item_id: Mapped[Id | None] = mapped_column(
+        ForeignKey("summary_items.id", ondelete="SET NULL"), unique=True
+    )
+    """The proposal of a recording's summary that this task confirms."""
     title: Mapped[str] = mapped_column(String(200))
     description: Mapped[str] = mapped_column(Text, default="")
     assignee_id: Mapped[Id] = mapped_column(ForeignKey("members.id"))
@@ -55,6 +59,10 @@ class Task(CreatedRecord):
     finished_at: Mapped[datetime | None]
     """Set while the status is done or cancelled."""
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)
+
+    @property
+    def is_finished(self) -> bool:
+        return self.status not in UNFINISHED_STATUSES
 
 
 class Comment(CreatedRecord):
