@@ -17,13 +17,17 @@ from quorate.events.router import router as events_router
 from quorate.health.router import router as health_router
 from quorate.members.router import router as members_router
 from quorate.notifications.router import router as notifications_router
+from quorate.reassignment.router import router as reassignment_router
 from quorate.risks.router import router as risks_router
 from quorate.search.router import router as search_router
+from quorate.tasks.router import router as tasks_router
 
 ROUTERS = [
     events_router,
     health_router,
     members_router,
+    tasks_router,
+    reassignment_router,
     notifications_router,
     risks_router,
     search_router,

@@ -65,6 +65,84 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          filter: queryArg.filter,
+          sort: queryArg.sort,
+          includeFinished: queryArg.includeFinished,
+          meetingId: queryArg.meetingId,
+          status: queryArg.status,
+          priority: queryArg.priority,
+          from: queryArg["from"],
+          to: queryArg.to,
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
+    createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        method: "POST",
+        body: queryArg.taskCreate,
+      }),
+    }),
+    getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+      }),
+    }),
+    updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+        method: "PATCH",
+        body: queryArg.taskUpdate,
+      }),
+    }),
+    transitionTask: build.mutation<
+      TransitionTaskApiResponse,
+      TransitionTaskApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/transitions`,
+        method: "POST",
+        body: queryArg.taskTransition,
+      }),
+    }),
+    listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/comments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createComment: build.mutation<
+      CreateCommentApiResponse,
+      CreateCommentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/comments`,
+        method: "POST",
+        body: queryArg.commentCreate,
+      }),
+    }),
+    getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/open-work`,
+      }),
+    }),
+    reassignWork: build.mutation<ReassignWorkApiResponse, ReassignWorkApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/reassign-work`,
+        method: "POST",
+        body: queryArg.reassignment,
+      }),
+    }),
     listNotifications: build.query<
       ListNotificationsApiResponse,
       ListNotificationsApiArg
@@ -197,6 +275,67 @@ export type ResetMemberTwoFactorApiResponse =
 export type ResetMemberTwoFactorApiArg = {
   id: string;
 };
+export type ListTasksApiResponse =
+  /** status 200 Successful Response */ TaskPage;
+export type ListTasksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  filter?: TaskFilter;
+  sort?: TaskSort;
+  includeFinished?: boolean;
+  meetingId?: string | null;
+  status?: TaskStatus | null;
+  priority?: TaskPriority | null;
+  from?: string | null;
+  to?: string | null;
+  timeZone?: string | null;
+};
+export type CreateTaskApiResponse =
+  /** status 201 Successful Response */ TaskDetail;
+export type CreateTaskApiArg = {
+  taskCreate: TaskCreate;
+};
+export type GetTaskApiResponse =
+  /** status 200 Successful Response */ TaskDetail;
+export type GetTaskApiArg = {
+  taskId: string;
+};
+export type UpdateTaskApiResponse =
+  /** status 200 Successful Response */ TaskDetail;
+export type UpdateTaskApiArg = {
+  taskId: string;
+  taskUpdate: TaskUpdate;
+};
+export type TransitionTaskApiResponse =
+  /** status 200 Successful Response */ TaskDetail;
+export type TransitionTaskApiArg = {
+  taskId: string;
+  taskTransition: TaskTransition;
+};
+export type ListCommentsApiResponse =
+  /** status 200 Successful Response */ CommentPage;
+export type ListCommentsApiArg = {
+  taskId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateCommentApiResponse =
+  /** status 201 Successful Response */ CommentDetail;
+export type CreateCommentApiArg = {
+  taskId: string;
+  commentCreate: CommentCreate;
+};
+export type GetOpenWorkApiResponse =
+  /** status 200 Successful Response */ OpenWork;
+export type GetOpenWorkApiArg = {
+  memberId: string;
+};
+export type ReassignWorkApiResponse =
+  /** status 200 Successful Response */ ReassignmentResult;
+export type ReassignWorkApiArg = {
+  memberId: string;
+  reassignment: Reassignment;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -325,6 +464,134 @@ export type MemberUpdate = {
   role?: Role;
   active?: boolean;
 };
+export type TaskStatus =
+  "open" | "in_progress" | "in_review" | "done" | "cancelled";
+export type TaskPriority = "low" | "medium" | "high" | "critical";
+export type MemberReference = {
+  id: string;
+  name: string;
+  active: boolean;
+};
+export type TaskAction =
+  "start" | "submit" | "complete" | "approve" | "return" | "cancel" | "reopen";
+export type TaskSummary = {
+  id: string;
+  orgId: string;
+  title: string;
+  status: TaskStatus;
+  priority: TaskPriority;
+  dueDate: string;
+  assigneeId: string;
+  assignee: MemberReference;
+  reviewerId: string | null;
+  reviewer: MemberReference | null;
+  meetingId: string | null;
+  /** Null when the caller may not see the meeting. */
+  meetingTitle: string | null;
+  parentTaskId: string | null;
+  /** Null when the caller may not see the parent. */
+  parentTaskTitle: string | null;
+  /** Cancelled sub-tasks are not counted. */
+  subtaskCount: number;
+  doneSubtaskCount: number;
+  commentCount: number;
+  attachmentCount: number;
+  allowedActions: TaskAction[];
+  updatedAt: string;
+};
+export type TaskPage = {
+  items: TaskSummary[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type TaskFilter = "mine" | "review" | "overdue" | "upcoming" | "all";
+export type TaskSort = "dueDate" | "priority";
+export type TaskDetail = {
+  id: string;
+  orgId: string;
+  title: string;
+  status: TaskStatus;
+  priority: TaskPriority;
+  dueDate: string;
+  assigneeId: string;
+  assignee: MemberReference;
+  reviewerId: string | null;
+  reviewer: MemberReference | null;
+  meetingId: string | null;
+  /** Null when the caller may not see the meeting. */
+  meetingTitle: string | null;
+  parentTaskId: string | null;
+  /** Null when the caller may not see the parent. */
+  parentTaskTitle: string | null;
+  /** Cancelled sub-tasks are not counted. */
+  subtaskCount: number;
+  doneSubtaskCount: number;
+  commentCount: number;
+  attachmentCount: number;
+  allowedActions: TaskAction[];
+  updatedAt: string;
+  description: string;
+  createdAt: string;
+  subtasks: TaskSummary[];
+  canEdit: boolean;
+  canAddSubtask: boolean;
+};
+export type TaskCreate = {
+  idempotencyKey?: string | null;
+  title: string;
+  description?: string;
+  assigneeId: string;
+  reviewerId?: string | null;
+  dueDate: string;
+  priority: TaskPriority;
+  meetingId?: string | null;
+  parentTaskId?: string | null;
+  /** A proposed task to confirm. A repeat answers with the task that confirmed it. */
+  summaryItemId?: string | null;
+};
+export type TaskUpdate = {
+  title?: string;
+  description?: string;
+  assigneeId?: string;
+  reviewerId?: string | null;
+  dueDate?: string;
+  priority?: TaskPriority;
+  meetingId?: string | null;
+  parentTaskId?: string | null;
+};
+export type TaskTransition = {
+  action: TaskAction;
+  comment?: string | null;
+};
+export type CommentDetail = {
+  id: string;
+  taskId: string;
+  authorId: string;
+  author: MemberReference;
+  body: string;
+  createdAt: string;
+};
+export type CommentPage = {
+  items: CommentDetail[];
+  nextCursor: string | null;
+};
+export type CommentCreate = {
+  idempotencyKey?: string | null;
+  body: string;
+};
+export type OpenWork = {
+  taskCount: number;
+  reviewCount: number;
+  riskCount: number;
+};
+export type ReassignmentResult = {
+  remainingWork: OpenWork;
+  /** The batch was full: repeat the request. If false, the successor cannot take the rest. */
+  hasMore: boolean;
+};
+export type Reassignment = {
+  successorId: string;
+};
 export type NotificationKind =
   | "invite"
   | "rescheduled"
@@ -361,11 +628,6 @@ export type NotificationPage = {
 };
 export type RiskLevel = "low" | "medium" | "high" | "critical";
 export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
-export type MemberReference = {
-  id: string;
-  name: string;
-  active: boolean;
-};
 export type RiskRow = {
   id: string;
   title: string;
@@ -448,9 +710,6 @@ export type DecisionHit = {
   meetingId: string;
   meetingTitle: string;
 };
-export type TaskStatus =
-  "open" | "in_progress" | "in_review" | "done" | "cancelled";
-export type TaskPriority = "low" | "medium" | "high" | "critical";
 export type TaskHit = {
   id: string;
   title: string;

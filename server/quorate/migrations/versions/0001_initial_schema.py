@@ -629,12 +629,81 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_risks_owner_id"), "risks", ["owner_id"], unique=False)
     op.create_table(
+        "summary_items",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("recording_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "summary",
+                "discussion_point",
+                "decision",
+                "task",
+                name="summaryitemkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.String(length=2000), nullable=False),
+        sa.Column("start_sec", sa.Double(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "proposed",
+                "confirmed",
+                "dismissed",
+                name="summaryitemstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["recording_id"],
+            ["recordings.id"],
+            name=op.f("fk_summary_items_recording_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(
+        op.f("ix_summary_items_recording_id"), "summary_items", ["recording_id"], unique=False
+    )
+    op.create_table(
+        "transcript_segments",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("recording_id", sa.String(length=32), nullable=False),
+        sa.Column("start_sec", sa.Double(), nullable=False),
+        sa.Column("text", sa.String(length=4000), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recording_id"],
+            ["recordings.id"],
+            name=op.f("fk_transcript_segments_recording_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(
+        op.f("ix_transcript_segments_recording_id"),
+        "transcript_segments",
+        ["recording_id"],
+        unique=False,
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("org_id", sa.String(length=32), nullable=False),
         sa.Column("meeting_id", sa.String(length=32), nullable=True),
         sa.Column("parent_task_id", sa.String(length=32), nullable=True),
+        sa.Column("summary_item_id", sa.String(length=32), nullable=True),
         sa.Column("title", sa.String(length=200), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("assignee_id", sa.String(length=32), nullable=False),
@@ -689,10 +758,17 @@ def upgrade() -> None:
             ["parent_task_id"], ["tasks.id"], name=op.f("fk_tasks_parent_task_id")
         ),
         sa.ForeignKeyConstraint(["reviewer_id"], ["members.id"], name=op.f("fk_tasks_reviewer_id")),
+        sa.ForeignKeyConstraint(
+            ["summary_item_id"],
+            ["summary_items.id"],
+            name=op.f("fk_tasks_summary_item_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint(
             "created_by_id", "idempotency_key", name=op.f("uq_tasks_created_by_id_idempotency_key")
         ),
+        sa.UniqueConstraint("summary_item_id", name=op.f("uq_tasks_summary_item_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
     )
@@ -778,72 +854,4 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("task_id", "due_date", "member_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_table(
-        "summary_items",
-        sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("recording_id", sa.String(length=32), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "summary",
-                "discussion_point",
-                "decision",
-                "task",
-                name="summaryitemkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("text", sa.String(length=2000), nullable=False),
-        sa.Column("start_sec", sa.Double(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "proposed",
-                "confirmed",
-                "dismissed",
-                name="summaryitemstate",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.ForeignKeyConstraint(
-            ["recording_id"],
-            ["recordings.id"],
-            name=op.f("fk_summary_items_recording_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_index(
-        op.f("ix_summary_items_recording_id"), "summary_items", ["recording_id"], unique=False
-    )
-    op.create_table(
-        "transcript_segments",
-        sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("recording_id", sa.String(length=32), nullable=False),
-        sa.Column("start_sec", sa.Double(), nullable=False),
-        sa.Column("text", sa.String(length=4000), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["recording_id"],
-            ["recordings.id"],
-            name=op.f("fk_transcript_segments_recording_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_index(
-        op.f("ix_transcript_segments_recording_id"),
-        "transcript_segments",
-        ["recording_id"],
-        unique=False,
     )
