@@ -1,0 +1,148 @@
+"""Construction of meeting responses, with a constant number of queries."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session, contains_eager
+
+from quorate.core.pagination import count_rows
+from quorate.meetings.access import select_visible_meeting_ids, select_visible_meetings
+from quorate.meetings.actions import list_allowed_actions
+from quorate.meetings.hierarchy import select_connected_meetings
+from quorate.meetings.links import VENDOR_BY_HOST, parse_host
+from quorate.meetings.models import AgendaItem, Meeting, Participant
+from quorate.meetings.schemas import (
+    MeetingBase,
+    MeetingDetail,
+    MeetingHeader,
+    MeetingListItem,
+    MeetingParticipant,
+    MeetingReference,
+)
+from quorate.members.models import Member
+from quorate.members.schemas import MemberReference
+
+PARTICIPANT_PREVIEW_SIZE = 3
+
+
+def load_meeting_references(
+    session: Session, viewer: Member, meeting_ids: Iterable[str | None]
+) -> dict[str, MeetingReference]:
+    """Return those of `meeting_ids` that `viewer` may see, by id."""
+    rows = session.execute(
+        select_visible_meetings(viewer)
+        .with_only_columns(Meeting.id, Meeting.title)
+        .where(Meeting.id.in_({meeting_id for meeting_id in meeting_ids if meeting_id}))
+    )
+    return {row.id: MeetingReference.model_validate(row) for row in rows}
+
+
+def _build_base(
+    viewer: Member, meeting: Meeting, parents: dict[str, MeetingReference]
+) -> MeetingBase:
+    parent = parents.get(meeting.parent_id) if meeting.parent_id else None
+    host = parse_host(meeting.link) if meeting.link else None
+    return MeetingBase(
+        **dict(MeetingHeader.model_validate(meeting)),
+        link=meeting.link,
+        link_kind=meeting.link_kind,
+        link_host=host,
+        link_vendor=VENDOR_BY_HOST.get(host) if host else None,
+        parent_id=parent.id if parent else None,
+        parent=parent,
+        allowed_actions=list_allowed_actions(viewer, meeting),
+    )
+
+
+def _load_participant_previews(
+    session: Session, viewer: Member, meeting_ids: list[str]
+) -> dict[str, list[MemberReference]]:
+    """Return the first participants of each meeting by name, with `viewer` last."""
+    position = func.row_number().over(
+        partition_by=Participant.meeting_id,
+        order_by=(Member.id == viewer.id, Member.normalised_name, Member.id),
+    )
+    ranked = (
+        select(Participant.meeting_id, Member.id, Member.name, Member.active)
+        .add_columns(position.label("position"))
+        .join(Participant.member)
+        .where(Participant.meeting_id.in_(meeting_ids))
+        .subquery()
+    )
+    previews = defaultdict(list)
+    for row in session.execute(
+        select(ranked)
+        .where(ranked.c.position <= PARTICIPANT_PREVIEW_SIZE)
+        .order_by(ranked.c.position)
+    ):
+        previews[row.meeting_id].append(MemberReference.model_validate(row))
+    return previews
+
+
+def _count_by_meeting(
+    session: Session, model: type[AgendaItem | Participant], meeting_ids: list[str]
+) -> dict[str, int]:
+    statement = (
+        select(model.meeting_id, func.count())
+        .where(model.meeting_id.in_(meeting_ids))
+        .group_by(model.meeting_id)
+    )
+    return dict(session.execute(statement).all())
+
+
+def build_meeting_rows(
+    session: Session, viewer: Member, meetings: Sequence[Meeting]
+) -> list[MeetingListItem]:
+    """Return `meetings`, which `viewer` may see, as list rows in the same order."""
+    if not meetings:
+        return []
+    meeting_ids = [meeting.id for meeting in meetings]
+    parents = load_meeting_references(session, viewer, (meeting.parent_id for meeting in meetings))
+    previews = _load_participant_previews(session, viewer, meeting_ids)
+    participant_counts = _count_by_meeting(session, Participant, meeting_ids)
+    agenda_counts = _count_by_meeting(session, AgendaItem, meeting_ids)
+    return [
+        MeetingListItem(
+            **dict(_build_base(viewer, meeting, parents)),
+            participant_preview=previews.get(meeting.id, []),
+            participant_count=participant_counts.get(meeting.id, 0),
+            agenda_count=agenda_counts.get(meeting.id, 0),
+        )
+        for meeting in meetings
+    ]
+
+
+def load_agenda(session: Session, meeting: Meeting) -> list[str]:
+    statement = select(AgendaItem.text).filter_by(meeting_id=meeting.id).order_by(AgendaItem.order)
+    return list(session.scalars(statement))
+
+
+def load_participants(session: Session, meeting: Meeting) -> list[Participant]:
+    """Return the participants with their members: the creator, then the others by name."""
+    statement = (
+        select(Participant)
+        .join(Participant.member)
+        .options(contains_eager(Participant.member))
+        .where(Participant.meeting_id == meeting.id)
+        .order_by(Member.id != meeting.created_by_id, Member.normalised_name, Member.id)
+    )
+    return list(session.scalars(statement))
+
+
+def build_meeting_detail(session: Session, viewer: Member, meeting: Meeting) -> MeetingDetail:
+    parents = load_meeting_references(session, viewer, [meeting.parent_id])
+    connected_meetings = select_connected_meetings(meeting.id).where(
+        Meeting.id != meeting.id, Meeting.id.in_(select_visible_meeting_ids(viewer))
+    )
+    return MeetingDetail(
+        **dict(_build_base(viewer, meeting, parents)),
+        created_by=meeting.created_by_id,
+        agenda=load_agenda(session, meeting),
+        participants=[
+            MeetingParticipant.model_validate(participant)
+            for participant in load_participants(session, meeting)
+        ],
+        minutes_approved_at=meeting.minutes_approved_at,
+        connected_count=count_rows(session, connected_meetings),
+    )
