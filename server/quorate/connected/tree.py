@@ -20,7 +20,7 @@ class TreeNode:
 def _walk_ancestors(nodes: Mapping[str, TreeNode], node: TreeNode) -> Iterator[TreeNode]:
     """Yield `node` and then its ancestors among `nodes`."""
     yield node
-    while node.parent_id in nodes:
+    while node.parent_id and node.parent_id in nodes:
         node = nodes[node.parent_id]
         yield node
 
