@@ -8,13 +8,16 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
 import quorate.models  # noqa: F401 - registers every table
+from quorate.connected.router import router as connected_router
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
 from quorate.core.logs import configure_logging
 from quorate.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from quorate.core.settings import get_settings
+from quorate.decisions.router import router as decisions_router
 from quorate.events.router import router as events_router
 from quorate.health.router import router as health_router
+from quorate.meetings.router import router as meetings_router
 from quorate.members.router import router as members_router
 from quorate.notifications.router import router as notifications_router
 from quorate.reassignment.router import router as reassignment_router
@@ -26,6 +29,9 @@ ROUTERS = [
     events_router,
     health_router,
     members_router,
+    meetings_router,
+    decisions_router,
+    connected_router,
     tasks_router,
     reassignment_router,
     notifications_router,

@@ -1,7 +1,7 @@
 from quorate.core.schemas import Schema
 from quorate.meetings.schemas import MeetingHeader
 from quorate.members.schemas import MemberReference
-from quorate.risks.models import RiskStatus
+from quorate.risks.models import RiskLevel, RiskStatus
 from quorate.tasks.models import TaskStatus
 
 
@@ -22,6 +22,7 @@ class ConnectedRisk(Schema):
     title: str
     status: RiskStatus
     score: int
+    risk_level: RiskLevel
 
 
 class ConnectedMeeting(MeetingHeader):

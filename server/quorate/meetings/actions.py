@@ -1,4 +1,4 @@
-"""What an organiser may do in each state of a meeting. It both guards and fills `allowedActions`."""
+"""What an organiser may do in each state of a meeting: the guards and `allowedActions`."""
 
 from enum import StrEnum
 

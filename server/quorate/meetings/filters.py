@@ -1,6 +1,5 @@
 """Predicates of meeting lists, shared with Home and the dashboard."""
 
-import re
 from datetime import date, datetime
 from enum import StrEnum
 from zoneinfo import ZoneInfo
@@ -10,7 +9,8 @@ from sqlalchemy import ColumnElement, and_, select, true
 from quorate.core.clock import get_day_end, get_day_start
 from quorate.meetings.models import Meeting, MeetingStatus
 from quorate.search.index import split_words
-from quorate.search.models import SearchDocument, SearchSource
+from quorate.search.matching import build_word_predicate
+from quorate.search.models import SearchDocument, SearchGroup, SearchSource
 
 
 class MeetingView(StrEnum):
@@ -47,11 +47,11 @@ def build_range_predicate(
 
 def build_text_predicate(org_id: str, text: str) -> ColumnElement[bool]:
     """Match meetings whose title or agenda contains every word of `text`."""
-    patterns = ["%" + re.sub(r"[%_/]", r"/\g<0>", word) + "%" for word in split_words(text)]
     return Meeting.id.in_(
-        select(SearchDocument.subject_id).where(
+        select(SearchDocument.result_id).where(
             SearchDocument.org_id == org_id,
+            SearchDocument.group == SearchGroup.MEETINGS,
             SearchDocument.source == SearchSource.MEETING,
-            *(SearchDocument.words.like(pattern.encode(), escape="/") for pattern in patterns),
+            *(build_word_predicate(SearchDocument, word) for word in split_words(text)),
         )
     )

@@ -3,16 +3,15 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from quorate.core.date_range import DateRangeQuery
 from quorate.core.idempotency import CreateBody
 from quorate.core.pagination import Page, PageQuery
 from quorate.core.schemas import (
-    CalendarDate,
     Instant,
     Omittable,
     RecordId,
     RequestBody,
     Schema,
-    TimeZoneName,
     Title,
 )
 from quorate.meetings.actions import MeetingAction
@@ -33,8 +32,8 @@ class MeetingCreate(CreateBody):
     title: Title
     start: Instant
     end: Instant
-    agenda: Agenda = []
-    participant_ids: ParticipantIds = []
+    agenda: Agenda = Field(default_factory=list)
+    participant_ids: ParticipantIds = Field(default_factory=list)
     """The creator is a participant whether listed or not."""
     link: Link | None = None
     parent_id: RecordId | None = None
@@ -54,12 +53,9 @@ class AttendanceUpdate(RequestBody):
     attendance: Attendance
 
 
-class MeetingQuery(PageQuery):
+class MeetingQuery(PageQuery, DateRangeQuery):
     view: MeetingView | None = None
     status: MeetingStatus | None = None
-    from_date: Annotated[CalendarDate | None, Field(alias="from")] = None
-    to_date: Annotated[CalendarDate | None, Field(alias="to")] = None
-    time_zone: TimeZoneName | None = None
     q: Annotated[str | None, Field(max_length=200)] = None
     """Words of the title or agenda."""
 

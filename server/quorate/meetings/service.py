@@ -14,6 +14,7 @@ from quorate.audit.service import (
 from quorate.core.clock import get_now
 from quorate.core.errors import InvalidFieldError
 from quorate.core.idempotency import create_once
+from quorate.core.models import generate_id
 from quorate.core.pagination import SortKey, load_page
 from quorate.meetings.access import build_meeting_subject, select_visible_meetings
 from quorate.meetings.actions import MeetingAction, lock_meeting
@@ -75,8 +76,9 @@ def _replace_agenda(
     if agenda == old_agenda:
         return {}
     session.execute(delete(AgendaItem).filter_by(meeting_id=meeting.id))
+    # With their ids set in advance, the rows are inserted by one statement.
     session.add_all(
-        AgendaItem(meeting_id=meeting.id, order=index, text=text)
+        AgendaItem(id=generate_id(), meeting_id=meeting.id, order=index, text=text)
         for index, text in enumerate(agenda)
     )
     return {"agenda": FieldChange(old_agenda or None, agenda)}

@@ -65,6 +65,170 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings`,
+        params: {
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          view: queryArg.view,
+          status: queryArg.status,
+          q: queryArg.q,
+        },
+      }),
+    }),
+    createMeeting: build.mutation<
+      CreateMeetingApiResponse,
+      CreateMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings`,
+        method: "POST",
+        body: queryArg.meetingCreate,
+      }),
+    }),
+    getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMeeting: build.mutation<
+      UpdateMeetingApiResponse,
+      UpdateMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.meetingUpdate,
+      }),
+    }),
+    deleteMeeting: build.mutation<
+      DeleteMeetingApiResponse,
+      DeleteMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    completeMeeting: build.mutation<
+      CompleteMeetingApiResponse,
+      CompleteMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/complete`,
+        method: "POST",
+      }),
+    }),
+    cancelMeeting: build.mutation<
+      CancelMeetingApiResponse,
+      CancelMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    updateAttendance: build.mutation<
+      UpdateAttendanceApiResponse,
+      UpdateAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.memberId))}`,
+        method: "PATCH",
+        body: queryArg.attendanceUpdate,
+      }),
+    }),
+    listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/decisions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createDecision: build.mutation<
+      CreateDecisionApiResponse,
+      CreateDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/decisions`,
+        method: "POST",
+        body: queryArg.outcomeCreate,
+      }),
+    }),
+    updateDecision: build.mutation<
+      UpdateDecisionApiResponse,
+      UpdateDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/decisions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.outcomeUpdate,
+      }),
+    }),
+    deleteDecision: build.mutation<
+      DeleteDecisionApiResponse,
+      DeleteDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/decisions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    listDiscussionPoints: build.query<
+      ListDiscussionPointsApiResponse,
+      ListDiscussionPointsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/discussion-points`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createDiscussionPoint: build.mutation<
+      CreateDiscussionPointApiResponse,
+      CreateDiscussionPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/discussion-points`,
+        method: "POST",
+        body: queryArg.outcomeCreate,
+      }),
+    }),
+    updateDiscussionPoint: build.mutation<
+      UpdateDiscussionPointApiResponse,
+      UpdateDiscussionPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/discussion-points/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.outcomeUpdate,
+      }),
+    }),
+    deleteDiscussionPoint: build.mutation<
+      DeleteDiscussionPointApiResponse,
+      DeleteDiscussionPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/discussion-points/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    getConnectedView: build.query<
+      GetConnectedViewApiResponse,
+      GetConnectedViewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/connected`,
+      }),
+    }),
     listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
       query: (queryArg) => ({
         url: `/tasks`,
@@ -275,6 +439,108 @@ export type ResetMemberTwoFactorApiResponse =
 export type ResetMemberTwoFactorApiArg = {
   id: string;
 };
+export type ListMeetingsApiResponse =
+  /** status 200 Successful Response */ MeetingPage;
+export type ListMeetingsApiArg = {
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  cursor?: string | null;
+  limit?: number;
+  view?: MeetingView | null;
+  status?: MeetingStatus | null;
+  /** Words of the title or agenda. */
+  q?: string | null;
+};
+export type CreateMeetingApiResponse =
+  /** status 201 Successful Response */ MeetingDetail;
+export type CreateMeetingApiArg = {
+  meetingCreate: MeetingCreate;
+};
+export type GetMeetingApiResponse =
+  /** status 200 Successful Response */ MeetingDetail;
+export type GetMeetingApiArg = {
+  id: string;
+};
+export type UpdateMeetingApiResponse =
+  /** status 200 Successful Response */ MeetingDetail;
+export type UpdateMeetingApiArg = {
+  id: string;
+  meetingUpdate: MeetingUpdate;
+};
+export type DeleteMeetingApiResponse = unknown;
+export type DeleteMeetingApiArg = {
+  id: string;
+};
+export type CompleteMeetingApiResponse =
+  /** status 200 Successful Response */ MeetingDetail;
+export type CompleteMeetingApiArg = {
+  id: string;
+};
+export type CancelMeetingApiResponse =
+  /** status 200 Successful Response */ MeetingDetail;
+export type CancelMeetingApiArg = {
+  id: string;
+};
+export type UpdateAttendanceApiResponse =
+  /** status 200 Successful Response */ MeetingDetail;
+export type UpdateAttendanceApiArg = {
+  id: string;
+  memberId: string;
+  attendanceUpdate: AttendanceUpdate;
+};
+export type ListDecisionsApiResponse =
+  /** status 200 Successful Response */ DecisionPage;
+export type ListDecisionsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateDecisionApiResponse =
+  /** status 201 Successful Response */ DecisionDetail;
+export type CreateDecisionApiArg = {
+  id: string;
+  outcomeCreate: OutcomeCreate;
+};
+export type UpdateDecisionApiResponse =
+  /** status 200 Successful Response */ DecisionDetail;
+export type UpdateDecisionApiArg = {
+  id: string;
+  outcomeUpdate: OutcomeUpdate;
+};
+export type DeleteDecisionApiResponse = unknown;
+export type DeleteDecisionApiArg = {
+  id: string;
+};
+export type ListDiscussionPointsApiResponse =
+  /** status 200 Successful Response */ DiscussionPointPage;
+export type ListDiscussionPointsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateDiscussionPointApiResponse =
+  /** status 201 Successful Response */ OutcomeDetail;
+export type CreateDiscussionPointApiArg = {
+  id: string;
+  outcomeCreate: OutcomeCreate;
+};
+export type UpdateDiscussionPointApiResponse =
+  /** status 200 Successful Response */ OutcomeDetail;
+export type UpdateDiscussionPointApiArg = {
+  id: string;
+  outcomeUpdate: OutcomeUpdate;
+};
+export type DeleteDiscussionPointApiResponse = unknown;
+export type DeleteDiscussionPointApiArg = {
+  id: string;
+};
+export type GetConnectedViewApiResponse =
+  /** status 200 Successful Response */ ConnectedView;
+export type GetConnectedViewApiArg = {
+  id: string;
+};
 export type ListTasksApiResponse =
   /** status 200 Successful Response */ TaskPage;
 export type ListTasksApiArg = {
@@ -464,14 +730,178 @@ export type MemberUpdate = {
   role?: Role;
   active?: boolean;
 };
-export type TaskStatus =
-  "open" | "in_progress" | "in_review" | "done" | "cancelled";
-export type TaskPriority = "low" | "medium" | "high" | "critical";
+export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
+export type LinkKind = "meet" | "teams" | "other";
+export type MeetingReference = {
+  id: string;
+  title: string;
+};
+export type MeetingAction =
+  | "edit"
+  | "cancel"
+  | "complete"
+  | "delete"
+  | "record"
+  | "add_related"
+  | "mark_attendance"
+  | "edit_decisions"
+  | "edit_discussion_points";
 export type MemberReference = {
   id: string;
   name: string;
   active: boolean;
 };
+export type MeetingListItem = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  link: string | null;
+  linkKind: LinkKind | null;
+  linkHost: string | null;
+  /** Set only when the host is Google Meet's or Microsoft Teams' own. */
+  linkVendor: LinkKind | null;
+  parentId: string | null;
+  /** Null, like `parentId`, when the caller may not see the parent. */
+  parent: MeetingReference | null;
+  allowedActions: MeetingAction[];
+  participantPreview: MemberReference[];
+  participantCount: number;
+  agendaCount: number;
+};
+export type MeetingPage = {
+  items: MeetingListItem[];
+  nextCursor: string | null;
+};
+export type MeetingView = "now" | "upcoming" | "past" | "completed";
+export type Attendance = "unknown" | "present" | "absent";
+export type MeetingParticipant = {
+  memberId: string;
+  member: MemberReference;
+  invitedAt: string;
+  attendance: Attendance;
+};
+export type MeetingDetail = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  link: string | null;
+  linkKind: LinkKind | null;
+  linkHost: string | null;
+  /** Set only when the host is Google Meet's or Microsoft Teams' own. */
+  linkVendor: LinkKind | null;
+  parentId: string | null;
+  /** Null, like `parentId`, when the caller may not see the parent. */
+  parent: MeetingReference | null;
+  allowedActions: MeetingAction[];
+  /** The creator's member id. */
+  createdBy: string;
+  agenda: string[];
+  participants: MeetingParticipant[];
+  minutesApprovedAt: string | null;
+  /** The other meetings of its tree that the caller may see. */
+  connectedCount: number;
+};
+export type MeetingCreate = {
+  idempotencyKey?: string | null;
+  title: string;
+  start: string;
+  end: string;
+  agenda?: string[];
+  /** The creator is a participant whether listed or not. */
+  participantIds?: string[];
+  link?: string | null;
+  parentId?: string | null;
+};
+export type MeetingUpdate = {
+  title?: string;
+  start?: string;
+  end?: string;
+  agenda?: string[];
+  participantIds?: string[];
+  link?: string | null;
+  parentId?: string | null;
+};
+export type AttendanceUpdate = {
+  attendance: Attendance;
+};
+export type DecisionDetail = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+  decidedAt: string;
+};
+export type DecisionPage = {
+  items: DecisionDetail[];
+  nextCursor: string | null;
+};
+export type OutcomeCreate = {
+  idempotencyKey?: string | null;
+  text: string;
+};
+export type OutcomeUpdate = {
+  text: string;
+};
+export type OutcomeDetail = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+};
+export type DiscussionPointPage = {
+  items: OutcomeDetail[];
+  nextCursor: string | null;
+};
+export type ConnectedDecision = {
+  id: string;
+  text: string;
+};
+export type TaskStatus =
+  "open" | "in_progress" | "in_review" | "done" | "cancelled";
+export type ConnectedTask = {
+  id: string;
+  title: string;
+  status: TaskStatus;
+  assignee: MemberReference;
+};
+export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
+export type RiskLevel = "low" | "medium" | "high" | "critical";
+export type ConnectedRisk = {
+  id: string;
+  title: string;
+  status: RiskStatus;
+  score: number;
+  riskLevel: RiskLevel;
+};
+export type ConnectedMeeting = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  decisions: ConnectedDecision[];
+  tasks: ConnectedTask[];
+  risks: ConnectedRisk[];
+};
+export type ConnectedNode = {
+  depth: number;
+  /** Null for a restricted meeting: one that the caller may not see, between visible ones. */
+  meeting: ConnectedMeeting | null;
+};
+export type ConnectedView = {
+  /** The tree in pre-order, with siblings by start. */
+  nodes: ConnectedNode[];
+  /** The tree has more meetings that the caller may see. */
+  truncated: boolean;
+  decisionCount: number;
+  openTaskCount: number;
+  openRiskCount: number;
+};
+export type TaskPriority = "low" | "medium" | "high" | "critical";
 export type TaskAction =
   "start" | "submit" | "complete" | "approve" | "return" | "cancel" | "reopen";
 export type TaskSummary = {
@@ -626,8 +1056,6 @@ export type NotificationPage = {
   nextCursor: string | null;
   unreadCount: number;
 };
-export type RiskLevel = "low" | "medium" | "high" | "critical";
-export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
 export type RiskRow = {
   id: string;
   title: string;
@@ -695,7 +1123,6 @@ export type Excerpt = {
   sourceId: string;
   text: string;
 };
-export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
 export type MeetingHit = {
   id: string;
   title: string;
