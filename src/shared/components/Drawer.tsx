@@ -20,6 +20,8 @@ export interface DrawerProps extends PropsWithChildren {
   isOpen: boolean;
   /** Called for a swipe down, a press on the backdrop and Android Back. */
   onClose: () => void;
+  /** Called once the drawer has slid in. Focus an input here, since `autoFocus` comes too early. */
+  onOpened?: () => void;
   title: string;
   /** Fills the screen, for content that scrolls itself. Otherwise the drawer fits its content. */
   isFullHeight?: boolean;
@@ -41,6 +43,7 @@ export function Drawer({ isOpen, ...sheetProps }: DrawerProps) {
 
 function DrawerSheet({
   onClose,
+  onOpened,
   title,
   isFullHeight = false,
   isPadded = false,
@@ -108,6 +111,7 @@ function DrawerSheet({
             enableContentPanningGesture={isSwipeable && !isFullHeight}
             enablePanDownToClose={isSwipeable}
             enableOverDrag={false}
+            onChange={(index) => index === 0 && onOpened?.()}
             onClose={onClose}
             backgroundComponent={null}
             handleComponent={DrawerHandle}

@@ -22,11 +22,11 @@ const TITLE_WIDTHS = ["80%", "62%", "90%", "70%", "55%", "84%", "66%"] as const;
 /** Announces loading and pulses its blocks. Reanimated stops the pulse under reduced motion. */
 export function Skeleton({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(0.8);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (
@@ -48,7 +48,7 @@ export function SkeletonBlock({
   borderRadius = radius.control,
 }: SkeletonBlockProps) {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius, backgroundColor: colors.fill }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: colors.divider }} />;
 }
 
 const LEADING_BLOCKS = {

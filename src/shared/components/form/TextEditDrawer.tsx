@@ -1,6 +1,7 @@
 import { FormikProvider } from "formik";
-import { useLayoutEffect, useRef } from "react";
+import { type Ref, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 
 import { Button, type ButtonVariant } from "../Button";
 import { ButtonRow } from "../ButtonRow";
@@ -29,6 +30,7 @@ interface TextEditDrawerProps extends Pick<DrawerProps, "isOpen" | "onClose" | "
 /** A drawer that edits one text, and asks before discarding it. */
 export function TextEditDrawer({ isOpen, title, ...formProps }: TextEditDrawerProps) {
   const confirmDiscard = useDiscardConfirmation();
+  const inputRef = useRef<TextInput>(null);
   const isDirtyRef = useRef(false);
 
   async function requestClose() {
@@ -36,9 +38,17 @@ export function TextEditDrawer({ isOpen, title, ...formProps }: TextEditDrawerPr
   }
 
   return (
-    <Drawer isOpen={isOpen} title={title} onClose={requestClose} isPadded isSwipeable={false}>
+    <Drawer
+      isOpen={isOpen}
+      title={title}
+      onClose={requestClose}
+      onOpened={() => inputRef.current?.focus()}
+      isPadded
+      isSwipeable={false}
+    >
       <TextEditForm
         {...formProps}
+        inputRef={inputRef}
         onCancel={requestClose}
         onDirtyChange={(isDirty) => (isDirtyRef.current = isDirty)}
       />
@@ -47,6 +57,7 @@ export function TextEditDrawer({ isOpen, title, ...formProps }: TextEditDrawerPr
 }
 
 interface TextEditFormProps extends Omit<TextEditDrawerProps, "isOpen" | "title"> {
+  inputRef: Ref<TextInput>;
   onCancel: () => void;
   onDirtyChange: (isDirty: boolean) => void;
 }
@@ -60,6 +71,7 @@ function TextEditForm({
   submitVariant,
   onSubmit,
   onClose,
+  inputRef,
   onCancel,
   onDirtyChange,
   ...fieldProps
@@ -86,7 +98,7 @@ function TextEditForm({
 
   return (
     <FormikProvider value={form}>
-      <TextField name={name} multiline={multiline} autoFocus {...fieldProps} />
+      <TextField name={name} multiline={multiline} ref={inputRef} {...fieldProps} />
       <FormError />
       <ButtonRow>
         <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
