@@ -111,6 +111,7 @@ function DrawerSheet({
             enableContentPanningGesture={isSwipeable && !isFullHeight}
             enablePanDownToClose={isSwipeable}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             onChange={(index) => index === 0 && onOpened?.()}
             onClose={onClose}
             backgroundComponent={null}
