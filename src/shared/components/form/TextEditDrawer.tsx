@@ -41,7 +41,7 @@ export function TextEditDrawer({ isOpen, title, ...formProps }: TextEditDrawerPr
     <Drawer
       isOpen={isOpen}
       title={title}
-      onClose={requestClose}
+      onClose={() => void requestClose()}
       onOpened={() => inputRef.current?.focus()}
       isPadded
       isSwipeable={false}
@@ -49,7 +49,7 @@ export function TextEditDrawer({ isOpen, title, ...formProps }: TextEditDrawerPr
       <TextEditForm
         {...formProps}
         inputRef={inputRef}
-        onCancel={requestClose}
+        onCancel={() => void requestClose()}
         onDirtyChange={(isDirty) => (isDirtyRef.current = isDirty)}
       />
     </Drawer>
