@@ -8,17 +8,21 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
 import quorate.models  # noqa: F401 - registers every table
+from quorate.attachments.router import router as attachments_router
 from quorate.connected.router import router as connected_router
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
 from quorate.core.logs import configure_logging
 from quorate.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from quorate.core.settings import get_settings
+from quorate.dashboard.router import router as dashboard_router
 from quorate.decisions.router import router as decisions_router
 from quorate.events.router import router as events_router
 from quorate.health.router import router as health_router
+from quorate.home.router import router as home_router
 from quorate.meetings.router import router as meetings_router
 from quorate.members.router import router as members_router
+from quorate.minutes.router import router as minutes_router
 from quorate.notifications.router import router as notifications_router
 from quorate.reassignment.router import router as reassignment_router
 from quorate.risks.router import router as risks_router
@@ -26,17 +30,21 @@ from quorate.search.router import router as search_router
 from quorate.tasks.router import router as tasks_router
 
 ROUTERS = [
+    attachments_router,
+    connected_router,
+    dashboard_router,
+    decisions_router,
     events_router,
     health_router,
-    members_router,
+    home_router,
     meetings_router,
-    decisions_router,
-    connected_router,
-    tasks_router,
-    reassignment_router,
+    members_router,
+    minutes_router,
     notifications_router,
+    reassignment_router,
     risks_router,
     search_router,
+    tasks_router,
 ]
 
 

@@ -22,8 +22,8 @@ def mark_all_notifications_read(session: DatabaseSession, member: CurrentMember)
     feed.mark_all_notifications_read(session, member)
 
 
-@router.post("/{notification_id}/read")
+@router.post("/{id}/read")
 def mark_notification_read(
-    session: DatabaseSession, member: CurrentMember, notification_id: str
+    session: DatabaseSession, member: CurrentMember, id: str
 ) -> NotificationItem:
-    return feed.mark_notification_read(session, member, notification_id)
+    return feed.mark_notification_read(session, member, id)

@@ -24,19 +24,19 @@ def create_risk(session: DatabaseSession, member: CurrentMember, body: RiskCreat
     return queries.load_risk_detail(session, member, risk.id)
 
 
-@router.get("/{risk_id}")
-def get_risk(session: DatabaseSession, member: CurrentMember, risk_id: str) -> RiskDetail:
-    return queries.load_risk_detail(session, member, risk_id)
+@router.get("/{id}")
+def get_risk(session: DatabaseSession, member: CurrentMember, id: str) -> RiskDetail:
+    return queries.load_risk_detail(session, member, id)
 
 
-@router.patch("/{risk_id}")
+@router.patch("/{id}")
 def update_risk(
-    session: DatabaseSession, member: CurrentMember, risk_id: str, body: RiskUpdate
+    session: DatabaseSession, member: CurrentMember, id: str, body: RiskUpdate
 ) -> RiskDetail:
-    service.update_risk(session, member, risk_id, body)
-    return queries.load_risk_detail(session, member, risk_id)
+    service.update_risk(session, member, id, body)
+    return queries.load_risk_detail(session, member, id)
 
 
-@router.delete("/{risk_id}", status_code=204)
-def delete_risk(session: DatabaseSession, member: CurrentMember, risk_id: str) -> None:
-    service.delete_risk(session, member, risk_id)
+@router.delete("/{id}", status_code=204)
+def delete_risk(session: DatabaseSession, member: CurrentMember, id: str) -> None:
+    service.delete_risk(session, member, id)

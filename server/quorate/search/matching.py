@@ -21,7 +21,7 @@ _LIKE_SPECIAL_CHARACTERS = re.compile(r"[\\%_]")
 
 def build_word_predicate(document: type[SearchDocument], word: str) -> ColumnElement[bool]:
     escaped_word = _LIKE_SPECIAL_CHARACTERS.sub(r"\\\g<0>", word)
-    return document.words.like(f"%{escaped_word}%".encode())
+    return document.words.bool_op("LIKE")(f"%{escaped_word}%".encode())
 
 
 def build_source_predicate(document: type[SearchDocument], member: Member) -> ColumnElement[bool]:

@@ -1,145 +1,78 @@
 import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
-    }),
-    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
-      query: () => ({ url: `/ready` }),
-    }),
-    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({ url: `/me` }),
-    }),
-    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+    listMeetingAttachments: build.query<
+      ListMeetingAttachmentsApiResponse,
+      ListMeetingAttachmentsApiArg
+    >({
       query: (queryArg) => ({
-        url: `/me`,
-        method: "PATCH",
-        body: queryArg.meUpdate,
-      }),
-    }),
-    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-      query: (queryArg) => ({
-        url: `/members`,
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/attachments`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
-          q: queryArg.q,
-          active: queryArg.active,
         },
       }),
     }),
-    inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
-      query: (queryArg) => ({
-        url: `/members`,
-        method: "POST",
-        body: queryArg.memberInvitation,
-      }),
-    }),
-    getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
-      query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
-      query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
-        body: queryArg.memberUpdate,
-      }),
-    }),
-    resendInvitation: build.mutation<
-      ResendInvitationApiResponse,
-      ResendInvitationApiArg
+    listTaskAttachments: build.query<
+      ListTaskAttachmentsApiResponse,
+      ListTaskAttachmentsApiArg
     >({
       query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.id))}/resend-invitation`,
-        method: "POST",
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/attachments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
       }),
     }),
-    resetMemberTwoFactor: build.mutation<
-      ResetMemberTwoFactorApiResponse,
-      ResetMemberTwoFactorApiArg
+    uploadAttachment: build.mutation<
+      UploadAttachmentApiResponse,
+      UploadAttachmentApiArg
     >({
       query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.id))}/reset-2fa`,
+        url: `/attachments`,
         method: "POST",
+        body: queryArg.body,
+        params: {
+          parentType: queryArg.parentType,
+          parentId: queryArg.parentId,
+          idempotencyKey: queryArg.idempotencyKey,
+        },
       }),
     }),
-    listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
+    downloadAttachment: build.query<
+      DownloadAttachmentApiResponse,
+      DownloadAttachmentApiArg
+    >({
       query: (queryArg) => ({
-        url: `/meetings`,
+        url: `/attachments/${encodeURIComponent(String(queryArg.id))}/content`,
+      }),
+    }),
+    deleteAttachment: build.mutation<
+      DeleteAttachmentApiResponse,
+      DeleteAttachmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    getConnectedView: build.query<
+      GetConnectedViewApiResponse,
+      GetConnectedViewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/connected`,
+      }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard`,
         params: {
           timeZone: queryArg.timeZone,
           from: queryArg["from"],
           to: queryArg.to,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          view: queryArg.view,
-          status: queryArg.status,
-          q: queryArg.q,
         },
-      }),
-    }),
-    createMeeting: build.mutation<
-      CreateMeetingApiResponse,
-      CreateMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings`,
-        method: "POST",
-        body: queryArg.meetingCreate,
-      }),
-    }),
-    getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    updateMeeting: build.mutation<
-      UpdateMeetingApiResponse,
-      UpdateMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
-        body: queryArg.meetingUpdate,
-      }),
-    }),
-    deleteMeeting: build.mutation<
-      DeleteMeetingApiResponse,
-      DeleteMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
-      }),
-    }),
-    completeMeeting: build.mutation<
-      CompleteMeetingApiResponse,
-      CompleteMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/complete`,
-        method: "POST",
-      }),
-    }),
-    cancelMeeting: build.mutation<
-      CancelMeetingApiResponse,
-      CancelMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/cancel`,
-        method: "POST",
-      }),
-    }),
-    updateAttendance: build.mutation<
-      UpdateAttendanceApiResponse,
-      UpdateAttendanceApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.memberId))}`,
-        method: "PATCH",
-        body: queryArg.attendanceUpdate,
       }),
     }),
     listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>({
@@ -221,12 +154,258 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
-    getConnectedView: build.query<
-      GetConnectedViewApiResponse,
-      GetConnectedViewApiArg
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({ url: `/ready` }),
+    }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: (queryArg) => ({
+        url: `/home`,
+        params: {
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
+    listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings`,
+        params: {
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          view: queryArg.view,
+          status: queryArg.status,
+          q: queryArg.q,
+        },
+      }),
+    }),
+    createMeeting: build.mutation<
+      CreateMeetingApiResponse,
+      CreateMeetingApiArg
     >({
       query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/connected`,
+        url: `/meetings`,
+        method: "POST",
+        body: queryArg.meetingCreate,
+      }),
+    }),
+    getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMeeting: build.mutation<
+      UpdateMeetingApiResponse,
+      UpdateMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.meetingUpdate,
+      }),
+    }),
+    deleteMeeting: build.mutation<
+      DeleteMeetingApiResponse,
+      DeleteMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    completeMeeting: build.mutation<
+      CompleteMeetingApiResponse,
+      CompleteMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/complete`,
+        method: "POST",
+      }),
+    }),
+    cancelMeeting: build.mutation<
+      CancelMeetingApiResponse,
+      CancelMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    updateAttendance: build.mutation<
+      UpdateAttendanceApiResponse,
+      UpdateAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.memberId))}`,
+        method: "PATCH",
+        body: queryArg.attendanceUpdate,
+      }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.meUpdate,
+      }),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/members`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          q: queryArg.q,
+          active: queryArg.active,
+        },
+      }),
+    }),
+    inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members`,
+        method: "POST",
+        body: queryArg.memberInvitation,
+      }),
+    }),
+    getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.memberUpdate,
+      }),
+    }),
+    resendInvitation: build.mutation<
+      ResendInvitationApiResponse,
+      ResendInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/resend-invitation`,
+        method: "POST",
+      }),
+    }),
+    resetMemberTwoFactor: build.mutation<
+      ResetMemberTwoFactorApiResponse,
+      ResetMemberTwoFactorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/reset-2fa`,
+        method: "POST",
+      }),
+    }),
+    getMinutes: build.query<GetMinutesApiResponse, GetMinutesApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/minutes`,
+      }),
+    }),
+    saveMinutes: build.mutation<SaveMinutesApiResponse, SaveMinutesApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/minutes`,
+        method: "PUT",
+        body: queryArg.minutesUpdate,
+      }),
+    }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          read: queryArg.read,
+        },
+      }),
+    }),
+    markAllNotificationsRead: build.mutation<
+      MarkAllNotificationsReadApiResponse,
+      MarkAllNotificationsReadApiArg
+    >({
+      query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+    }),
+    markNotificationRead: build.mutation<
+      MarkNotificationReadApiResponse,
+      MarkNotificationReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: "POST",
+      }),
+    }),
+    getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/open-work`,
+      }),
+    }),
+    reassignWork: build.mutation<ReassignWorkApiResponse, ReassignWorkApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/reassign-work`,
+        method: "POST",
+        body: queryArg.reassignment,
+      }),
+    }),
+    listRisks: build.query<ListRisksApiResponse, ListRisksApiArg>({
+      query: (queryArg) => ({
+        url: `/risks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          status: queryArg.status,
+          probability: queryArg.probability,
+          severity: queryArg.severity,
+          riskLevel: queryArg.riskLevel,
+          meetingId: queryArg.meetingId,
+        },
+      }),
+    }),
+    createRisk: build.mutation<CreateRiskApiResponse, CreateRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks`,
+        method: "POST",
+        body: queryArg.riskCreate,
+      }),
+    }),
+    getRisk: build.query<GetRiskApiResponse, GetRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateRisk: build.mutation<UpdateRiskApiResponse, UpdateRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.riskUpdate,
+      }),
+    }),
+    deleteRisk: build.mutation<DeleteRiskApiResponse, DeleteRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
+      query: (queryArg) => ({
+        url: `/search`,
+        params: {
+          q: queryArg.q,
+          group: queryArg.group,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
       }),
     }),
     listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
@@ -295,149 +474,112 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.commentCreate,
       }),
     }),
-    getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
-      query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/open-work`,
-      }),
-    }),
-    reassignWork: build.mutation<ReassignWorkApiResponse, ReassignWorkApiArg>({
-      query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/reassign-work`,
-        method: "POST",
-        body: queryArg.reassignment,
-      }),
-    }),
-    listNotifications: build.query<
-      ListNotificationsApiResponse,
-      ListNotificationsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/notifications`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          read: queryArg.read,
-        },
-      }),
-    }),
-    markAllNotificationsRead: build.mutation<
-      MarkAllNotificationsReadApiResponse,
-      MarkAllNotificationsReadApiArg
-    >({
-      query: () => ({ url: `/notifications/read-all`, method: "POST" }),
-    }),
-    markNotificationRead: build.mutation<
-      MarkNotificationReadApiResponse,
-      MarkNotificationReadApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
-        method: "POST",
-      }),
-    }),
-    listRisks: build.query<ListRisksApiResponse, ListRisksApiArg>({
-      query: (queryArg) => ({
-        url: `/risks`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          timeZone: queryArg.timeZone,
-          from: queryArg["from"],
-          to: queryArg.to,
-          status: queryArg.status,
-          probability: queryArg.probability,
-          severity: queryArg.severity,
-          riskLevel: queryArg.riskLevel,
-          meetingId: queryArg.meetingId,
-        },
-      }),
-    }),
-    createRisk: build.mutation<CreateRiskApiResponse, CreateRiskApiArg>({
-      query: (queryArg) => ({
-        url: `/risks`,
-        method: "POST",
-        body: queryArg.riskCreate,
-      }),
-    }),
-    getRisk: build.query<GetRiskApiResponse, GetRiskApiArg>({
-      query: (queryArg) => ({
-        url: `/risks/${encodeURIComponent(String(queryArg.riskId))}`,
-      }),
-    }),
-    updateRisk: build.mutation<UpdateRiskApiResponse, UpdateRiskApiArg>({
-      query: (queryArg) => ({
-        url: `/risks/${encodeURIComponent(String(queryArg.riskId))}`,
-        method: "PATCH",
-        body: queryArg.riskUpdate,
-      }),
-    }),
-    deleteRisk: build.mutation<DeleteRiskApiResponse, DeleteRiskApiArg>({
-      query: (queryArg) => ({
-        url: `/risks/${encodeURIComponent(String(queryArg.riskId))}`,
-        method: "DELETE",
-      }),
-    }),
-    searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
-      query: (queryArg) => ({
-        url: `/search`,
-        params: {
-          q: queryArg.q,
-          group: queryArg.group,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type ListMeetingAttachmentsApiResponse =
+  /** status 200 Successful Response */ AttachmentPage;
+export type ListMeetingAttachmentsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListTaskAttachmentsApiResponse =
+  /** status 200 Successful Response */ AttachmentPage;
+export type ListTaskAttachmentsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type UploadAttachmentApiResponse =
+  /** status 201 Successful Response */ AttachmentDetail;
+export type UploadAttachmentApiArg = {
+  parentType: ParentType;
+  parentId: string;
+  idempotencyKey?: string | null;
+  body: {
+    file: Blob;
+    name?: string;
+  };
+};
+export type DownloadAttachmentApiResponse = unknown;
+export type DownloadAttachmentApiArg = {
+  id: string;
+};
+export type DeleteAttachmentApiResponse = unknown;
+export type DeleteAttachmentApiArg = {
+  id: string;
+};
+export type GetConnectedViewApiResponse =
+  /** status 200 Successful Response */ ConnectedView;
+export type GetConnectedViewApiArg = {
+  id: string;
+};
+export type GetDashboardApiResponse =
+  /** status 200 Successful Response */ Dashboard;
+export type GetDashboardApiArg = {
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+};
+export type ListDecisionsApiResponse =
+  /** status 200 Successful Response */ DecisionPage;
+export type ListDecisionsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateDecisionApiResponse =
+  /** status 201 Successful Response */ DecisionDetail;
+export type CreateDecisionApiArg = {
+  id: string;
+  outcomeCreate: OutcomeCreate;
+};
+export type UpdateDecisionApiResponse =
+  /** status 200 Successful Response */ DecisionDetail;
+export type UpdateDecisionApiArg = {
+  id: string;
+  outcomeUpdate: OutcomeUpdate;
+};
+export type DeleteDecisionApiResponse = unknown;
+export type DeleteDecisionApiArg = {
+  id: string;
+};
+export type ListDiscussionPointsApiResponse =
+  /** status 200 Successful Response */ DiscussionPointPage;
+export type ListDiscussionPointsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateDiscussionPointApiResponse =
+  /** status 201 Successful Response */ OutcomeDetail;
+export type CreateDiscussionPointApiArg = {
+  id: string;
+  outcomeCreate: OutcomeCreate;
+};
+export type UpdateDiscussionPointApiResponse =
+  /** status 200 Successful Response */ OutcomeDetail;
+export type UpdateDiscussionPointApiArg = {
+  id: string;
+  outcomeUpdate: OutcomeUpdate;
+};
+export type DeleteDiscussionPointApiResponse = unknown;
+export type DeleteDiscussionPointApiArg = {
+  id: string;
+};
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetReadinessApiArg = void;
-export type GetMeApiResponse = /** status 200 Successful Response */ Me;
-export type GetMeApiArg = void;
-export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
-export type UpdateMeApiArg = {
-  meUpdate: MeUpdate;
-};
-export type ListMembersApiResponse =
-  /** status 200 Successful Response */ MemberPage;
-export type ListMembersApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  /** Words that the name or the e-mail address contains. */
-  q?: string;
-  active?: boolean | null;
-};
-export type InviteMemberApiResponse =
-  /** status 201 Successful Response */ MemberDetail;
-export type InviteMemberApiArg = {
-  memberInvitation: MemberInvitation;
-};
-export type GetMemberApiResponse =
-  /** status 200 Successful Response */ MemberDetail;
-export type GetMemberApiArg = {
-  id: string;
-};
-export type UpdateMemberApiResponse =
-  /** status 200 Successful Response */ MemberDetail;
-export type UpdateMemberApiArg = {
-  id: string;
-  memberUpdate: MemberUpdate;
-};
-export type ResendInvitationApiResponse =
-  /** status 200 Successful Response */ MemberDetail;
-export type ResendInvitationApiArg = {
-  id: string;
-};
-export type ResetMemberTwoFactorApiResponse =
-  /** status 200 Successful Response */ MemberDetail;
-export type ResetMemberTwoFactorApiArg = {
-  id: string;
+export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
+export type GetHomeApiArg = {
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
 };
 export type ListMeetingsApiResponse =
   /** status 200 Successful Response */ MeetingPage;
@@ -490,56 +632,128 @@ export type UpdateAttendanceApiArg = {
   memberId: string;
   attendanceUpdate: AttendanceUpdate;
 };
-export type ListDecisionsApiResponse =
-  /** status 200 Successful Response */ DecisionPage;
-export type ListDecisionsApiArg = {
-  id: string;
+export type GetMeApiResponse = /** status 200 Successful Response */ Me;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
+export type UpdateMeApiArg = {
+  meUpdate: MeUpdate;
+};
+export type ListMembersApiResponse =
+  /** status 200 Successful Response */ MemberPage;
+export type ListMembersApiArg = {
   cursor?: string | null;
   limit?: number;
+  /** Words that the name or the e-mail address contains. */
+  q?: string;
+  active?: boolean | null;
 };
-export type CreateDecisionApiResponse =
-  /** status 201 Successful Response */ DecisionDetail;
-export type CreateDecisionApiArg = {
-  id: string;
-  outcomeCreate: OutcomeCreate;
+export type InviteMemberApiResponse =
+  /** status 201 Successful Response */ MemberDetail;
+export type InviteMemberApiArg = {
+  memberInvitation: MemberInvitation;
 };
-export type UpdateDecisionApiResponse =
-  /** status 200 Successful Response */ DecisionDetail;
-export type UpdateDecisionApiArg = {
-  id: string;
-  outcomeUpdate: OutcomeUpdate;
-};
-export type DeleteDecisionApiResponse = unknown;
-export type DeleteDecisionApiArg = {
+export type GetMemberApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type GetMemberApiArg = {
   id: string;
 };
-export type ListDiscussionPointsApiResponse =
-  /** status 200 Successful Response */ DiscussionPointPage;
-export type ListDiscussionPointsApiArg = {
+export type UpdateMemberApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type UpdateMemberApiArg = {
   id: string;
+  memberUpdate: MemberUpdate;
+};
+export type ResendInvitationApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type ResendInvitationApiArg = {
+  id: string;
+};
+export type ResetMemberTwoFactorApiResponse =
+  /** status 200 Successful Response */ MemberDetail;
+export type ResetMemberTwoFactorApiArg = {
+  id: string;
+};
+export type GetMinutesApiResponse =
+  /** status 200 Successful Response */ MinutesDetail;
+export type GetMinutesApiArg = {
+  id: string;
+};
+export type SaveMinutesApiResponse =
+  /** status 200 Successful Response */ MinutesDetail;
+export type SaveMinutesApiArg = {
+  id: string;
+  minutesUpdate: MinutesUpdate;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
   cursor?: string | null;
   limit?: number;
+  read?: boolean | null;
 };
-export type CreateDiscussionPointApiResponse =
-  /** status 201 Successful Response */ OutcomeDetail;
-export type CreateDiscussionPointApiArg = {
-  id: string;
-  outcomeCreate: OutcomeCreate;
-};
-export type UpdateDiscussionPointApiResponse =
-  /** status 200 Successful Response */ OutcomeDetail;
-export type UpdateDiscussionPointApiArg = {
-  id: string;
-  outcomeUpdate: OutcomeUpdate;
-};
-export type DeleteDiscussionPointApiResponse = unknown;
-export type DeleteDiscussionPointApiArg = {
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse =
+  /** status 200 Successful Response */ NotificationItem;
+export type MarkNotificationReadApiArg = {
   id: string;
 };
-export type GetConnectedViewApiResponse =
-  /** status 200 Successful Response */ ConnectedView;
-export type GetConnectedViewApiArg = {
+export type GetOpenWorkApiResponse =
+  /** status 200 Successful Response */ OpenWork;
+export type GetOpenWorkApiArg = {
+  memberId: string;
+};
+export type ReassignWorkApiResponse =
+  /** status 200 Successful Response */ ReassignmentResult;
+export type ReassignWorkApiArg = {
+  memberId: string;
+  reassignment: Reassignment;
+};
+export type ListRisksApiResponse =
+  /** status 200 Successful Response */ RiskPage;
+export type ListRisksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  status?: RiskStatus | null;
+  probability?: number | null;
+  severity?: number | null;
+  riskLevel?: RiskLevel | null;
+  meetingId?: string | null;
+};
+export type CreateRiskApiResponse =
+  /** status 201 Successful Response */ RiskDetail;
+export type CreateRiskApiArg = {
+  riskCreate: RiskCreate;
+};
+export type GetRiskApiResponse =
+  /** status 200 Successful Response */ RiskDetail;
+export type GetRiskApiArg = {
   id: string;
+};
+export type UpdateRiskApiResponse =
+  /** status 200 Successful Response */ RiskDetail;
+export type UpdateRiskApiArg = {
+  id: string;
+  riskUpdate: RiskUpdate;
+};
+export type DeleteRiskApiResponse = unknown;
+export type DeleteRiskApiArg = {
+  id: string;
+};
+export type SearchRecordsApiResponse =
+  /** status 200 Successful Response */ SearchResults;
+export type SearchRecordsApiArg = {
+  q: string;
+  /** Search only this group; the others come back empty. */
+  group?: SearchGroup | null;
+  /** The group's entry in `nextCursors`. */
+  cursor?: string | null;
+  /** The most results in each group. */
+  limit?: number;
 };
 export type ListTasksApiResponse =
   /** status 200 Successful Response */ TaskPage;
@@ -591,79 +805,28 @@ export type CreateCommentApiArg = {
   taskId: string;
   commentCreate: CommentCreate;
 };
-export type GetOpenWorkApiResponse =
-  /** status 200 Successful Response */ OpenWork;
-export type GetOpenWorkApiArg = {
-  memberId: string;
+export type ParentType = "meeting" | "task";
+export type MemberReference = {
+  id: string;
+  name: string;
+  active: boolean;
 };
-export type ReassignWorkApiResponse =
-  /** status 200 Successful Response */ ReassignmentResult;
-export type ReassignWorkApiArg = {
-  memberId: string;
-  reassignment: Reassignment;
+export type AttachmentDetail = {
+  id: string;
+  parentType: ParentType;
+  parentId: string;
+  fileRef: string;
+  name: string;
+  sizeBytes: number;
+  mime: string;
+  uploadedBy: string;
+  uploader: MemberReference;
+  createdAt: string;
+  canDelete: boolean;
 };
-export type ListNotificationsApiResponse =
-  /** status 200 Successful Response */ NotificationPage;
-export type ListNotificationsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  read?: boolean | null;
-};
-export type MarkAllNotificationsReadApiResponse = unknown;
-export type MarkAllNotificationsReadApiArg = void;
-export type MarkNotificationReadApiResponse =
-  /** status 200 Successful Response */ NotificationItem;
-export type MarkNotificationReadApiArg = {
-  notificationId: string;
-};
-export type ListRisksApiResponse =
-  /** status 200 Successful Response */ RiskPage;
-export type ListRisksApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  /** Defaults to the member's last reported zone. */
-  timeZone?: string | null;
-  from?: string | null;
-  to?: string | null;
-  status?: RiskStatus | null;
-  probability?: number | null;
-  severity?: number | null;
-  riskLevel?: RiskLevel | null;
-  meetingId?: string | null;
-};
-export type CreateRiskApiResponse =
-  /** status 201 Successful Response */ RiskDetail;
-export type CreateRiskApiArg = {
-  riskCreate: RiskCreate;
-};
-export type GetRiskApiResponse =
-  /** status 200 Successful Response */ RiskDetail;
-export type GetRiskApiArg = {
-  riskId: string;
-};
-export type UpdateRiskApiResponse =
-  /** status 200 Successful Response */ RiskDetail;
-export type UpdateRiskApiArg = {
-  riskId: string;
-  riskUpdate: RiskUpdate;
-};
-export type DeleteRiskApiResponse = unknown;
-export type DeleteRiskApiArg = {
-  riskId: string;
-};
-export type SearchRecordsApiResponse =
-  /** status 200 Successful Response */ SearchResults;
-export type SearchRecordsApiArg = {
-  q: string;
-  /** Search only this group; the others come back empty. */
-  group?: SearchGroup | null;
-  /** The group's entry in `nextCursors`. */
-  cursor?: string | null;
-  /** The most results in each group. */
-  limit?: number;
-};
-export type HealthStatus = {
-  status: "ok";
+export type AttachmentPage = {
+  items: AttachmentDetail[];
+  nextCursor: string | null;
 };
 export type ErrorBody = {
   code: string;
@@ -675,62 +838,122 @@ export type ErrorBody = {
   /** Titles of the records that block a refused action. */
   blockers?: string[] | null;
 };
-export type Role = "admin" | "organiser" | "member";
-export type Locale = "en" | "hi" | "te" | "kn" | "es";
-export type OrganisationDetail = {
-  id: string;
-  name: string;
-  code: string;
-  aiEnabled: boolean;
-  require2fa: boolean;
-  maskScreens: boolean;
-};
-export type Me = {
-  id: string;
-  name: string;
-  active: boolean;
-  orgId: string;
-  email: string;
-  role: Role;
-  locale: Locale;
-  timeZone: string;
-  twoFactorEnabled: boolean;
-  organisation: OrganisationDetail;
-};
-export type MeUpdate = {
-  locale?: Locale;
-  timeZone?: string;
-};
-export type MemberDetail = {
-  id: string;
-  name: string;
-  active: boolean;
-  email: string;
-  role: Role;
-  /** Null unless the caller is an admin. */
-  invitationPending: boolean | null;
-  /** Null unless the caller is an admin. */
-  twoFactorEnabled: boolean | null;
-};
-export type MemberPage = {
-  items: MemberDetail[];
-  nextCursor: string | null;
-  totalCount: number;
-};
-export type MemberInvitation = {
-  idempotencyKey?: string | null;
-  name: string;
-  email: string;
-  role: Role;
-  /** The language of the invitation mail; by default the caller's. */
-  locale?: Locale | null;
-};
-export type MemberUpdate = {
-  name?: string;
-  role?: Role;
-  active?: boolean;
-};
 export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
+export type ConnectedDecision = {
+  id: string;
+  text: string;
+};
+export type TaskStatus =
+  "open" | "in_progress" | "in_review" | "done" | "cancelled";
+export type ConnectedTask = {
+  id: string;
+  title: string;
+  status: TaskStatus;
+  assignee: MemberReference;
+};
+export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
+export type RiskLevel = "low" | "medium" | "high" | "critical";
+export type ConnectedRisk = {
+  id: string;
+  title: string;
+  status: RiskStatus;
+  score: number;
+  riskLevel: RiskLevel;
+};
+export type ConnectedMeeting = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  decisions: ConnectedDecision[];
+  tasks: ConnectedTask[];
+  risks: ConnectedRisk[];
+};
+export type ConnectedNode = {
+  depth: number;
+  /** Null for a restricted meeting: one that the caller may not see, between visible ones. */
+  meeting: ConnectedMeeting | null;
+};
+export type ConnectedView = {
+  /** The tree in pre-order, with siblings by start. */
+  nodes: ConnectedNode[];
+  /** The tree has more meetings that the caller may see. */
+  truncated: boolean;
+  decisionCount: number;
+  openTaskCount: number;
+  openRiskCount: number;
+};
+export type MeetingStatusCount = {
+  status: MeetingStatus;
+  count: number;
+};
+export type TaskStatusCount = {
+  status: TaskStatus;
+  count: number;
+};
+export type TaskPriority = "low" | "medium" | "high" | "critical";
+export type TaskPriorityCount = {
+  priority: TaskPriority;
+  count: number;
+};
+export type RiskLevelCount = {
+  riskLevel: RiskLevel;
+  count: number;
+};
+export type RiskMatrixCell = {
+  probability: number;
+  severity: number;
+  riskLevel: RiskLevel;
+  count: number;
+};
+export type Dashboard = {
+  from: string;
+  to: string;
+  meetingCount: number;
+  taskCount: number;
+  riskCount: number;
+  /** A current total, whatever the range. */
+  upcomingMeetingCount: number;
+  /** A current total, whatever the range. */
+  overdueTaskCount: number;
+  meetingsByStatus: MeetingStatusCount[];
+  tasksByStatus: TaskStatusCount[];
+  tasksByPriority: TaskPriorityCount[];
+  risksByLevel: RiskLevelCount[];
+  riskMatrix: RiskMatrixCell[];
+};
+export type DecisionDetail = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+  decidedAt: string;
+};
+export type DecisionPage = {
+  items: DecisionDetail[];
+  nextCursor: string | null;
+};
+export type OutcomeCreate = {
+  idempotencyKey?: string | null;
+  text: string;
+};
+export type OutcomeUpdate = {
+  text: string;
+};
+export type OutcomeDetail = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+};
+export type DiscussionPointPage = {
+  items: OutcomeDetail[];
+  nextCursor: string | null;
+};
+export type HealthStatus = {
+  status: "ok";
+};
 export type LinkKind = "meet" | "teams" | "other";
 export type MeetingReference = {
   id: string;
@@ -746,11 +969,6 @@ export type MeetingAction =
   | "mark_attendance"
   | "edit_decisions"
   | "edit_discussion_points";
-export type MemberReference = {
-  id: string;
-  name: string;
-  active: boolean;
-};
 export type MeetingListItem = {
   id: string;
   title: string;
@@ -769,6 +987,78 @@ export type MeetingListItem = {
   participantPreview: MemberReference[];
   participantCount: number;
   agendaCount: number;
+};
+export type TaskAction =
+  "start" | "submit" | "complete" | "approve" | "return" | "cancel" | "reopen";
+export type TaskSummary = {
+  id: string;
+  orgId: string;
+  title: string;
+  status: TaskStatus;
+  priority: TaskPriority;
+  dueDate: string;
+  assigneeId: string;
+  assignee: MemberReference;
+  reviewerId: string | null;
+  reviewer: MemberReference | null;
+  meetingId: string | null;
+  /** Null when the caller may not see the meeting. */
+  meetingTitle: string | null;
+  parentTaskId: string | null;
+  /** Null when the caller may not see the parent. */
+  parentTaskTitle: string | null;
+  /** Cancelled sub-tasks are not counted. */
+  subtaskCount: number;
+  doneSubtaskCount: number;
+  commentCount: number;
+  attachmentCount: number;
+  allowedActions: TaskAction[];
+  updatedAt: string;
+};
+export type HomeTasks = {
+  /** The first few, by due date. */
+  items: TaskSummary[];
+  totalCount: number;
+};
+export type NotificationKind =
+  | "invite"
+  | "rescheduled"
+  | "cancelled"
+  | "transcript_ready"
+  | "assignment"
+  | "review"
+  | "comment"
+  | "due_soon"
+  | "risk_update";
+export type TargetType = "meeting" | "recording" | "task" | "risk";
+export type NotificationVariant =
+  "as_reviewer" | "as_owner" | "submitted" | "returned" | "approved";
+export type NotificationParameters = {
+  title: string;
+  actorName: string | null;
+  variant: NotificationVariant | null;
+  start: string | null;
+  dueDate: string | null;
+};
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  targetType: TargetType;
+  targetId: string;
+  parameters: NotificationParameters;
+  read: boolean;
+  createdAt: string;
+};
+export type Home = {
+  today: string;
+  /** The uncancelled meetings that overlap today, by start. */
+  meetings: MeetingListItem[];
+  overdueTasks: HomeTasks;
+  upcomingTasks: HomeTasks;
+  reviewTasks: HomeTasks;
+  /** The newest unread ones. */
+  notifications: NotificationItem[];
+  unreadCount: number;
 };
 export type MeetingPage = {
   items: MeetingListItem[];
@@ -828,186 +1118,78 @@ export type MeetingUpdate = {
 export type AttendanceUpdate = {
   attendance: Attendance;
 };
-export type DecisionDetail = {
+export type Role = "admin" | "organiser" | "member";
+export type Locale = "en" | "hi" | "te" | "kn" | "es";
+export type OrganisationDetail = {
   id: string;
-  meetingId: string;
-  text: string;
-  createdBy: string;
-  decidedAt: string;
+  name: string;
+  code: string;
+  aiEnabled: boolean;
+  require2fa: boolean;
+  maskScreens: boolean;
 };
-export type DecisionPage = {
-  items: DecisionDetail[];
-  nextCursor: string | null;
-};
-export type OutcomeCreate = {
-  idempotencyKey?: string | null;
-  text: string;
-};
-export type OutcomeUpdate = {
-  text: string;
-};
-export type OutcomeDetail = {
+export type Me = {
   id: string;
-  meetingId: string;
-  text: string;
-  createdBy: string;
-};
-export type DiscussionPointPage = {
-  items: OutcomeDetail[];
-  nextCursor: string | null;
-};
-export type ConnectedDecision = {
-  id: string;
-  text: string;
-};
-export type TaskStatus =
-  "open" | "in_progress" | "in_review" | "done" | "cancelled";
-export type ConnectedTask = {
-  id: string;
-  title: string;
-  status: TaskStatus;
-  assignee: MemberReference;
-};
-export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
-export type RiskLevel = "low" | "medium" | "high" | "critical";
-export type ConnectedRisk = {
-  id: string;
-  title: string;
-  status: RiskStatus;
-  score: number;
-  riskLevel: RiskLevel;
-};
-export type ConnectedMeeting = {
-  id: string;
-  title: string;
-  start: string;
-  end: string;
-  status: MeetingStatus;
-  decisions: ConnectedDecision[];
-  tasks: ConnectedTask[];
-  risks: ConnectedRisk[];
-};
-export type ConnectedNode = {
-  depth: number;
-  /** Null for a restricted meeting: one that the caller may not see, between visible ones. */
-  meeting: ConnectedMeeting | null;
-};
-export type ConnectedView = {
-  /** The tree in pre-order, with siblings by start. */
-  nodes: ConnectedNode[];
-  /** The tree has more meetings that the caller may see. */
-  truncated: boolean;
-  decisionCount: number;
-  openTaskCount: number;
-  openRiskCount: number;
-};
-export type TaskPriority = "low" | "medium" | "high" | "critical";
-export type TaskAction =
-  "start" | "submit" | "complete" | "approve" | "return" | "cancel" | "reopen";
-export type TaskSummary = {
-  id: string;
+  name: string;
+  active: boolean;
   orgId: string;
-  title: string;
-  status: TaskStatus;
-  priority: TaskPriority;
-  dueDate: string;
-  assigneeId: string;
-  assignee: MemberReference;
-  reviewerId: string | null;
-  reviewer: MemberReference | null;
-  meetingId: string | null;
-  /** Null when the caller may not see the meeting. */
-  meetingTitle: string | null;
-  parentTaskId: string | null;
-  /** Null when the caller may not see the parent. */
-  parentTaskTitle: string | null;
-  /** Cancelled sub-tasks are not counted. */
-  subtaskCount: number;
-  doneSubtaskCount: number;
-  commentCount: number;
-  attachmentCount: number;
-  allowedActions: TaskAction[];
-  updatedAt: string;
+  email: string;
+  role: Role;
+  locale: Locale;
+  timeZone: string;
+  twoFactorEnabled: boolean;
+  organisation: OrganisationDetail;
 };
-export type TaskPage = {
-  items: TaskSummary[];
+export type MeUpdate = {
+  locale?: Locale;
+  timeZone?: string;
+};
+export type MemberDetail = {
+  id: string;
+  name: string;
+  active: boolean;
+  email: string;
+  role: Role;
+  /** Null unless the caller is an admin. */
+  invitationPending: boolean | null;
+  /** Null unless the caller is an admin. */
+  twoFactorEnabled: boolean | null;
+};
+export type MemberPage = {
+  items: MemberDetail[];
   nextCursor: string | null;
   totalCount: number;
 };
-export type TaskFilter = "mine" | "review" | "overdue" | "upcoming" | "all";
-export type TaskSort = "dueDate" | "priority";
-export type TaskDetail = {
-  id: string;
-  orgId: string;
-  title: string;
-  status: TaskStatus;
-  priority: TaskPriority;
-  dueDate: string;
-  assigneeId: string;
-  assignee: MemberReference;
-  reviewerId: string | null;
-  reviewer: MemberReference | null;
-  meetingId: string | null;
-  /** Null when the caller may not see the meeting. */
-  meetingTitle: string | null;
-  parentTaskId: string | null;
-  /** Null when the caller may not see the parent. */
-  parentTaskTitle: string | null;
-  /** Cancelled sub-tasks are not counted. */
-  subtaskCount: number;
-  doneSubtaskCount: number;
-  commentCount: number;
-  attachmentCount: number;
-  allowedActions: TaskAction[];
-  updatedAt: string;
-  description: string;
-  createdAt: string;
-  subtasks: TaskSummary[];
+export type MemberInvitation = {
+  idempotencyKey?: string | null;
+  name: string;
+  email: string;
+  role: Role;
+  /** The language of the invitation mail; by default the caller's. */
+  locale?: Locale | null;
+};
+export type MemberUpdate = {
+  name?: string;
+  role?: Role;
+  active?: boolean;
+};
+export type MinutesDetail = {
+  html: string;
+  /** 0 until the first save. */
+  version: number;
+  updatedAt: string | null;
+  updatedBy: MemberReference | null;
   canEdit: boolean;
-  canAddSubtask: boolean;
 };
-export type TaskCreate = {
-  idempotencyKey?: string | null;
-  title: string;
-  description?: string;
-  assigneeId: string;
-  reviewerId?: string | null;
-  dueDate: string;
-  priority: TaskPriority;
-  meetingId?: string | null;
-  parentTaskId?: string | null;
-  /** A proposed task to confirm. A repeat answers with the task that confirmed it. */
-  summaryItemId?: string | null;
+export type MinutesUpdate = {
+  html: string;
+  /** The version that the edit started from. */
+  version: number;
 };
-export type TaskUpdate = {
-  title?: string;
-  description?: string;
-  assigneeId?: string;
-  reviewerId?: string | null;
-  dueDate?: string;
-  priority?: TaskPriority;
-  meetingId?: string | null;
-  parentTaskId?: string | null;
-};
-export type TaskTransition = {
-  action: TaskAction;
-  comment?: string | null;
-};
-export type CommentDetail = {
-  id: string;
-  taskId: string;
-  authorId: string;
-  author: MemberReference;
-  body: string;
-  createdAt: string;
-};
-export type CommentPage = {
-  items: CommentDetail[];
+export type NotificationPage = {
+  items: NotificationItem[];
   nextCursor: string | null;
-};
-export type CommentCreate = {
-  idempotencyKey?: string | null;
-  body: string;
+  unreadCount: number;
 };
 export type OpenWork = {
   taskCount: number;
@@ -1021,40 +1203,6 @@ export type ReassignmentResult = {
 };
 export type Reassignment = {
   successorId: string;
-};
-export type NotificationKind =
-  | "invite"
-  | "rescheduled"
-  | "cancelled"
-  | "transcript_ready"
-  | "assignment"
-  | "review"
-  | "comment"
-  | "due_soon"
-  | "risk_update";
-export type TargetType = "meeting" | "recording" | "task" | "risk";
-export type NotificationVariant =
-  "as_reviewer" | "as_owner" | "submitted" | "returned" | "approved";
-export type NotificationParameters = {
-  title: string;
-  actorName: string | null;
-  variant: NotificationVariant | null;
-  start: string | null;
-  dueDate: string | null;
-};
-export type NotificationItem = {
-  id: string;
-  kind: NotificationKind;
-  targetType: TargetType;
-  targetId: string;
-  parameters: NotificationParameters;
-  read: boolean;
-  createdAt: string;
-};
-export type NotificationPage = {
-  items: NotificationItem[];
-  nextCursor: string | null;
-  unreadCount: number;
 };
 export type RiskRow = {
   id: string;
@@ -1167,3 +1315,83 @@ export type SearchResults = {
   nextCursors: SearchCursors;
 };
 export type SearchGroup = "meetings" | "decisions" | "tasks" | "risks";
+export type TaskPage = {
+  items: TaskSummary[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type TaskFilter = "mine" | "review" | "overdue" | "upcoming" | "all";
+export type TaskSort = "dueDate" | "priority";
+export type TaskDetail = {
+  id: string;
+  orgId: string;
+  title: string;
+  status: TaskStatus;
+  priority: TaskPriority;
+  dueDate: string;
+  assigneeId: string;
+  assignee: MemberReference;
+  reviewerId: string | null;
+  reviewer: MemberReference | null;
+  meetingId: string | null;
+  /** Null when the caller may not see the meeting. */
+  meetingTitle: string | null;
+  parentTaskId: string | null;
+  /** Null when the caller may not see the parent. */
+  parentTaskTitle: string | null;
+  /** Cancelled sub-tasks are not counted. */
+  subtaskCount: number;
+  doneSubtaskCount: number;
+  commentCount: number;
+  attachmentCount: number;
+  allowedActions: TaskAction[];
+  updatedAt: string;
+  description: string;
+  createdAt: string;
+  subtasks: TaskSummary[];
+  canEdit: boolean;
+  canAddSubtask: boolean;
+};
+export type TaskCreate = {
+  idempotencyKey?: string | null;
+  title: string;
+  description?: string;
+  assigneeId: string;
+  reviewerId?: string | null;
+  dueDate: string;
+  priority: TaskPriority;
+  meetingId?: string | null;
+  parentTaskId?: string | null;
+  /** A proposed task to confirm. A repeat answers with the task that confirmed it. */
+  summaryItemId?: string | null;
+};
+export type TaskUpdate = {
+  title?: string;
+  description?: string;
+  assigneeId?: string;
+  reviewerId?: string | null;
+  dueDate?: string;
+  priority?: TaskPriority;
+  meetingId?: string | null;
+  parentTaskId?: string | null;
+};
+export type TaskTransition = {
+  action: TaskAction;
+  comment?: string | null;
+};
+export type CommentDetail = {
+  id: string;
+  taskId: string;
+  authorId: string;
+  author: MemberReference;
+  body: string;
+  createdAt: string;
+};
+export type CommentPage = {
+  items: CommentDetail[];
+  nextCursor: string | null;
+};
+export type CommentCreate = {
+  idempotencyKey?: string | null;
+  body: string;
+};
