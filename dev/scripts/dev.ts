@@ -14,10 +14,17 @@ import {
   waitUntilReady,
   type RunningProcess,
 } from "./processes";
-import { buildPythonCommand, prepareDatabase, startApi, startWorker } from "./server";
+import {
+  buildPythonCommand,
+  migrateDatabase,
+  runDatabaseAction,
+  startApi,
+  startWorker,
+} from "./server";
 import { buildSettings, getServiceAddresses, loadEnvironmentFile, type Settings } from "./settings";
 
 const DEFAULT_API_PORT = 8000;
+const LOG_DIRECTORY = path.join(STATE_DIRECTORY, "logs");
 const MAIL_DIRECTORY = path.join(STATE_DIRECTORY, "mail");
 
 function loadSecretKey(): string {
@@ -69,7 +76,8 @@ async function runDevelopmentStack(expoArgs: string[], abortSignal: AbortSignal)
   const processes: RunningProcess[] = [];
   try {
     const settings = loadSettings(mailSink.smtpUrl);
-    await prepareDatabase(settings);
+    await runDatabaseAction("create", settings);
+    await migrateDatabase(settings);
     await runCommand(buildPythonCommand("Demo data", ["dev.demo"], settings));
     abortSignal.throwIfAborted();
 
@@ -77,15 +85,21 @@ async function runDevelopmentStack(expoArgs: string[], abortSignal: AbortSignal)
       factory: "dev.server.preview:create_app",
       host,
       port,
-      extraArgs: ["--reload", "--reload-dir=quorate", "--log-level=warning"],
+      logDirectory: LOG_DIRECTORY,
+      extraArgs: ["--reload", "--reload-dir=quorate"],
     });
     const scheduleFile = path.join(STATE_DIRECTORY, "celerybeat-schedule");
-    const worker = startWorker(settings, { extraArgs: ["--beat", `--schedule=${scheduleFile}`] });
+    const worker = startWorker(settings, {
+      logDirectory: LOG_DIRECTORY,
+      extraArgs: ["--beat", `--schedule=${scheduleFile}`],
+    });
     processes.push(api, worker);
     abortSignal.addEventListener("abort", () => processes.forEach((child) => void child.stop()));
     await waitUntilReady(api, `${apiUrl}/ready`);
 
-    console.log(`\nAPI: ${apiUrl}\nMails are printed here and saved in ${MAIL_DIRECTORY}\n`);
+    console.log(`\nAPI:   ${apiUrl}`);
+    console.log(`Logs:  ${LOG_DIRECTORY}`);
+    console.log(`Mails: printed here and saved in ${MAIL_DIRECTORY}\n`);
     const expo = startExpo(expoArgs, port);
     processes.push(expo);
 

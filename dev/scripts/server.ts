@@ -1,21 +1,13 @@
 /** Starts the Python side of Quorate, for `npm run dev` and for the tests. */
-import type { StdioOptions } from "node:child_process";
-import { existsSync } from "node:fs";
+import { existsSync, mkdirSync, openSync } from "node:fs";
 import path from "node:path";
 
 import { PYTHON_EXECUTABLE, ROOT_DIRECTORY, SERVER_DIRECTORY } from "./paths";
 import { runCommand, startProcess, type Command, type RunningProcess } from "./processes";
 import type { Settings } from "./settings";
 
-const TERMINAL_OUTPUT: StdioOptions = ["ignore", "inherit", "inherit"];
-
 /** Builds `python -m <args>`, with both `quorate` and `dev` importable. */
-export function buildPythonCommand(
-  name: string,
-  args: string[],
-  settings: Settings,
-  stdio = TERMINAL_OUTPUT,
-): Command {
+export function buildPythonCommand(name: string, args: string[], settings: Settings): Command {
   if (!existsSync(PYTHON_EXECUTABLE)) {
     throw new Error(
       `${PYTHON_EXECUTABLE} does not exist. Install the server's packages: see README.md.`,
@@ -31,41 +23,47 @@ export function buildPythonCommand(
     name,
     executable: PYTHON_EXECUTABLE,
     args: ["-m", ...args],
-    options: { cwd: SERVER_DIRECTORY, env, stdio },
+    options: { cwd: SERVER_DIRECTORY, env, stdio: "inherit" },
   };
 }
 
-export function checkServices(settings: Settings): Promise<void> {
-  return runCommand(
-    buildPythonCommand("Service check", ["dev.server.database", "check"], settings),
-  );
+/** Every action first checks that MySQL and Redis answer; "check" does nothing else. */
+export function runDatabaseAction(
+  action: "check" | "create" | "drop",
+  settings: Settings,
+): Promise<void> {
+  const args = ["dev.server.database", action];
+  return runCommand(buildPythonCommand(`Database action "${action}"`, args, settings));
 }
 
-/** Checks that MySQL and Redis answer, creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(settings: Settings, stdio?: StdioOptions): Promise<void> {
-  await runCommand(
-    buildPythonCommand("Database creation", ["dev.server.database", "create"], settings),
-  );
-  await runCommand(buildPythonCommand("Migration", ["quorate", "migrate"], settings, stdio));
+export function migrateDatabase(settings: Settings): Promise<void> {
+  return runCommand(buildPythonCommand("Migration", ["quorate", "migrate"], settings));
 }
 
-export function dropDatabase(settings: Settings): Promise<void> {
-  return runCommand(
-    buildPythonCommand("Database removal", ["dev.server.database", "drop"], settings),
-  );
+function startWithLogFile(command: Command, logFile: string): RunningProcess {
+  mkdirSync(path.dirname(logFile), { recursive: true });
+  const descriptor = openSync(logFile, "a");
+  return startProcess({
+    ...command,
+    name: `${command.name} (log: ${logFile})`,
+    options: { ...command.options, stdio: ["ignore", descriptor, descriptor] },
+  });
 }
 
-interface ApiOptions {
+interface ServiceOptions {
+  logDirectory: string;
+  extraArgs?: string[];
+}
+
+interface ApiOptions extends ServiceOptions {
   /** The ASGI factory, as `module:function`. */
   factory: string;
   host: string;
   port: number;
-  extraArgs?: string[];
-  stdio?: StdioOptions;
 }
 
 export function startApi(settings: Settings, options: ApiOptions): RunningProcess {
-  const { factory, host, port, extraArgs = [], stdio } = options;
+  const { factory, host, port, logDirectory, extraArgs = [] } = options;
   const args = [
     "uvicorn",
     "--factory",
@@ -75,18 +73,14 @@ export function startApi(settings: Settings, options: ApiOptions): RunningProces
     "--timeout-graceful-shutdown=2",
     ...extraArgs,
   ];
-  return startProcess(buildPythonCommand("API", args, settings, stdio));
+  const command = buildPythonCommand("API", args, settings);
+  return startWithLogFile(command, path.join(logDirectory, "api.log"));
 }
 
-interface WorkerOptions {
-  extraArgs?: string[];
-  stdio?: StdioOptions;
-}
-
-export function startWorker(settings: Settings, options: WorkerOptions): RunningProcess {
+export function startWorker(settings: Settings, options: ServiceOptions): RunningProcess {
+  const { logDirectory, extraArgs = [] } = options;
   const args = [
     "celery",
-    "--quiet",
     "--app=quorate.worker",
     "worker",
     // One process can transcribe while the other sends mail.
@@ -94,7 +88,8 @@ export function startWorker(settings: Settings, options: WorkerOptions): Running
     "--without-gossip",
     "--without-mingle",
     "--without-heartbeat",
-    ...(options.extraArgs ?? []),
+    ...extraArgs,
   ];
-  return startProcess(buildPythonCommand("Worker", args, settings, options.stdio));
+  const command = buildPythonCommand("Worker", args, settings);
+  return startWithLogFile(command, path.join(logDirectory, "worker.log"));
 }

@@ -1,14 +1,14 @@
 /** `npm run test:server`: runs pytest with the development addresses. Arguments go to pytest. */
 import { runCommand } from "./processes";
-import { buildPythonCommand, checkServices } from "./server";
+import { buildPythonCommand, runDatabaseAction } from "./server";
 import { getServiceAddresses, loadEnvironmentFile } from "./settings";
 
 async function runServerTests(args: string[]): Promise<void> {
   loadEnvironmentFile();
   const addresses = getServiceAddresses();
-  await checkServices(addresses);
+  await runDatabaseAction("check", addresses);
   const pytestArgs = ["pytest", "--numprocesses=auto", "--maxprocesses=4", ...args];
-  await runCommand(buildPythonCommand("pytest", pytestArgs, addresses, "inherit"));
+  await runCommand(buildPythonCommand("pytest", pytestArgs, addresses));
 }
 
 runServerTests(process.argv.slice(2)).catch((error: Error) => {

@@ -64,7 +64,7 @@ def main() -> None:
         elif action == "drop":
             connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name}")
             # The server prefixes its Redis keys with the database name.
-            for key in redis.scan_iter(match=f"*{url.database}*"):
+            for key in redis.scan_iter(match=f"{url.database}:*"):
                 redis.delete(key)
 
 
