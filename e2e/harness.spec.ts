@@ -7,7 +7,7 @@ function canReachApi(page: Page) {
 test("the app opens signed in as the given member", async ({ member, openApp }) => {
   const page = await openApp(member);
 
-  await expect(page.getByRole("tab", { name: "Meetings" })).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
 
 test("the app restarts without a network and reaches the API once online", async ({

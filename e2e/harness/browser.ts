@@ -5,6 +5,23 @@ import type { LaunchOptions } from "@playwright/test";
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // These load an address bar in each browser context, which takes over a second of CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "SpareRendererForSitePerProcess",
+  // Chromium reads only the last --disable-features, so these repeat Playwright's own.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 /** What the fake microphone plays, once from the start of each recording. */
 export const MICROPHONE_CLIP = {
   path: path.join(__dirname, "../fixtures/meeting.wav"),
@@ -30,6 +47,7 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath: findChromium(),
     env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, "fonts.conf") },
     args: [
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
       "--disable-gpu",
       "--disable-quic",
       "--disable-background-networking",

@@ -86,13 +86,17 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ storageState, ...options });
       contexts.push(context);
       context.on("weberror", (error) => pageErrors.push(String(error.error().stack)));
+      context.on("console", (message) => {
+        // React logs what an error boundary catches. Chromium's own network errors have no args.
+        if (message.type() === "error" && message.args().length > 0) pageErrors.push(message.text());
+      });
       await context.addInitScript(`window.QUORATE_API_URL = ${JSON.stringify(apiUrl)};`);
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors, "uncaught errors in the app").toEqual([]);
+    expect(pageErrors, "errors in the app").toEqual([]);
   },
 
   waitForMail: ({ stack }, provide) =>
@@ -123,6 +127,8 @@ export async function goOffline(page: Page): Promise<void> {
   await page.route(`${webUrl}/**`, (route) =>
     route.fulfill({ path: resolveExportedFile(exportDirectory, route.request().url()) }),
   );
+  // Chromium treats a page from `route.fulfill` as public and would block its loopback requests.
+  await page.context().grantPermissions(["local-network-access"]);
   await page.context().setOffline(true);
 }
 
