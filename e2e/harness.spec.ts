@@ -1,25 +1,35 @@
-import { expect, goOffline, goOnline, test, type Page } from "./harness";
+import { expect, extractCode, goOffline, test } from "./harness";
 
-function canReachApi(page: Page) {
-  return page.evaluate("fetch(`${QUORATE_API_URL}/health`).then(() => true, () => false)");
-}
-
-test("the app opens signed in as the given member", async ({ member, openApp }) => {
+test("a signed-in app restarts without a network", async ({ member, openApp }) => {
   const page = await openApp(member);
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+  await page.waitForFunction(
+    (name) => Object.values(localStorage).join().includes(name),
+    member.name,
+  );
+
+  await goOffline(page);
+  await page.reload();
 
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
 
-test("the app restarts without a network and reaches the API once online", async ({
-  member,
-  openApp,
+test("the worker mails an invitation code that sets a password", async ({
+  admin,
+  organisation,
+  signedOutApi,
+  waitForMail,
 }) => {
-  const page = await openApp(member);
+  const email = `invited.${organisation.code}@example.com`;
+  const password = "a password of my own";
+  await admin.api.inviteMember({ memberInvitation: { name: "Nila Das", email, role: "member" } });
 
-  await goOffline(page);
-  await page.reload();
-  expect(await canReachApi(page)).toBe(false);
+  const resetCode = extractCode((await waitForMail(email)).text);
+  const account = { orgCode: organisation.code, email };
+  await signedOutApi.resetPassword({
+    passwordReset: { ...account, resetCode, newPassword: password },
+  });
 
-  await goOnline(page);
-  expect(await canReachApi(page)).toBe(true);
+  const result = await signedOutApi.signIn({ signInRequest: { ...account, password } });
+  expect(result.status).toBe("signed_in");
 });

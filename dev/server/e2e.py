@@ -4,7 +4,7 @@ The routes need no authentication, so only the harness serves this app, on loopb
 """
 
 import secrets
-from datetime import timedelta
+from functools import cache
 
 from fastapi import APIRouter
 from pydantic import Field
@@ -12,9 +12,8 @@ from starlette.types import ASGIApp
 
 import quorate.app
 from dev.server.preview import add_cors
-from quorate.auth.models import AuthSession
-from quorate.auth.tokens import create_access_token
-from quorate.core.clock import get_now
+from quorate.auth.passwords import hash_password
+from quorate.auth.sessions import start_session
 from quorate.core.dependencies import DatabaseSession
 from quorate.core.schemas import RequestBody
 from quorate.members.models import Member, Role
@@ -34,6 +33,11 @@ class OrganisationOptions(RequestBody):
 class MemberOptions(RequestBody):
     name: str
     role: Role
+
+
+@cache
+def _get_password_hash() -> str:
+    return hash_password(PASSWORD)
 
 
 @router.post("/organisations")
@@ -58,20 +62,21 @@ def create_test_member(
 ) -> dict[str, object]:
     # The address is unique across organisations, since the mail sink files mails by recipient.
     email = f"{options.role}.{secrets.token_hex(4)}@example.com"
-    member = Member(org_id=org_id, name=options.name, email=email, role=options.role)
+    member = Member(
+        org_id=org_id,
+        name=options.name,
+        email=email,
+        role=options.role,
+        password_hash=_get_password_hash(),
+    )
     session.add(member)
     session.flush()
-    auth_session = AuthSession(member_id=member.id, expires_at=get_now() + timedelta(days=30))
-    session.add(auth_session)
-    session.flush()
-    access_token = create_access_token(member.auth_uid, auth_session.id)
-    tokens = {"accessToken": access_token, "refreshToken": access_token}
     return {
         "id": member.id,
         "name": member.name,
         "email": email,
         "password": PASSWORD,
-        "tokens": tokens,
+        "tokens": start_session(session, member),
     }
 
 

@@ -88,7 +88,8 @@ export const test = base.extend<Fixtures>({
       context.on("weberror", (error) => pageErrors.push(String(error.error().stack)));
       context.on("console", (message) => {
         // React logs what an error boundary catches. Chromium's own network errors have no args.
-        if (message.type() === "error" && message.args().length > 0) pageErrors.push(message.text());
+        if (message.type() === "error" && message.args().length > 0)
+          pageErrors.push(message.text());
       });
       await context.addInitScript(`window.QUORATE_API_URL = ${JSON.stringify(apiUrl)};`);
       const page = await context.newPage();
