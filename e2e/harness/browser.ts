@@ -32,7 +32,8 @@ export const MICROPHONE_CLIP = {
 
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executable = (process.env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? "";
+  const executable = searchPath
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
