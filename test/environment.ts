@@ -17,6 +17,7 @@ export function buildMember({ organisation = {}, ...overrides } = {}) {
     locale: "en",
     timeZone: "UTC",
     active: true,
+    twoFactorEnabled: false,
     organisation: {
       id: "organisation-1",
       name: "Northwind",

@@ -41,7 +41,13 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     DatePicker: FakeDatePicker,
     fetch: jest.fn(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
+    integrity: { checkIntegrity: jest.fn(async () => "passed") },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    screenCapture: {
+      blockCapture: jest.fn(async () => {}),
+      releaseCapture: jest.fn(async () => {}),
+      setSwitcherProtection: jest.fn(async () => {}),
+    },
     tokens: createFakeTokenStorage(null),
     ...overrides,
   };

@@ -1,7 +1,9 @@
 import type { Services } from "../../src/core/services";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { browserConnectivity } from "./connectivity";
+import { browserIntegrity } from "./integrity";
 import { browserLinks } from "./links";
+import { browserScreenCapture } from "./screenCapture";
 import { browserTokenStorage } from "./tokens";
 
 export function createBrowserServices(apiUrl: string): Services {
@@ -11,7 +13,9 @@ export function createBrowserServices(apiUrl: string): Services {
     DatePicker: BrowserDatePicker,
     fetch: (input, init) => fetch(input, init),
     haptics: { playImpact() {}, playSuccess() {} },
+    integrity: browserIntegrity,
     links: browserLinks,
+    screenCapture: browserScreenCapture,
     tokens: browserTokenStorage,
   };
 }

@@ -2,7 +2,9 @@ import type { Services } from ".";
 import { createDeviceConnectivity } from "./connectivity";
 import { DeviceDatePicker } from "./DatePicker";
 import { deviceHaptics } from "./haptics";
+import { deviceIntegrity } from "./integrity";
 import { deviceLinks } from "./links";
+import { deviceScreenCapture } from "./screenCapture";
 import { deviceTokenStorage } from "./tokens";
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -12,7 +14,9 @@ export function createDeviceServices(apiUrl: string): Services {
     DatePicker: DeviceDatePicker,
     fetch: (input, init) => fetch(input, init),
     haptics: deviceHaptics,
+    integrity: deviceIntegrity,
     links: deviceLinks,
+    screenCapture: deviceScreenCapture,
     tokens: deviceTokenStorage,
   };
 }

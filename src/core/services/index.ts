@@ -3,7 +3,9 @@ import { type ComponentType, createContext, useContext } from "react";
 import type { Connectivity } from "./connectivity";
 import type { DatePickerProps } from "./DatePicker";
 import type { Haptics } from "./haptics";
+import type { Integrity } from "./integrity";
 import type { Links } from "./links";
+import type { ScreenCaptureControl } from "./screenCapture";
 import type { TokenStorage } from "./tokens";
 
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
@@ -14,7 +16,9 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   fetch: typeof fetch;
   haptics: Haptics;
+  integrity: Integrity;
   links: Links;
+  screenCapture: ScreenCaptureControl;
   tokens: TokenStorage;
 }
 
