@@ -1,0 +1,1 @@
+"""Audio decoding, chunking and speech recognition. Nothing here touches the database."""
