@@ -12,7 +12,7 @@ from whisper.model import ModelDimensions, Whisper
 from quorate.transcription.decoding import SPEECH_SAMPLE_RATE
 from quorate.transcription.engines import load_transcriber
 from quorate.transcription.errors import ProcessingError
-from tests.audio import load_speech
+from tests.support.audio import load_speech
 
 LANGUAGES = ["en", "hi", "te", "kn", "es"]
 MULTILINGUAL_VOCABULARY_SIZE = 51_865

@@ -62,6 +62,11 @@ def probe_audio(path: Path) -> AudioInfo:
     return AudioInfo(duration_sec, _EXTENSION_BY_DEMUXER[demuxer])
 
 
+def round_duration(duration_sec: float) -> int:
+    """Return whole seconds; audio is never shown as 0 seconds long."""
+    return max(1, round(duration_sec))
+
+
 def check_duration(duration_sec: float) -> None:
     if duration_sec > MAX_DURATION_SEC:
         raise ProcessingError(
@@ -122,7 +127,9 @@ def _decode_frames(container: InputContainer) -> Iterator[av.AudioFrame]:
 def _resample_frames(frames: Iterable[av.AudioFrame]) -> Iterator[Samples]:
     # Concatenated ADTS segments can differ in format, and a resampler accepts only one.
     for _, uniform_frames in groupby(frames, key=_get_frame_format):
-        resampler = av.AudioResampler("s16", "mono", SPEECH_SAMPLE_RATE, frame_size=SPEECH_SAMPLE_RATE)
+        resampler = av.AudioResampler(
+            "s16", "mono", SPEECH_SAMPLE_RATE, frame_size=SPEECH_SAMPLE_RATE
+        )
         for frame in uniform_frames:
             frame.pts = None
             yield from map(_get_samples, resampler.resample(frame))

@@ -10,7 +10,12 @@ from pathlib import Path
 import av
 import numpy as np
 
-from quorate.transcription.decoding import SPEECH_SAMPLE_RATE, Samples, check_duration, decode_samples
+from quorate.transcription.decoding import (
+    SPEECH_SAMPLE_RATE,
+    Samples,
+    check_duration,
+    decode_samples,
+)
 
 PLAYBACK_MEDIA_TYPE = "audio/mp4"
 WAVEFORM_PEAK_COUNT = 120

@@ -5,7 +5,7 @@ import pytest
 
 from quorate.transcription.chunking import find_speech_chunks
 from quorate.transcription.decoding import SPEECH_SAMPLE_RATE
-from tests.audio import build_noise, build_silence, load_speech
+from tests.support.audio import build_noise, build_silence, load_speech
 
 SPEECH = load_speech("negation")
 SPEECH_SEC = len(SPEECH) / SPEECH_SAMPLE_RATE

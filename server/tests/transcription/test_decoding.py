@@ -8,7 +8,7 @@ from quorate.transcription.decoding import (
     probe_audio,
 )
 from quorate.transcription.errors import ProcessingError
-from tests.audio import FORMATS, build_long_aac, build_noise, encode_audio, encode_video
+from tests.support.audio import FORMATS, build_long_aac, build_noise, encode_audio, encode_video
 
 SAMPLES = build_noise(3, amplitude=2000)
 

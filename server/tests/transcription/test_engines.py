@@ -5,7 +5,7 @@ import pytest
 
 from quorate.transcription.engines import load_transcriber
 from quorate.transcription.errors import ProcessingError
-from tests.audio import build_silence, load_speech
+from tests.support.audio import build_silence, load_speech
 
 
 @pytest.fixture

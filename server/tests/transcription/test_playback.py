@@ -3,7 +3,7 @@ import pytest
 
 from quorate.transcription.decoding import SPEECH_SAMPLE_RATE, read_sample_range
 from quorate.transcription.playback import WAVEFORM_PEAK_COUNT, write_playback_file
-from tests.audio import build_noise, build_silence, encode_audio, load_speech
+from tests.support.audio import build_noise, build_silence, encode_audio, load_speech
 
 
 @pytest.fixture

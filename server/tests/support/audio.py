@@ -8,7 +8,7 @@ import numpy as np
 
 from quorate.transcription.decoding import SPEECH_SAMPLE_RATE, decode_samples
 
-FIXTURE_DIRECTORY = Path(__file__).parent / "fixtures"
+FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
 
 # File extension: (muxer, encoder, sample rate).
 FORMATS = {

@@ -1,0 +1,79 @@
+"""An organiser's review of a summary. Nothing becomes a record without a confirmation."""
+
+from sqlalchemy.orm import Session
+
+from quorate.audit.service import get_initial_values, record_change
+from quorate.core.errors import ConflictError
+from quorate.core.lookup import get_record
+from quorate.decisions.models import Decision, DiscussionPoint
+from quorate.events.service import publish_subject_change
+from quorate.meetings.access import (
+    build_meeting_subject,
+    require_minutes_unapproved,
+    select_visible_meetings,
+)
+from quorate.meetings.models import Meeting
+from quorate.members.access import require_organiser
+from quorate.members.models import Member
+from quorate.organisations.access import require_ai_enabled
+from quorate.recordings.access import select_visible_summary_items
+from quorate.recordings.models import SummaryItem, SummaryItemKind, SummaryItemState
+from quorate.recordings.responses import build_summary_item_detail
+from quorate.recordings.schemas import SummaryItemDetail
+from quorate.search.index import SearchText
+from quorate.search.models import SearchSource
+
+
+def _lock_item(session: Session, member: Member, item_id: str) -> tuple[Meeting, SummaryItem]:
+    visible_items = select_visible_summary_items(member)
+    meeting_id = get_record(session, visible_items, item_id).meeting_id
+    require_organiser(member)
+    require_ai_enabled(member.organisation)
+    meeting = get_record(session, select_visible_meetings(member), meeting_id, lock=True)
+    return meeting, get_record(session, visible_items, item_id, lock=True)
+
+
+def _create_record(
+    session: Session, member: Member, meeting: Meeting, kind: SummaryItemKind, text: str
+) -> str:
+    values = {"meeting_id": meeting.id, "created_by_id": member.id, "text": text}
+    is_decision = kind == SummaryItemKind.DECISION
+    record = Decision(org_id=meeting.org_id, **values) if is_decision else DiscussionPoint(**values)
+    session.add(record)
+    session.flush()
+    record_change(
+        session,
+        member,
+        build_meeting_subject(meeting),
+        f"{kind}_added",
+        get_initial_values(record, "text"),
+        search_text=SearchText(SearchSource.DECISION, record.id, text) if is_decision else None,
+    )
+    return record.id
+
+
+def confirm_summary_item(
+    session: Session, member: Member, item_id: str, text: str | None
+) -> SummaryItemDetail:
+    """Create the item's decision or discussion point. A repeat returns the first result."""
+    meeting, item = _lock_item(session, member, item_id)
+    if item.kind not in (SummaryItemKind.DECISION, SummaryItemKind.DISCUSSION_POINT):
+        raise ConflictError(
+            "summary_item_not_confirmable",
+            f"kind={item.kind} cannot be confirmed here; POST /tasks takes a task's summaryItemId.",
+        )
+    if item.state != SummaryItemState.CONFIRMED:
+        require_minutes_unapproved(meeting)
+        item.text = text or item.text
+        item.record_id = _create_record(session, member, meeting, item.kind, item.text)
+        item.state = SummaryItemState.CONFIRMED
+    return build_summary_item_detail(member, meeting, item)
+
+
+def dismiss_summary_item(session: Session, member: Member, item_id: str) -> SummaryItemDetail:
+    meeting, item = _lock_item(session, member, item_id)
+    if item.state == SummaryItemState.CONFIRMED:
+        raise ConflictError("summary_item_confirmed", "The item's state is already confirmed.")
+    item.state = SummaryItemState.DISMISSED
+    publish_subject_change(session, build_meeting_subject(meeting))
+    return build_summary_item_detail(member, meeting, item)
