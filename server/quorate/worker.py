@@ -7,6 +7,7 @@ from quorate.core.logs import configure_logging
 from quorate.jobs.broker import RUN_JOB_TASK, get_celery
 from quorate.jobs.registry import periodic_job_definitions
 from quorate.jobs.service import run_job
+from quorate.recordings.jobs import log_missing_engine
 
 RUN_PERIODIC_JOB_TASK = "run_periodic_job"
 
@@ -17,6 +18,7 @@ def run_periodic_job(job_name: str) -> None:
 
 
 configure_logging()
+log_missing_engine()
 app = get_celery()
 app.task(name=RUN_JOB_TASK)(run_job)
 app.task(name=RUN_PERIODIC_JOB_TASK)(run_periodic_job)

@@ -47,11 +47,16 @@ def load_recording(session: Session, member: Member, recording_id: str) -> Recor
 def _lock_for_organiser(
     session: Session, member: Member, recording_id: str
 ) -> tuple[Meeting, Recording]:
-    meeting_id = load_recording(session, member, recording_id).meeting_id
+    meeting = session.scalar(
+        select_visible_meetings(member)
+        .join(Recording, Recording.meeting_id == Meeting.id)
+        .where(Recording.id == recording_id)
+        .with_for_update(of=Meeting)
+    )
+    if meeting is None:
+        raise NotFoundError(Recording.__name__)
     require_organiser(member)
-    meeting = get_record(session, select_visible_meetings(member), meeting_id, lock=True)
-    statement = _select_recordings(member).execution_options(populate_existing=True)
-    return meeting, get_record(session, statement, recording_id)
+    return meeting, load_recording(session, member, recording_id)
 
 
 def get_upload_meeting(
