@@ -2,10 +2,11 @@
 
 from sqlalchemy.orm import Session
 
-from quorate.audit.service import get_initial_values, record_change
 from quorate.core.errors import ConflictError
 from quorate.core.lookup import get_record
 from quorate.decisions.models import Decision, DiscussionPoint
+from quorate.decisions.schemas import OutcomeCreate
+from quorate.decisions.service import create_outcome
 from quorate.events.service import publish_subject_change
 from quorate.meetings.access import (
     build_meeting_subject,
@@ -20,8 +21,6 @@ from quorate.recordings.access import select_visible_summary_items
 from quorate.recordings.models import SummaryItem, SummaryItemKind, SummaryItemState
 from quorate.recordings.responses import build_summary_item_detail
 from quorate.recordings.schemas import SummaryItemDetail
-from quorate.search.index import SearchText
-from quorate.search.models import SearchSource
 
 
 def _lock_item(session: Session, member: Member, item_id: str) -> tuple[Meeting, SummaryItem]:
@@ -33,23 +32,11 @@ def _lock_item(session: Session, member: Member, item_id: str) -> tuple[Meeting,
     return meeting, get_record(session, visible_items, item_id, lock=True)
 
 
-def _create_record(
-    session: Session, member: Member, meeting: Meeting, kind: SummaryItemKind, text: str
-) -> str:
-    values = {"meeting_id": meeting.id, "created_by_id": member.id, "text": text}
-    is_decision = kind == SummaryItemKind.DECISION
-    record = Decision(org_id=meeting.org_id, **values) if is_decision else DiscussionPoint(**values)
-    session.add(record)
-    session.flush()
-    record_change(
-        session,
-        member,
-        build_meeting_subject(meeting),
-        f"{kind}_added",
-        get_initial_values(record, "text"),
-        search_text=SearchText(SearchSource.DECISION, record.id, text) if is_decision else None,
-    )
-    return record.id
+def _create_record(session: Session, member: Member, item: SummaryItem) -> str:
+    body = OutcomeCreate(text=item.text)
+    if item.kind == SummaryItemKind.DECISION:
+        return create_outcome(session, member, Decision, item.meeting_id, body).id
+    return create_outcome(session, member, DiscussionPoint, item.meeting_id, body).id
 
 
 def confirm_summary_item(
@@ -65,7 +52,7 @@ def confirm_summary_item(
     if item.state != SummaryItemState.CONFIRMED:
         require_minutes_unapproved(meeting)
         item.text = text or item.text
-        item.record_id = _create_record(session, member, meeting, item.kind, item.text)
+        item.record_id = _create_record(session, member, item)
         item.state = SummaryItemState.CONFIRMED
     return build_summary_item_detail(member, meeting, item)
 
