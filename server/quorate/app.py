@@ -25,6 +25,7 @@ from quorate.members.router import router as members_router
 from quorate.minutes.router import router as minutes_router
 from quorate.notifications.router import router as notifications_router
 from quorate.reassignment.router import router as reassignment_router
+from quorate.recordings.router import router as recordings_router
 from quorate.risks.router import router as risks_router
 from quorate.search.router import router as search_router
 from quorate.tasks.router import router as tasks_router
@@ -42,6 +43,7 @@ ROUTERS = [
     minutes_router,
     notifications_router,
     reassignment_router,
+    recordings_router,
     risks_router,
     search_router,
     tasks_router,

@@ -355,6 +355,92 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.reassignment,
       }),
     }),
+    uploadRecording: build.mutation<
+      UploadRecordingApiResponse,
+      UploadRecordingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings`,
+        method: "POST",
+        body: queryArg.body,
+        params: {
+          meetingId: queryArg.meetingId,
+          language: queryArg.language,
+          idempotencyKey: queryArg.idempotencyKey,
+        },
+      }),
+    }),
+    listRecordings: build.query<
+      ListRecordingsApiResponse,
+      ListRecordingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}/recordings`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
+      query: (queryArg) => ({
+        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+      }),
+    }),
+    deleteRecording: build.mutation<
+      DeleteRecordingApiResponse,
+      DeleteRecordingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+        method: "DELETE",
+      }),
+    }),
+    retryRecording: build.mutation<
+      RetryRecordingApiResponse,
+      RetryRecordingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/retry`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getRecordingAudio: build.query<
+      GetRecordingAudioApiResponse,
+      GetRecordingAudioApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/audio`,
+      }),
+    }),
+    getRecordingOriginal: build.query<
+      GetRecordingOriginalApiResponse,
+      GetRecordingOriginalApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/original`,
+      }),
+    }),
+    confirmSummaryItem: build.mutation<
+      ConfirmSummaryItemApiResponse,
+      ConfirmSummaryItemApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/summary-items/${encodeURIComponent(String(queryArg.itemId))}/confirm`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    dismissSummaryItem: build.mutation<
+      DismissSummaryItemApiResponse,
+      DismissSummaryItemApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/summary-items/${encodeURIComponent(String(queryArg.itemId))}/dismiss`,
+        method: "POST",
+      }),
+    }),
     listRisks: build.query<ListRisksApiResponse, ListRisksApiArg>({
       query: (queryArg) => ({
         url: `/risks`,
@@ -708,6 +794,63 @@ export type ReassignWorkApiResponse =
 export type ReassignWorkApiArg = {
   memberId: string;
   reassignment: Reassignment;
+};
+export type UploadRecordingApiResponse =
+  /** status 201 Successful Response */ RecordingListItem;
+export type UploadRecordingApiArg = {
+  meetingId: string;
+  /** The spoken language; the default is the caller's locale. */
+  language?: Locale | null;
+  idempotencyKey?: string | null;
+  body: {
+    file: Blob;
+    name?: string;
+  };
+};
+export type ListRecordingsApiResponse =
+  /** status 200 Successful Response */ RecordingPage;
+export type ListRecordingsApiArg = {
+  meetingId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetRecordingApiResponse =
+  /** status 200 Successful Response */ RecordingDetail;
+export type GetRecordingApiArg = {
+  recordingId: string;
+};
+export type DeleteRecordingApiResponse = unknown;
+export type DeleteRecordingApiArg = {
+  recordingId: string;
+};
+export type RetryRecordingApiResponse =
+  /** status 200 Successful Response */ RecordingDetail;
+export type RetryRecordingApiArg = {
+  recordingId: string;
+  body: RecordingRetry | null;
+};
+export type GetRecordingAudioApiResponse =
+  | /** status 200 Successful Response */ Blob
+  | /** status 206 Partial Content */ Blob;
+export type GetRecordingAudioApiArg = {
+  recordingId: string;
+};
+export type GetRecordingOriginalApiResponse =
+  | /** status 200 Successful Response */ Blob
+  | /** status 206 Partial Content */ Blob;
+export type GetRecordingOriginalApiArg = {
+  recordingId: string;
+};
+export type ConfirmSummaryItemApiResponse =
+  /** status 200 Successful Response */ SummaryItemDetail;
+export type ConfirmSummaryItemApiArg = {
+  itemId: string;
+  body: SummaryItemConfirmation | null;
+};
+export type DismissSummaryItemApiResponse =
+  /** status 200 Successful Response */ SummaryItemDetail;
+export type DismissSummaryItemApiArg = {
+  itemId: string;
 };
 export type ListRisksApiResponse =
   /** status 200 Successful Response */ RiskPage;
@@ -1203,6 +1346,112 @@ export type ReassignmentResult = {
 };
 export type Reassignment = {
   successorId: string;
+};
+export type RecordingState =
+  "uploaded" | "transcribing" | "summarising" | "done" | "failed";
+export type FailureReason =
+  | "audio_unreadable"
+  | "audio_track_missing"
+  | "recording_too_long"
+  | "no_speech"
+  | "language_unsupported"
+  | "transcriber_unavailable"
+  | "preparation_failed"
+  | "transcription_failed"
+  | "summary_failed";
+export type RecordingAction = "transcribe" | "retry" | "delete";
+export type RecordingListItem = {
+  id: string;
+  meetingId: string;
+  createdAt: string;
+  createdBy: MemberReference;
+  fileRef: string;
+  sizeBytes: number;
+  /** The SHA-256 of the stored original, in lower-case hexadecimal. */
+  sha256: string;
+  language: Locale;
+  durationSec: number;
+  state: RecordingState;
+  error: FailureReason | null;
+  /** Poll while true. It is false in `uploaded` if AI was off: see the action `transcribe`. */
+  isProcessing: boolean;
+  /** The transcribed fraction of the speech, from 0 to 1. */
+  progress: number;
+  /** Until true, the audio route serves the original, which may not be seekable. */
+  isAudioReady: boolean;
+  /** Up to 120 evenly spaced levels from 0 to 1; empty until `isAudioReady`. */
+  waveformPeaks: number[];
+  allowedActions: RecordingAction[];
+};
+export type RecordingPage = {
+  items: RecordingListItem[];
+  nextCursor: string | null;
+};
+export type TranscriptSegmentDetail = {
+  startSec: number;
+  endSec: number;
+  text: string;
+};
+export type Transcript = {
+  text: string;
+  segments: TranscriptSegmentDetail[];
+  /** False if part of the speech failed or AI was switched off during transcription. */
+  isComplete: boolean;
+};
+export type SummaryItemKind =
+  "summary" | "discussion_point" | "decision" | "task";
+export type SummaryItemState = "proposed" | "confirmed" | "dismissed";
+export type SummaryItemAction = "confirm" | "create_task" | "dismiss";
+export type SummaryItemDetail = {
+  id: string;
+  recordingId: string;
+  kind: SummaryItemKind;
+  text: string;
+  startSec: number;
+  state: SummaryItemState;
+  /** The decision, discussion point or task that confirming it created. */
+  recordId: string | null;
+  allowedActions: SummaryItemAction[];
+};
+export type Summary = {
+  summary: string;
+  discussionPoints: string[];
+  proposedDecisions: string[];
+  items: SummaryItemDetail[];
+};
+export type RecordingDetail = {
+  id: string;
+  meetingId: string;
+  createdAt: string;
+  createdBy: MemberReference;
+  fileRef: string;
+  sizeBytes: number;
+  /** The SHA-256 of the stored original, in lower-case hexadecimal. */
+  sha256: string;
+  language: Locale;
+  durationSec: number;
+  state: RecordingState;
+  error: FailureReason | null;
+  /** Poll while true. It is false in `uploaded` if AI was off: see the action `transcribe`. */
+  isProcessing: boolean;
+  /** The transcribed fraction of the speech, from 0 to 1. */
+  progress: number;
+  /** Until true, the audio route serves the original, which may not be seekable. */
+  isAudioReady: boolean;
+  /** Up to 120 evenly spaced levels from 0 to 1; empty until `isAudioReady`. */
+  waveformPeaks: number[];
+  allowedActions: RecordingAction[];
+  meetingTitle: string;
+  transcript: Transcript | null;
+  summary: Summary | null;
+};
+export type RecordingRetry = {
+  /** A different spoken language discards the transcript so far. */
+  language?: Locale;
+};
+export type SummaryItemConfirmation = {
+  /** Replaces the proposed text. */
+  text?: string;
 };
 export type RiskRow = {
   id: string;
