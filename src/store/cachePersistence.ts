@@ -43,6 +43,7 @@ export const cachePersistConfig = {
   version: CACHE_VERSION,
   whitelist: ["api"],
   throttle: 250,
+  timeout: 0,
   transforms: [
     createTransform(selectPersistedCache, (storedCache) => storedCache as ApiState, {
       whitelist: ["api"],
