@@ -1,4 +1,4 @@
-import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildMember, createEnvironment, createErrorResponse } from "../test";
 import { App } from "./App";
@@ -15,7 +15,13 @@ function renderApp(options = {}) {
   return environment;
 }
 
-const findHomeTab = () => screen.findByRole("tab", { name: "Home", selected: true });
+async function findHomeTab() {
+  const tab = await screen.findByRole("tab", { name: "Home", selected: true });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return tab;
+}
+
+beforeEach(() => jest.useFakeTimers());
 
 test("stored tokens open the Home tab", async () => {
   renderApp();
@@ -41,4 +47,14 @@ test("a member has no create button", async () => {
   renderApp({ member: buildMember({ role: "member" }) });
   await findHomeTab();
   expect(screen.queryByRole("button", { name: "Create" })).toBeNull();
+});
+
+test("a session that ended on the server closes the signed-in screens", async () => {
+  const { api, services } = renderApp();
+  await findHomeTab();
+  api.routes["GET /me"] = createErrorResponse(401, "session_ended");
+  api.routes["POST /auth/refresh"] = createErrorResponse(401, "session_ended");
+  await act(async () => services.connectivity.setOnline(true));
+  await waitFor(() => expect(screen.queryByRole("tab", { name: "Home" })).toBeNull());
+  expect(screen.queryByText("Something went wrong")).toBeNull();
 });
