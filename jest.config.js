@@ -38,5 +38,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // The first test of a file pays for transpiling its lazy imports when the cache is cold.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -1,3 +1,4 @@
+import { toast } from "@backpackapp-io/react-native-toast";
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render } from "@testing-library/react-native";
@@ -6,6 +7,9 @@ import { AppProviders } from "../src/AppProviders";
 import { createTestStore, type EnvironmentOptions } from "./environment";
 
 const Stack = createNativeStackNavigator();
+
+// The toast library keeps its state in a module variable.
+afterEach(() => act(() => toast.remove()));
 
 /**
  * Renders `Page` on top of an empty screen, with the app's providers and the real store.
