@@ -5,16 +5,16 @@ from quorate.core.dependencies import DatabaseSession
 from quorate.reassignment import service
 from quorate.reassignment.schemas import OpenWork, Reassignment, ReassignmentResult
 
-router = APIRouter(prefix="/members/{member_id}", tags=["members"])
+router = APIRouter(prefix="/members/{id}", tags=["members"])
 
 
 @router.get("/open-work")
-def get_open_work(session: DatabaseSession, actor: CurrentMember, member_id: str) -> OpenWork:
-    return service.count_open_work(session, actor, member_id)
+def get_open_work(session: DatabaseSession, actor: CurrentMember, id: str) -> OpenWork:
+    return service.count_open_work(session, actor, id)
 
 
 @router.post("/reassign-work")
 def reassign_work(
-    session: DatabaseSession, actor: CurrentMember, member_id: str, body: Reassignment
+    session: DatabaseSession, actor: CurrentMember, id: str, body: Reassignment
 ) -> ReassignmentResult:
-    return service.reassign_work(session, actor, member_id, body)
+    return service.reassign_work(session, actor, id, body)

@@ -3,18 +3,16 @@
 from sqlalchemy import Select, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from quorate.audit.service import UPDATED, FieldChange, apply_changes, record_change
+from quorate.audit.service import UPDATED, apply_changes
 from quorate.core.errors import InvalidFieldError
 from quorate.core.lookup import get_record
 from quorate.core.pagination import count_rows
 from quorate.members.access import get_assignable_member, require_admin, select_visible_members
 from quorate.members.models import Member
-from quorate.notifications.models import NotificationKind, NotificationVariant
-from quorate.notifications.service import send_notifications
 from quorate.organisations.access import lock_organisation
 from quorate.reassignment.schemas import OpenWork, Reassignment, ReassignmentResult
-from quorate.risks.access import build_risk_subject
 from quorate.risks.models import Risk, RiskStatus
+from quorate.risks.service import change_risk
 from quorate.tasks.changes import report_task_change
 from quorate.tasks.filters import IS_UNFINISHED
 from quorate.tasks.models import Task
@@ -76,18 +74,7 @@ def _reassign_tasks(
 def _reassign_risks(session: Session, actor: Member, member: Member, successor: Member) -> int:
     risks = session.scalars(_select_open_risks(member).limit(BATCH_SIZE).with_for_update()).all()
     for risk in risks:
-        risk.owner_id = successor.id
-        subject = build_risk_subject(risk)
-        changes = {"owner": FieldChange(member.name, successor.name)}
-        record_change(session, actor, subject, UPDATED, changes, former_viewer_ids=[member.id])
-        send_notifications(
-            session,
-            actor,
-            subject,
-            NotificationKind.RISK_UPDATE,
-            [successor.id],
-            variant=NotificationVariant.AS_OWNER,
-        )
+        change_risk(session, actor, risk, {"owner_id": successor.id})
     return len(risks)
 
 

@@ -36,40 +36,40 @@ def create_task(session: DatabaseSession, member: CurrentMember, body: TaskCreat
     return build_task_detail(session, member, service.create_task(session, member, body))
 
 
-@router.get("/{task_id}")
-def get_task(session: DatabaseSession, member: CurrentMember, task_id: str) -> TaskDetail:
-    task = get_record(session, select_visible_tasks(member), task_id)
+@router.get("/{id}")
+def get_task(session: DatabaseSession, member: CurrentMember, id: str) -> TaskDetail:
+    task = get_record(session, select_visible_tasks(member), id)
     return build_task_detail(session, member, task)
 
 
-@router.patch("/{task_id}")
+@router.patch("/{id}")
 def update_task(
-    session: DatabaseSession, member: CurrentMember, task_id: str, body: TaskUpdate
+    session: DatabaseSession, member: CurrentMember, id: str, body: TaskUpdate
 ) -> TaskDetail:
-    return build_task_detail(session, member, service.update_task(session, member, task_id, body))
+    return build_task_detail(session, member, service.update_task(session, member, id, body))
 
 
-@router.post("/{task_id}/transitions")
+@router.post("/{id}/transitions")
 def transition_task(
-    session: DatabaseSession, member: CurrentMember, task_id: str, body: TaskTransition
+    session: DatabaseSession, member: CurrentMember, id: str, body: TaskTransition
 ) -> TaskDetail:
-    task = transitions.transition_task(session, member, task_id, body)
+    task = transitions.transition_task(session, member, id, body)
     return build_task_detail(session, member, task)
 
 
-@router.get("/{task_id}/comments")
+@router.get("/{id}/comments")
 def list_comments(
     session: DatabaseSession,
     member: CurrentMember,
-    task_id: str,
+    id: str,
     query: Annotated[PageQuery, Query()],
 ) -> CommentPage:
     """Newest first."""
-    return comments.list_comments(session, member, task_id, query)
+    return comments.list_comments(session, member, id, query)
 
 
-@router.post("/{task_id}/comments", status_code=201)
+@router.post("/{id}/comments", status_code=201)
 def create_comment(
-    session: DatabaseSession, member: CurrentMember, task_id: str, body: CommentCreate
+    session: DatabaseSession, member: CurrentMember, id: str, body: CommentCreate
 ) -> CommentDetail:
-    return comments.create_comment(session, member, task_id, body)
+    return comments.create_comment(session, member, id, body)

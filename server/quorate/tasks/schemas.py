@@ -2,8 +2,9 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import StringConstraints
 
+from quorate.core.date_range import DateRangeQuery
 from quorate.core.idempotency import CreateBody
 from quorate.core.pagination import Page, PageQuery
 from quorate.core.schemas import (
@@ -14,7 +15,6 @@ from quorate.core.schemas import (
     RequestBody,
     Schema,
     ShortText,
-    TimeZoneName,
     Title,
 )
 from quorate.members.schemas import MemberReference
@@ -35,16 +35,13 @@ class TaskSort(StrEnum):
     PRIORITY = "priority"
 
 
-class TaskCriteria(Schema):
+class TaskCriteria(DateRangeQuery):
     filter: TaskFilter = TaskFilter.ALL
     sort: TaskSort = TaskSort.DUE_DATE
     include_finished: bool = True
     meeting_id: RecordId | None = None
     status: TaskStatus | None = None
     priority: TaskPriority | None = None
-    from_date: CalendarDate | None = Field(default=None, alias="from")
-    to_date: CalendarDate | None = Field(default=None, alias="to")
-    time_zone: TimeZoneName | None = None
 
 
 class TaskListQuery(TaskCriteria, PageQuery):

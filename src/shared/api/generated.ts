@@ -345,12 +345,12 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
       query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/open-work`,
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/open-work`,
       }),
     }),
     reassignWork: build.mutation<ReassignWorkApiResponse, ReassignWorkApiArg>({
       query: (queryArg) => ({
-        url: `/members/${encodeURIComponent(String(queryArg.memberId))}/reassign-work`,
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/reassign-work`,
         method: "POST",
         body: queryArg.reassignment,
       }),
@@ -500,15 +500,15 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
           filter: queryArg.filter,
           sort: queryArg.sort,
           includeFinished: queryArg.includeFinished,
           meetingId: queryArg.meetingId,
           status: queryArg.status,
           priority: queryArg.priority,
-          from: queryArg["from"],
-          to: queryArg.to,
-          timeZone: queryArg.timeZone,
         },
       }),
     }),
@@ -521,12 +521,12 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
       query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
     updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
       query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
         method: "PATCH",
         body: queryArg.taskUpdate,
       }),
@@ -536,14 +536,14 @@ const injectedRtkApi = api.injectEndpoints({
       TransitionTaskApiArg
     >({
       query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/transitions`,
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/transitions`,
         method: "POST",
         body: queryArg.taskTransition,
       }),
     }),
     listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
       query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/comments`,
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/comments`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -555,7 +555,7 @@ const injectedRtkApi = api.injectEndpoints({
       CreateCommentApiArg
     >({
       query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/comments`,
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/comments`,
         method: "POST",
         body: queryArg.commentCreate,
       }),
@@ -787,12 +787,12 @@ export type MarkNotificationReadApiArg = {
 export type GetOpenWorkApiResponse =
   /** status 200 Successful Response */ OpenWork;
 export type GetOpenWorkApiArg = {
-  memberId: string;
+  id: string;
 };
 export type ReassignWorkApiResponse =
   /** status 200 Successful Response */ ReassignmentResult;
 export type ReassignWorkApiArg = {
-  memberId: string;
+  id: string;
   reassignment: Reassignment;
 };
 export type UploadRecordingApiResponse =
@@ -903,15 +903,16 @@ export type ListTasksApiResponse =
 export type ListTasksApiArg = {
   cursor?: string | null;
   limit?: number;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
   filter?: TaskFilter;
   sort?: TaskSort;
   includeFinished?: boolean;
   meetingId?: string | null;
   status?: TaskStatus | null;
   priority?: TaskPriority | null;
-  from?: string | null;
-  to?: string | null;
-  timeZone?: string | null;
 };
 export type CreateTaskApiResponse =
   /** status 201 Successful Response */ TaskDetail;
@@ -921,31 +922,31 @@ export type CreateTaskApiArg = {
 export type GetTaskApiResponse =
   /** status 200 Successful Response */ TaskDetail;
 export type GetTaskApiArg = {
-  taskId: string;
+  id: string;
 };
 export type UpdateTaskApiResponse =
   /** status 200 Successful Response */ TaskDetail;
 export type UpdateTaskApiArg = {
-  taskId: string;
+  id: string;
   taskUpdate: TaskUpdate;
 };
 export type TransitionTaskApiResponse =
   /** status 200 Successful Response */ TaskDetail;
 export type TransitionTaskApiArg = {
-  taskId: string;
+  id: string;
   taskTransition: TaskTransition;
 };
 export type ListCommentsApiResponse =
   /** status 200 Successful Response */ CommentPage;
 export type ListCommentsApiArg = {
-  taskId: string;
+  id: string;
   cursor?: string | null;
   limit?: number;
 };
 export type CreateCommentApiResponse =
   /** status 201 Successful Response */ CommentDetail;
 export type CreateCommentApiArg = {
-  taskId: string;
+  id: string;
   commentCreate: CommentCreate;
 };
 export type ParentType = "meeting" | "task";
