@@ -10,6 +10,8 @@ export const linking: LinkingOptions<StackParams> = {
     initialRouteName: "Tabs",
     screens: {
       SignIn: "sign-in",
+      AcceptInvitation: "accept-invitation",
+      ResetPassword: "reset-password",
 
       Tabs: {
         screens: {

@@ -15,8 +15,14 @@ export type TabParams = {
   Dashboard: undefined;
 };
 
+/** The query parameters of a mailed link, or what the previous page already knows. */
+export type AccountCodeParams = { orgCode?: string; email?: string; code?: string };
+
 export type SignedOutParams = {
   SignIn: undefined;
+  AcceptInvitation: AccountCodeParams | undefined;
+  ForgotPassword: { orgCode: string; email: string };
+  ResetPassword: AccountCodeParams | undefined;
 };
 
 export type SignedInParams = {
@@ -47,7 +53,11 @@ export type SignedInParams = {
   Search: undefined;
 
   Settings: undefined;
+  PasswordEditor: undefined;
+  TwoFactorSettings: undefined;
   Admin: undefined;
+  MemberDetail: { memberId: string };
+  InvitationEditor: undefined;
 };
 
 export type StackParams = SignedOutParams & SignedInParams;

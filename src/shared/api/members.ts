@@ -1,8 +1,4 @@
-import {
-  generatedApi,
-  type ListMembersApiArg,
-  type ListMembersApiResponse,
-} from "./generated";
+import { generatedApi, type ListMembersApiArg, type ListMembersApiResponse } from "./generated";
 import { type Cursor, type ListFilters, paginate } from "./pagination";
 import { invalidateChanges } from "./tags";
 

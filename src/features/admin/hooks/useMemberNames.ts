@@ -19,6 +19,7 @@ export function useMemberNames(knownMembers: readonly (MemberReference | null | 
 
   return {
     getMemberName,
-    rememberMember: (member: MemberReference) => setPickedMembers((members) => [...members, member]),
+    rememberMember: (member: MemberReference) =>
+      setPickedMembers((members) => [...members, member]),
   };
 }
