@@ -9,6 +9,7 @@ from fastapi.routing import APIRoute
 
 import quorate.models  # noqa: F401 - registers every table
 from quorate.attachments.router import router as attachments_router
+from quorate.auth.router import router as auth_router
 from quorate.connected.router import router as connected_router
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
@@ -24,6 +25,7 @@ from quorate.meetings.router import router as meetings_router
 from quorate.members.router import router as members_router
 from quorate.minutes.router import router as minutes_router
 from quorate.notifications.router import router as notifications_router
+from quorate.organisations.router import router as organisations_router
 from quorate.reassignment.router import router as reassignment_router
 from quorate.recordings.router import router as recordings_router
 from quorate.risks.router import router as risks_router
@@ -39,7 +41,9 @@ ROUTERS = [
     health_router,
     home_router,
     meetings_router,
+    auth_router,
     members_router,
+    organisations_router,
     minutes_router,
     notifications_router,
     reassignment_router,

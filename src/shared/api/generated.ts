@@ -245,6 +245,96 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.attendanceUpdate,
       }),
     }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sign-in`,
+        method: "POST",
+        body: queryArg.signInRequest,
+      }),
+    }),
+    verifyTwoFactor: build.mutation<
+      VerifyTwoFactorApiResponse,
+      VerifyTwoFactorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/2fa`,
+        method: "POST",
+        body: queryArg.twoFactorVerification,
+      }),
+    }),
+    setUpTwoFactor: build.mutation<
+      SetUpTwoFactorApiResponse,
+      SetUpTwoFactorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/2fa/setup`,
+        method: "POST",
+        body: queryArg.twoFactorSetupRequest,
+      }),
+    }),
+    confirmTwoFactor: build.mutation<
+      ConfirmTwoFactorApiResponse,
+      ConfirmTwoFactorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/2fa/confirm`,
+        method: "POST",
+        body: queryArg.twoFactorConfirmation,
+      }),
+    }),
+    disableTwoFactor: build.mutation<
+      DisableTwoFactorApiResponse,
+      DisableTwoFactorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/2fa/disable`,
+        method: "POST",
+        body: queryArg.twoFactorDisableRequest,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/forgot`,
+        method: "POST",
+        body: queryArg.accountIdentifier,
+      }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/reset`,
+        method: "POST",
+        body: queryArg.passwordReset,
+      }),
+    }),
+    refreshSession: build.mutation<
+      RefreshSessionApiResponse,
+      RefreshSessionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: "POST",
+        body: queryArg.refreshRequest,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password`,
+        method: "POST",
+        body: queryArg.passwordChange,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -301,6 +391,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/members/${encodeURIComponent(String(queryArg.id))}/reset-2fa`,
         method: "POST",
+      }),
+    }),
+    updateOrganisation: build.mutation<
+      UpdateOrganisationApiResponse,
+      UpdateOrganisationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/organisation`,
+        method: "PATCH",
+        body: queryArg.organisationUpdate,
       }),
     }),
     getMinutes: build.query<GetMinutesApiResponse, GetMinutesApiArg>({
@@ -718,6 +818,49 @@ export type UpdateAttendanceApiArg = {
   memberId: string;
   attendanceUpdate: AttendanceUpdate;
 };
+export type SignInApiResponse =
+  /** status 200 Successful Response */ SignedIn | Challenge;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type VerifyTwoFactorApiResponse =
+  /** status 200 Successful Response */ SignedIn;
+export type VerifyTwoFactorApiArg = {
+  twoFactorVerification: TwoFactorVerification;
+};
+export type SetUpTwoFactorApiResponse =
+  /** status 200 Successful Response */ TwoFactorSetup;
+export type SetUpTwoFactorApiArg = {
+  twoFactorSetupRequest: TwoFactorSetupRequest;
+};
+export type ConfirmTwoFactorApiResponse =
+  /** status 200 Successful Response */ TwoFactorEnrolment;
+export type ConfirmTwoFactorApiArg = {
+  twoFactorConfirmation: TwoFactorConfirmation;
+};
+export type DisableTwoFactorApiResponse = unknown;
+export type DisableTwoFactorApiArg = {
+  twoFactorDisableRequest: TwoFactorDisableRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  accountIdentifier: AccountIdentifier;
+};
+export type ResetPasswordApiResponse = unknown;
+export type ResetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
+export type RefreshSessionApiResponse =
+  /** status 200 Successful Response */ Tokens;
+export type RefreshSessionApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
@@ -758,6 +901,11 @@ export type ResetMemberTwoFactorApiResponse =
   /** status 200 Successful Response */ MemberDetail;
 export type ResetMemberTwoFactorApiArg = {
   id: string;
+};
+export type UpdateOrganisationApiResponse =
+  /** status 200 Successful Response */ OrganisationDetail;
+export type UpdateOrganisationApiArg = {
+  organisationUpdate: OrganisationUpdate;
 };
 export type GetMinutesApiResponse =
   /** status 200 Successful Response */ MinutesDetail;
@@ -1262,6 +1410,71 @@ export type MeetingUpdate = {
 export type AttendanceUpdate = {
   attendance: Attendance;
 };
+export type SignedIn = {
+  accessToken: string;
+  refreshToken: string;
+  status: "signed_in";
+};
+export type Challenge = {
+  status: "2fa_required" | "2fa_setup_required";
+  challengeToken: string;
+};
+export type SignInRequest = {
+  orgCode: string;
+  email: string;
+  password: string;
+};
+export type TwoFactorVerification = {
+  challengeToken: string;
+  /** A TOTP code or a recovery code. */
+  otpCode: string;
+};
+export type TwoFactorSetup = {
+  secret: string;
+  otpauthUri: string;
+};
+export type TwoFactorSetupRequest = {
+  challengeToken?: string | null;
+  /** Required with a bearer token. */
+  password?: string | null;
+  /** Required to replace an active secret. */
+  otpCode?: string | null;
+};
+export type TwoFactorEnrolment = {
+  recoveryCodes: string[];
+  accessToken?: string | null;
+  refreshToken?: string | null;
+};
+export type TwoFactorConfirmation = {
+  challengeToken?: string | null;
+  otpCode: string;
+};
+export type TwoFactorDisableRequest = {
+  password: string;
+  otpCode: string;
+};
+export type AccountIdentifier = {
+  orgCode: string;
+  email: string;
+};
+export type PasswordReset = {
+  orgCode: string;
+  email: string;
+  /** A reset code or an invitation code. */
+  resetCode: string;
+  newPassword: string;
+};
+export type Tokens = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
 export type Role = "admin" | "organiser" | "member";
 export type Locale = "en" | "hi" | "te" | "kn" | "es";
 export type OrganisationDetail = {
@@ -1316,6 +1529,12 @@ export type MemberUpdate = {
   name?: string;
   role?: Role;
   active?: boolean;
+};
+export type OrganisationUpdate = {
+  name?: string;
+  aiEnabled?: boolean;
+  require2fa?: boolean;
+  maskScreens?: boolean;
 };
 export type MinutesDetail = {
   html: string;
