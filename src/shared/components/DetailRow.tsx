@@ -45,7 +45,7 @@ export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xs },
   staticRow: { minHeight: 38 },
-  label: { width: "28%" },
+  label: { minWidth: "28%", maxWidth: "50%" },
   values: {
     flex: 1,
     flexDirection: "row",

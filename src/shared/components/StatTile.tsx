@@ -24,7 +24,7 @@ export function StatTile({ value, label, color = "text", onPress }: StatTileProp
       <Text variant="pageTitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value.toLocaleString(i18n.language)}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Card>
