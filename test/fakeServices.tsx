@@ -3,6 +3,7 @@ import { View } from "react-native";
 import type { Services } from "../src/core/services";
 import type { Tokens } from "../src/core/services/tokens";
 import { API_URL } from "./fakeApi";
+import { createFakeFiles } from "./fakeFiles";
 
 export function createFakeConnectivity() {
   const listeners = new Set<() => void>();
@@ -40,6 +41,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     connectivity: createFakeConnectivity(),
     DatePicker: FakeDatePicker,
     fetch: jest.fn(),
+    files: createFakeFiles(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     integrity: { checkIntegrity: jest.fn(async () => "passed") },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },

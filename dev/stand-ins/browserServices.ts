@@ -2,6 +2,7 @@ import type { Services } from "../../src/core/services";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { browserConnectivity } from "./connectivity";
 import { browserIntegrity } from "./integrity";
+import { browserFiles } from "./files";
 import { browserLinks } from "./links";
 import { browserScreenCapture } from "./screenCapture";
 import { browserTokenStorage } from "./tokens";
@@ -12,6 +13,7 @@ export function createBrowserServices(apiUrl: string): Services {
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
     fetch: (input, init) => fetch(input, init),
+    files: browserFiles,
     haptics: { playImpact() {}, playSuccess() {} },
     integrity: browserIntegrity,
     links: browserLinks,

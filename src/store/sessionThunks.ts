@@ -26,13 +26,13 @@ export function startSession(tokens: Tokens): AppThunk<Promise<void>> {
   };
 }
 
-/** Purges the tokens and the API cache, and returns to sign-in. It does not call the server. */
+/** Purges the tokens, the API cache and downloads, and returns to sign-in. It calls no route. */
 export function endSession(reason: SessionEndReason | null): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenManager }) => {
+  return async (dispatch, _getState, { services, tokenManager }) => {
     const clearing = tokenManager.clearTokens();
     dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
-    await clearing;
+    await Promise.all([clearing, services.files.deleteTemporaryFiles()]);
   };
 }
 

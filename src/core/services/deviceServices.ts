@@ -1,6 +1,7 @@
 import type { Services } from ".";
 import { createDeviceConnectivity } from "./connectivity";
 import { DeviceDatePicker } from "./DatePicker";
+import { deviceFiles } from "./files";
 import { deviceHaptics } from "./haptics";
 import { deviceIntegrity } from "./integrity";
 import { deviceLinks } from "./links";
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): Services {
     connectivity: createDeviceConnectivity(apiUrl),
     DatePicker: DeviceDatePicker,
     fetch: (input, init) => fetch(input, init),
+    files: deviceFiles,
     haptics: deviceHaptics,
     integrity: deviceIntegrity,
     links: deviceLinks,

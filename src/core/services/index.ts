@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from "react";
 
 import type { Connectivity } from "./connectivity";
 import type { DatePickerProps } from "./DatePicker";
+import type { Files } from "./files";
 import type { Haptics } from "./haptics";
 import type { Integrity } from "./integrity";
 import type { Links } from "./links";
@@ -15,6 +16,7 @@ export interface Services {
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   fetch: typeof fetch;
+  files: Files;
   haptics: Haptics;
   integrity: Integrity;
   links: Links;
