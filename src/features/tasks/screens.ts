@@ -1,3 +1,9 @@
 import type { FeatureScreens } from "../../core/navigation/routes";
+import { FilteredTasksPage } from "./pages/FilteredTasksPage";
+import { TaskDetailPage } from "./pages/TaskDetailPage";
+import { TasksPage } from "./pages/TasksPage";
 
-export const tasksScreens: FeatureScreens = {};
+export const tasksScreens: FeatureScreens = {
+  tabs: { Tasks: TasksPage },
+  signedIn: { FilteredTasks: FilteredTasksPage, TaskDetail: TaskDetailPage },
+};

@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing, useTheme } from "../../../core/theme";
+import { useTimeZone } from "../../../hooks/useTimeZone";
+import type { TaskSort } from "../../../shared/api/generated";
+import { type TaskCriteria, useListTaskPagesInfiniteQuery } from "../../../shared/api/tasks";
+import { Button, QueryList, SelectDrawer, Text } from "../../../shared/components";
+import { TaskRow } from "./TaskRow";
+
+const SORTS: TaskSort[] = ["dueDate", "priority"];
+
+interface TaskListProps {
+  criteria: TaskCriteria;
+  empty: ReactNode;
+  /** A control beside the sort button. */
+  toolbarAction?: ReactNode;
+  hasFloatingButton?: boolean;
+}
+
+/** A paged list of tasks under a toolbar with their count and the sort. */
+export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const timeZone = useTimeZone();
+  const [sort, setSort] = useState<TaskSort>("dueDate");
+  const [isSortDrawerOpen, setIsSortDrawerOpen] = useState(false);
+  const query = useListTaskPagesInfiniteQuery({ ...criteria, sort, timeZone });
+  const totalCount = query.currentData?.pages[0]?.totalCount;
+  const sortLabel = t(`tasks.sorts.${sort}`);
+
+  return (
+    <>
+      <View style={[styles.toolbar, { borderColor: colors.divider }]}>
+        <Text variant="bodySmall" color="textSecondary" style={styles.count}>
+          {totalCount !== undefined && t("tasks.count", { count: totalCount })}
+        </Text>
+        {toolbarAction}
+        <Button
+          variant="subtle"
+          size="small"
+          icon="arrow-up-down"
+          label={sortLabel}
+          aria-label={t("common.labelledValue", { label: t("tasks.sortBy"), value: sortLabel })}
+          onPress={() => setIsSortDrawerOpen(true)}
+        />
+      </View>
+      <QueryList
+        // A new key starts another filter or sort at its first row.
+        key={`${criteria.filter} ${sort}`}
+        query={query}
+        renderItem={(task) => <TaskRow task={task} />}
+        {...listProps}
+      />
+      <SelectDrawer
+        isOpen={isSortDrawerOpen}
+        onClose={() => setIsSortDrawerOpen(false)}
+        title={t("tasks.sortBy")}
+        options={SORTS.map((value) => ({ value, label: t(`tasks.sorts.${value}`) }))}
+        value={sort}
+        onSelect={setSort}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    borderBottomWidth: 1,
+  },
+  count: { flexGrow: 1 },
+});
