@@ -42,10 +42,6 @@ class Task(CreatedRecord):
         ForeignKey("meetings.id", ondelete="SET NULL"), index=True
     )
     parent_task_id: Mapped[Id | None] = mapped_column(ForeignKey("tasks.id"), index=True)
-    summary_item_id: Mapped[Id | None] = mapped_column(
-        ForeignKey("summary_items.id", ondelete="SET NULL"), unique=True
-    )
-    """The proposal of a recording's summary that this task confirms."""
     title: Mapped[str] = mapped_column(String(200))
     description: Mapped[str] = mapped_column(Text, default="")
     assignee_id: Mapped[Id] = mapped_column(ForeignKey("members.id"))

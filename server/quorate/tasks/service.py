@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from quorate.audit.service import CREATED, UPDATED, apply_changes, get_initial_values
@@ -13,11 +12,11 @@ from quorate.core.lookup import get_referenced_record
 from quorate.core.pagination import count_rows, load_page
 from quorate.events.service import publish_subject_change
 from quorate.meetings.access import build_meeting_subject, select_visible_meetings
-from quorate.meetings.models import Meeting
 from quorate.members.access import get_assignable_member, require_organiser
 from quorate.members.models import Member
 from quorate.organisations.access import lock_organisation, require_ai_enabled
-from quorate.recordings.models import Recording, SummaryItem, SummaryItemKind, SummaryItemState
+from quorate.recordings.access import select_visible_summary_items
+from quorate.recordings.models import SummaryItem, SummaryItemKind, SummaryItemState
 from quorate.tasks.access import can_edit_task, lock_task, select_visible_tasks
 from quorate.tasks.changes import report_task_change
 from quorate.tasks.filters import SORT_KEYS, select_matching_tasks
@@ -57,33 +56,10 @@ def _check_reviewer(task: Task) -> None:
         raise InvalidFieldError("reviewerId", "same_as_assignee", "Must differ from assigneeId.")
 
 
-def _confirm_summary_item(session: Session, actor: Member, item_id: str) -> Meeting:
-    """Mark a proposed task confirmed and return its meeting, locked."""
-    require_organiser(actor)
-    require_ai_enabled(actor.organisation)
-    meeting_id = session.scalar(
-        select(Recording.meeting_id)
-        .join(SummaryItem, SummaryItem.recording_id == Recording.id)
-        .where(SummaryItem.id == item_id, SummaryItem.kind == SummaryItemKind.TASK)
-    )
-    meeting = get_referenced_record(
-        session, select_visible_meetings(actor), meeting_id or "", "summaryItemId", lock=True
-    )
-    item = get_referenced_record(session, select(SummaryItem), item_id, "summaryItemId", lock=True)
-    item.state = SummaryItemState.CONFIRMED
-    publish_subject_change(session, build_meeting_subject(meeting))
-    return meeting
-
-
 def _insert_task(session: Session, actor: Member, body: TaskCreate) -> Task:
     if body.parent_task_id is None:
         require_organiser(actor)
-    values = body.model_dump(by_alias=False)
-    if body.summary_item_id is not None:
-        meeting = _confirm_summary_item(session, actor, body.summary_item_id)
-        if task := session.scalar(select(Task).filter_by(summary_item_id=body.summary_item_id)):
-            return task
-        values["meeting_id"] = body.meeting_id or meeting.id
+    values = body.model_dump(by_alias=False, exclude={"summary_item_id"})
     _check_references(session, actor, values)
     task = Task(**values, org_id=actor.org_id, created_by_id=actor.id, status=TaskStatus.OPEN)
     _check_reviewer(task)
@@ -94,14 +70,35 @@ def _insert_task(session: Session, actor: Member, body: TaskCreate) -> Task:
     return task
 
 
+def _confirm_proposed_task(session: Session, actor: Member, body: TaskCreate, item_id: str) -> Task:
+    require_ai_enabled(actor.organisation)
+    items = select_visible_summary_items(actor).where(SummaryItem.kind == SummaryItemKind.TASK)
+    meeting_id = get_referenced_record(session, items, item_id, "summaryItemId").meeting_id
+    require_organiser(actor)
+    # Meetings are locked before their items, as when a meeting is deleted.
+    meetings = select_visible_meetings(actor)
+    meeting = get_referenced_record(session, meetings, meeting_id, "summaryItemId", lock=True)
+    item = get_referenced_record(session, items, item_id, "summaryItemId", lock=True)
+    if item.record_id:
+        return session.get_one(Task, item.record_id)
+
+    if "meeting_id" not in body.model_fields_set:
+        body = body.model_copy(update={"meeting_id": meeting.id})
+    task = _insert_task(session, actor, body)
+    item.state = SummaryItemState.CONFIRMED
+    item.record_id = task.id
+    publish_subject_change(session, build_meeting_subject(meeting))
+    return task
+
+
 def create_task(session: Session, actor: Member, body: TaskCreate) -> Task:
-    return create_once(
-        session,
-        select_visible_tasks(actor),
-        actor.id,
-        body.idempotency_key,
-        lambda: _insert_task(session, actor, body),
-    )
+    def create_record() -> Task:
+        if body.summary_item_id is None:
+            return _insert_task(session, actor, body)
+        return _confirm_proposed_task(session, actor, body, body.summary_item_id)
+
+    visible_tasks = select_visible_tasks(actor)
+    return create_once(session, visible_tasks, actor.id, body.idempotency_key, create_record)
 
 
 def update_task(session: Session, actor: Member, task_id: str, body: TaskUpdate) -> Task:
