@@ -37,6 +37,14 @@ export type SignedInParams = {
   Recorder: { meetingId: string };
   Recording: { recordingId: string };
 
+  FilteredTasks: {
+    title: string;
+    filter?: "overdue" | "upcoming" | "all";
+    status?: "open" | "in_progress" | "in_review" | "done" | "cancelled";
+    priority?: "low" | "medium" | "high" | "critical";
+    from?: string;
+    to?: string;
+  };
   TaskDetail: { taskId: string };
   TaskEditor: {
     taskId?: string;

@@ -652,6 +652,157 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_risks_owner_id"), "risks", ["owner_id"], unique=False)
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("org_id", sa.String(length=32), nullable=False),
+        sa.Column("meeting_id", sa.String(length=32), nullable=True),
+        sa.Column("parent_task_id", sa.String(length=32), nullable=True),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.String(length=32), nullable=False),
+        sa.Column("reviewer_id", sa.String(length=32), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "critical",
+                name="taskpriority",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority_rank",
+            sa.Integer(),
+            sa.Computed("field(priority, 'critical', 'high', 'medium', 'low')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "in_review",
+                "done",
+                "cancelled",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_by_id", sa.String(length=32), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["members.id"], name=op.f("fk_tasks_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_tasks_meeting_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tasks_org_id")),
+        sa.ForeignKeyConstraint(
+            ["parent_task_id"], ["tasks.id"], name=op.f("fk_tasks_parent_task_id")
+        ),
+        sa.ForeignKeyConstraint(["reviewer_id"], ["members.id"], name=op.f("fk_tasks_reviewer_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "created_by_id", "idempotency_key", name=op.f("uq_tasks_created_by_id_idempotency_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_status_due_date"),
+        "tasks",
+        ["assignee_id", "status", "due_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_meeting_id"), "tasks", ["meeting_id"], unique=False)
+    op.create_index(op.f("ix_tasks_org_id_due_date"), "tasks", ["org_id", "due_date"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_org_id_priority_rank_due_date"),
+        "tasks",
+        ["org_id", "priority_rank", "due_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_parent_task_id"), "tasks", ["parent_task_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_reviewer_id_status"), "tasks", ["reviewer_id", "status"], unique=False
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("meeting_id", sa.String(length=32), nullable=True),
+        sa.Column("task_id", sa.String(length=32), nullable=True),
+        sa.Column("file_ref", sa.String(length=100), nullable=False),
+        sa.Column("name", sa.String(length=255), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("mime", sa.String(length=255), nullable=False),
+        sa.Column("created_by_id", sa.String(length=32), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["members.id"], name=op.f("fk_attachments_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_attachments_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_attachments_task_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "created_by_id",
+            "idempotency_key",
+            name=op.f("uq_attachments_created_by_id_idempotency_key"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(op.f("ix_attachments_meeting_id"), "attachments", ["meeting_id"], unique=False)
+    op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("task_id", sa.String(length=32), nullable=False),
+        sa.Column("body", sa.String(length=2000), nullable=False),
+        sa.Column("created_by_id", sa.String(length=32), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["members.id"], name=op.f("fk_comments_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_comments_task_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "created_by_id",
+            "idempotency_key",
+            name=op.f("uq_comments_created_by_id_idempotency_key"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(op.f("ix_comments_task_id"), "comments", ["task_id"], unique=False)
+    op.create_table(
+        "due_reminders",
+        sa.Column("task_id", sa.String(length=32), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("member_id", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_due_reminders_task_id")),
+        sa.PrimaryKeyConstraint("task_id", "due_date", "member_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_table(
         "summary_items",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -774,163 +925,4 @@ def upgrade() -> None:
         "transcript_segments",
         ["recording_id"],
         unique=False,
-    )
-    op.create_table(
-        "tasks",
-        sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("org_id", sa.String(length=32), nullable=False),
-        sa.Column("meeting_id", sa.String(length=32), nullable=True),
-        sa.Column("parent_task_id", sa.String(length=32), nullable=True),
-        sa.Column("summary_item_id", sa.String(length=32), nullable=True),
-        sa.Column("title", sa.String(length=200), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("assignee_id", sa.String(length=32), nullable=False),
-        sa.Column("reviewer_id", sa.String(length=32), nullable=True),
-        sa.Column("due_date", sa.Date(), nullable=False),
-        sa.Column(
-            "priority",
-            sa.Enum(
-                "low",
-                "medium",
-                "high",
-                "critical",
-                name="taskpriority",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "priority_rank",
-            sa.Integer(),
-            sa.Computed("field(priority, 'critical', 'high', 'medium', 'low')", persisted=True),
-            nullable=False,
-        ),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "open",
-                "in_progress",
-                "in_review",
-                "done",
-                "cancelled",
-                name="taskstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("created_by_id", sa.String(length=32), nullable=False),
-        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id")),
-        sa.ForeignKeyConstraint(
-            ["created_by_id"], ["members.id"], name=op.f("fk_tasks_created_by_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["meeting_id"], ["meetings.id"], name=op.f("fk_tasks_meeting_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tasks_org_id")),
-        sa.ForeignKeyConstraint(
-            ["parent_task_id"], ["tasks.id"], name=op.f("fk_tasks_parent_task_id")
-        ),
-        sa.ForeignKeyConstraint(["reviewer_id"], ["members.id"], name=op.f("fk_tasks_reviewer_id")),
-        sa.ForeignKeyConstraint(
-            ["summary_item_id"],
-            ["summary_items.id"],
-            name=op.f("fk_tasks_summary_item_id"),
-            ondelete="SET NULL",
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint(
-            "created_by_id", "idempotency_key", name=op.f("uq_tasks_created_by_id_idempotency_key")
-        ),
-        sa.UniqueConstraint("summary_item_id", name=op.f("uq_tasks_summary_item_id")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_index(
-        op.f("ix_tasks_assignee_id_status_due_date"),
-        "tasks",
-        ["assignee_id", "status", "due_date"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_tasks_meeting_id"), "tasks", ["meeting_id"], unique=False)
-    op.create_index(op.f("ix_tasks_org_id_due_date"), "tasks", ["org_id", "due_date"], unique=False)
-    op.create_index(
-        op.f("ix_tasks_org_id_priority_rank_due_date"),
-        "tasks",
-        ["org_id", "priority_rank", "due_date"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_tasks_parent_task_id"), "tasks", ["parent_task_id"], unique=False)
-    op.create_index(
-        op.f("ix_tasks_reviewer_id_status"), "tasks", ["reviewer_id", "status"], unique=False
-    )
-    op.create_table(
-        "attachments",
-        sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("meeting_id", sa.String(length=32), nullable=True),
-        sa.Column("task_id", sa.String(length=32), nullable=True),
-        sa.Column("file_ref", sa.String(length=100), nullable=False),
-        sa.Column("name", sa.String(length=255), nullable=False),
-        sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("mime", sa.String(length=255), nullable=False),
-        sa.Column("created_by_id", sa.String(length=32), nullable=False),
-        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["created_by_id"], ["members.id"], name=op.f("fk_attachments_created_by_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["meeting_id"],
-            ["meetings.id"],
-            name=op.f("fk_attachments_meeting_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_attachments_task_id")),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint(
-            "created_by_id",
-            "idempotency_key",
-            name=op.f("uq_attachments_created_by_id_idempotency_key"),
-        ),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_index(op.f("ix_attachments_meeting_id"), "attachments", ["meeting_id"], unique=False)
-    op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
-    op.create_table(
-        "comments",
-        sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("task_id", sa.String(length=32), nullable=False),
-        sa.Column("body", sa.String(length=2000), nullable=False),
-        sa.Column("created_by_id", sa.String(length=32), nullable=False),
-        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["created_by_id"], ["members.id"], name=op.f("fk_comments_created_by_id")
-        ),
-        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_comments_task_id")),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint(
-            "created_by_id",
-            "idempotency_key",
-            name=op.f("uq_comments_created_by_id_idempotency_key"),
-        ),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
-    )
-    op.create_index(op.f("ix_comments_task_id"), "comments", ["task_id"], unique=False)
-    op.create_table(
-        "due_reminders",
-        sa.Column("task_id", sa.String(length=32), nullable=False),
-        sa.Column("due_date", sa.Date(), nullable=False),
-        sa.Column("member_id", sa.String(length=32), nullable=False),
-        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_due_reminders_task_id")),
-        sa.PrimaryKeyConstraint("task_id", "due_date", "member_id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_bin",
     )
