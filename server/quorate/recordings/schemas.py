@@ -78,8 +78,6 @@ class SummaryItemFields(Schema):
     text: str
     start_sec: float
     state: SummaryItemState
-    record_id: str | None
-    """The decision, discussion point or task that confirming it created."""
 
 
 class SummaryItemDetail(SummaryItemFields):

@@ -32,11 +32,12 @@ def _lock_item(session: Session, member: Member, item_id: str) -> tuple[Meeting,
     return meeting, get_record(session, visible_items, item_id, lock=True)
 
 
-def _create_record(session: Session, member: Member, item: SummaryItem) -> str:
+def _create_record(session: Session, member: Member, item: SummaryItem) -> None:
     body = OutcomeCreate(text=item.text)
     if item.kind == SummaryItemKind.DECISION:
-        return create_outcome(session, member, Decision, item.meeting_id, body).id
-    return create_outcome(session, member, DiscussionPoint, item.meeting_id, body).id
+        create_outcome(session, member, Decision, item.meeting_id, body)
+    else:
+        create_outcome(session, member, DiscussionPoint, item.meeting_id, body)
 
 
 def confirm_summary_item(
@@ -52,7 +53,7 @@ def confirm_summary_item(
     if item.state != SummaryItemState.CONFIRMED:
         require_minutes_unapproved(meeting)
         item.text = text or item.text
-        item.record_id = _create_record(session, member, item)
+        _create_record(session, member, item)
         item.state = SummaryItemState.CONFIRMED
     return build_summary_item_detail(member, meeting, item)
 

@@ -34,6 +34,7 @@ _OPEN_OPTIONS = {
 }
 # An AAC decoder needs the preceding packets to reconstruct the first samples after a seek.
 _SEEK_PREROLL_SEC = 0.5
+_UNREADABLE_MESSAGE = "The file is damaged or not in a supported format."
 
 
 @dataclass(frozen=True)
@@ -47,19 +48,12 @@ def probe_audio(path: Path) -> AudioInfo:
 
     The duration is the sum of the packet durations: a header can be absent, estimated or stale.
     """
-    with _open_audio(path) as container:
-        if next(_decode_frames(container), None) is None:
-            raise ProcessingError(
-                FailureReason.AUDIO_UNREADABLE, "The audio stream has no decodable packet."
-            )
-    with _open_audio(path) as container:
-        time_base = float(container.streams.audio[0].time_base or 0)
-        duration_sec = 0.0
-        for packet in _demux_packets(container):
-            duration_sec += (packet.duration or 0) * time_base
-            check_duration(duration_sec)
-        demuxer = container.format.name.partition(",")[0]
-    return AudioInfo(duration_sec, _EXTENSION_BY_DEMUXER[demuxer])
+    try:
+        if next(decode_samples(path), None) is None:
+            raise ProcessingError(FailureReason.AUDIO_UNREADABLE, _UNREADABLE_MESSAGE)
+        return _scan_packets(path)
+    except av.FFmpegError as error:
+        raise ProcessingError(FailureReason.AUDIO_UNREADABLE, _UNREADABLE_MESSAGE) from error
 
 
 def round_duration(duration_sec: float) -> int:
@@ -97,15 +91,24 @@ def read_sample_range(playback_path: Path, start_sec: float, end_sec: float) -> 
     return samples[start_index:end_index]
 
 
+def _scan_packets(path: Path) -> AudioInfo:
+    with _open_audio(path) as container:
+        time_base = float(container.streams.audio[0].time_base or 0)
+        duration_sec = 0.0
+        for packet in _demux_packets(container):
+            duration_sec += (packet.duration or 0) * time_base
+            check_duration(duration_sec)
+        demuxer = container.format.name.partition(",")[0]
+    return AudioInfo(duration_sec, _EXTENSION_BY_DEMUXER[demuxer])
+
+
 @contextmanager
 def _open_audio(path: Path) -> Iterator[InputContainer]:
     """Open `path` as a container with an audio stream, or raise `ProcessingError`."""
     try:
         container = av.open(path, "r", container_options=_OPEN_OPTIONS)
     except av.FFmpegError as error:
-        raise ProcessingError(
-            FailureReason.AUDIO_UNREADABLE, "The file is damaged or not in a supported format."
-        ) from error
+        raise ProcessingError(FailureReason.AUDIO_UNREADABLE, _UNREADABLE_MESSAGE) from error
     with container:
         if not container.streams.audio:
             raise ProcessingError(

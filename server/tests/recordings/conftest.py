@@ -3,7 +3,8 @@ import pytest
 from quorate.recordings import jobs
 from quorate.transcription.decoding import SPEECH_SAMPLE_RATE
 from quorate.transcription.transcriber import RecognisedSegment
-from tests.recordings.factories import InjectedError, insert_meeting
+from tests.recordings.factories import InjectedError
+from tests.support.meetings import create_meeting
 
 
 class ScriptedTranscriber:
@@ -36,7 +37,7 @@ class ScriptedTranscriber:
 def meeting_id(organisation, organiser, member):
     """A meeting of `organiser` and `member`, in an organisation with AI on."""
     organisation.update(ai_enabled=True)
-    return insert_meeting(organiser, member)
+    return create_meeting(organiser, member)["id"]
 
 
 @pytest.fixture

@@ -1,23 +1,17 @@
-"""Meetings, recordings and summary items for tests."""
+"""Recordings and summary items for tests."""
 
 from contextlib import suppress
-from datetime import UTC, datetime, timedelta
 from functools import cache
 
 import time_machine
-from sqlalchemy import update
 
 from quorate.core.clock import get_now
-from quorate.core.database import open_transaction
 from quorate.core.settings import get_settings
 from quorate.jobs.models import Job
 from quorate.jobs.service import run_job
-from quorate.meetings.models import Meeting, Participant
 from quorate.recordings.models import Recording, SummaryItem
 from tests.support.audio import encode_audio, load_speech
 from tests.support.database import insert_rows, load_rows
-
-START = datetime(2026, 3, 2, 9, tzinfo=UTC)
 
 
 class InjectedError(Exception):
@@ -27,24 +21,6 @@ class InjectedError(Exception):
 @cache
 def encode_speech(name="hello"):
     return encode_audio(load_speech(name), "aac")
-
-
-def insert_meeting(organiser, *participants):
-    meeting = Meeting(
-        org_id=organiser.org_id,
-        created_by_id=organiser.id,
-        title="Quarterly review",
-        start=START,
-        end=START + timedelta(hours=1),
-        participants=[Participant(member_id=client.id) for client in (organiser, *participants)],
-    )
-    insert_rows(meeting)
-    return meeting.id
-
-
-def update_meeting(meeting_id, **values):
-    with open_transaction() as session:
-        session.execute(update(Meeting).filter_by(id=meeting_id).values(**values))
 
 
 def insert_recording(meeting_id, organiser):

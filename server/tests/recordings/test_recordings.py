@@ -1,17 +1,17 @@
 import pytest
 
 from quorate.notifications.models import Notification
+from quorate.recordings.models import Recording
 from quorate.search.models import SearchDocument
 from tests.recordings.factories import (
-    START,
     encode_speech,
     insert_recording,
     list_stored_files,
     run_jobs_until,
-    update_meeting,
     upload_recording,
 )
 from tests.support.database import count_queries, load_rows, run_due_jobs
+from tests.support.meetings import lock_minutes
 
 pytestmark = pytest.mark.usefixtures("transcriber")
 
@@ -91,8 +91,16 @@ def test_delete_removes_files_search_text_and_notification(organiser, meeting_id
 
     assert organiser.get(recording_path).status_code == 404
     assert list_stored_files(meeting_id) == []
-    assert load_rows(SearchDocument, subject_id=meeting_id) == []
-    assert load_rows(Notification, subject_id=meeting_id) == []
+    assert load_rows(SearchDocument, subject_id=meeting_id, source="transcript") == []
+    assert load_rows(Notification, member_id=organiser.id) == []
+
+
+def test_deleting_the_meeting_removes_rows_and_files(organiser, meeting_id, recording_path):
+    assert organiser.delete(f"/meetings/{meeting_id}").status_code == 204
+    run_due_jobs()
+
+    assert load_rows(Recording, meeting_id=meeting_id) == []
+    assert list_stored_files(meeting_id) == []
 
 
 @pytest.mark.parametrize(
@@ -106,7 +114,7 @@ def test_delete_during_processing_leaves_nothing(organiser, meeting_id, job_name
     run_due_jobs()
 
     assert list_stored_files(meeting_id) == []
-    assert load_rows(SearchDocument, subject_id=meeting_id) == []
+    assert load_rows(SearchDocument, subject_id=meeting_id, source="transcript") == []
 
 
 def test_delete_while_the_engine_runs_discards_its_result(organiser, meeting_id, transcriber):
@@ -120,11 +128,11 @@ def test_delete_while_the_engine_runs_discards_its_result(organiser, meeting_id,
     transcriber.transcribe = delete_and_transcribe
     run_due_jobs()
 
-    assert load_rows(SearchDocument, subject_id=meeting_id) == []
+    assert load_rows(SearchDocument, subject_id=meeting_id, source="transcript") == []
 
 
 def test_approved_minutes_block_deletion(organiser, meeting_id, recording_path):
-    update_meeting(meeting_id, minutes_approved_at=START)
+    lock_minutes({"id": meeting_id})
 
     response = organiser.delete(recording_path)
 

@@ -8,15 +8,14 @@ from quorate.recordings import router
 from quorate.recordings.models import Recording
 from quorate.transcription.decoding import MAX_DURATION_SEC
 from tests.recordings.factories import (
-    START,
     encode_speech,
     list_stored_files,
     post_recording,
-    update_meeting,
     upload_recording,
 )
 from tests.support.audio import build_long_aac, encode_video
 from tests.support.database import load_rows, run_concurrently, run_due_jobs
+from tests.support.meetings import lock_minutes, update_meeting_row
 
 
 def test_response_has_the_checksum_of_the_stored_file(organiser, meeting_id):
@@ -48,7 +47,7 @@ def test_language_defaults_to_the_locale_of_the_organiser(organisation, meeting_
     [("scheduled", "held"), ("completed", "completed"), ("cancelled", "cancelled")],
 )
 def test_upload_marks_only_a_scheduled_meeting_held(organiser, meeting_id, status, expected_status):
-    update_meeting(meeting_id, status=status)
+    update_meeting_row({"id": meeting_id}, status=status)
 
     upload_recording(organiser, meeting_id)
 
@@ -56,7 +55,7 @@ def test_upload_marks_only_a_scheduled_meeting_held(organiser, meeting_id, statu
 
 
 def test_approved_minutes_do_not_refuse_a_late_upload(organiser, meeting_id):
-    update_meeting(meeting_id, minutes_approved_at=START)
+    lock_minutes({"id": meeting_id})
 
     assert post_recording(organiser, meeting_id).status_code == 201
 

@@ -73,6 +73,12 @@ def test_unusable_file_has_a_reason(write_file, content, expected_reason):
     assert get_probe_failure(write_file(content)) == expected_reason
 
 
+def test_header_with_an_impossible_sample_rate_is_unreadable(write_file):
+    content = bytearray(encode_audio(SAMPLES))
+    content[24:28] = (2_000_000_011).to_bytes(4, "little")
+    assert get_probe_failure(write_file(content)) == "audio_unreadable"
+
+
 def test_playlist_does_not_open_the_file_it_names(write_file, tmp_path):
     (tmp_path / "other.wav").write_bytes(encode_audio(SAMPLES))
     path = write_file(b"ffconcat version 1.0\nfile other.wav\n")

@@ -1629,8 +1629,6 @@ export type SummaryItemDetail = {
   text: string;
   startSec: number;
   state: SummaryItemState;
-  /** The decision, discussion point or task that confirming it created. */
-  recordId: string | null;
   allowedActions: SummaryItemAction[];
 };
 export type Summary = {

@@ -834,7 +834,6 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("record_id", sa.String(length=32), nullable=True),
         sa.ForeignKeyConstraint(
             ["recording_id"],
             ["recordings.id"],
