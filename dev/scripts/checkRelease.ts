@@ -2,7 +2,8 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { DEV_DIRECTORY, EXPO_EXECUTABLE, ROOT_DIRECTORY } from "./paths";
+import { buildExpoCommand } from "./expo";
+import { DEV_DIRECTORY, ROOT_DIRECTORY } from "./paths";
 import { runCommand } from "./processes";
 
 const PLATFORMS = ["ios", "android"];
@@ -15,22 +16,20 @@ const NON_RELEASE_MODULE = /^\/(dev|e2e|test)\//;
 function exportBundles(): Promise<void> {
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = !(process.platform === "linux" && process.arch === "arm64");
-  return runCommand({
-    name: "Release export",
-    executable: EXPO_EXECUTABLE,
-    args: [
-      "export",
-      ...PLATFORMS.map((platform) => `--platform=${platform}`),
-      "--source-maps",
-      `--output-dir=${OUTPUT_DIRECTORY}`,
-      ...(hasHermesCompiler ? [] : ["--no-bytecode"]),
-    ],
-    options: {
+  const args = [
+    "export",
+    ...PLATFORMS.map((platform) => `--platform=${platform}`),
+    "--source-maps",
+    `--output-dir=${OUTPUT_DIRECTORY}`,
+    ...(hasHermesCompiler ? [] : ["--no-bytecode"]),
+  ];
+  return runCommand(
+    buildExpoCommand(args, {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, EXPO_PUBLIC_API_URL: "https://api.quorate.example" },
+      variables: { EXPO_PUBLIC_API_URL: "https://api.quorate.example" },
       stdio: ["ignore", "ignore", "inherit"],
-    },
-  });
+    }),
+  );
 }
 
 function readTestLogins(): string[] {

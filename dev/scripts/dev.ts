@@ -5,8 +5,9 @@ import path from "node:path";
 
 import type { ParsedMail } from "mailparser";
 
+import { buildExpoCommand } from "./expo";
 import { startMailSink } from "./mailSink";
-import { DEV_DIRECTORY, EXPO_EXECUTABLE, STATE_DIRECTORY } from "./paths";
+import { DEV_DIRECTORY, STATE_DIRECTORY } from "./paths";
 import {
   LOOPBACK_HOST,
   runCommand,
@@ -52,16 +53,12 @@ function loadSettings(smtpUrl: string): Settings {
 }
 
 function startExpo(args: string[], apiPort: number): RunningProcess {
-  return startProcess({
-    name: "Expo",
-    executable: EXPO_EXECUTABLE,
-    args: ["start", "--dev-client", ...args],
-    options: {
-      cwd: DEV_DIRECTORY,
-      env: { ...process.env, EXPO_PUBLIC_DEV_API_PORT: String(apiPort) },
-      stdio: "inherit",
-    },
+  const command = buildExpoCommand(["start", "--dev-client", ...args], {
+    cwd: DEV_DIRECTORY,
+    variables: { EXPO_PUBLIC_DEV_API_PORT: String(apiPort) },
+    stdio: "inherit",
   });
+  return startProcess(command);
 }
 
 async function runDevelopmentStack(expoArgs: string[], abortSignal: AbortSignal): Promise<void> {

@@ -7,4 +7,3 @@ export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
 export const STATE_DIRECTORY = path.join(DEV_DIRECTORY, ".state");
 
 export const PYTHON_EXECUTABLE = path.join(SERVER_DIRECTORY, ".venv/bin/python");
-export const EXPO_EXECUTABLE = path.join(ROOT_DIRECTORY, "node_modules/.bin/expo");

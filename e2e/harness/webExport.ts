@@ -6,12 +6,8 @@ import { mkdir, readdir, rename, rm } from "node:fs/promises";
 import { createServer } from "node:http";
 import path from "node:path";
 
-import {
-  DEV_DIRECTORY,
-  EXPO_EXECUTABLE,
-  ROOT_DIRECTORY,
-  STATE_DIRECTORY,
-} from "../../dev/scripts/paths";
+import { buildExpoCommand } from "../../dev/scripts/expo";
+import { DEV_DIRECTORY, ROOT_DIRECTORY, STATE_DIRECTORY } from "../../dev/scripts/paths";
 import { listenOnFreePort, LOOPBACK_HOST, runCommand } from "../../dev/scripts/processes";
 
 const EXPORTS_DIRECTORY = path.join(STATE_DIRECTORY, "web");
@@ -58,12 +54,10 @@ export async function exportWebApp(): Promise<string> {
   await mkdir(EXPORTS_DIRECTORY, { recursive: true });
   // An interrupted export must not be mistaken for a complete one.
   const partialDirectory = `${exportDirectory}.partial`;
-  await runCommand({
-    name: "Web export",
-    executable: EXPO_EXECUTABLE,
-    args: ["export", "--platform=web", "--no-minify", `--output-dir=${partialDirectory}`],
-    options: { cwd: DEV_DIRECTORY, stdio: ["ignore", "ignore", "inherit"] },
-  });
+  const args = ["export", "--platform=web", "--no-minify", `--output-dir=${partialDirectory}`];
+  await runCommand(
+    buildExpoCommand(args, { cwd: DEV_DIRECTORY, stdio: ["ignore", "ignore", "inherit"] }),
+  );
   await rename(partialDirectory, exportDirectory);
   return exportDirectory;
 }
