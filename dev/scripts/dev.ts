@@ -102,8 +102,8 @@ async function runDevelopmentStack(expoArgs: string[], abortSignal: AbortSignal)
 
     const exited = await Promise.race(processes.map((child) => child.exitCode.then(() => child)));
     const exitCode = await exited.exitCode;
-    // In a terminal Expo reads Ctrl-C as a key and exits with 0; no signal reaches this process.
-    if (exited !== expo || exitCode !== 0) {
+    // In a terminal Expo reads Ctrl-C as a key and ends itself; no signal reaches this process.
+    if (exited !== expo || (exitCode !== 0 && exitCode !== null)) {
       throw new Error(`${exited.name} exited with code ${exitCode}.`);
     }
   } finally {
