@@ -3,6 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
+export type MeetingTab = "overview" | "minutes" | "outcomes" | "files";
+
 export type TabParams = {
   Home: undefined;
 
@@ -28,7 +30,14 @@ export type SignedOutParams = {
 export type SignedInParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  MeetingDetail: { meetingId: string };
+  MeetingList: {
+    title: string;
+    view?: "now" | "upcoming" | "past" | "completed";
+    status?: "scheduled" | "held" | "completed" | "cancelled";
+    from?: string;
+    to?: string;
+  };
+  MeetingDetail: { meetingId: string; tab?: MeetingTab };
   MeetingEditor: { meetingId?: string; parentId?: string };
   ConnectedView: { meetingId: string };
 

@@ -1,3 +1,14 @@
 import type { FeatureScreens } from "../../core/navigation/routes";
+import { MeetingDetailPage } from "./pages/MeetingDetailPage";
+import { MeetingEditorPage } from "./pages/MeetingEditorPage";
+import { MeetingListPage } from "./pages/MeetingListPage";
+import { MeetingsPage } from "./pages/MeetingsPage";
 
-export const meetingsScreens: FeatureScreens = {};
+export const meetingsScreens: FeatureScreens = {
+  tabs: { Meetings: MeetingsPage },
+  signedIn: {
+    MeetingDetail: MeetingDetailPage,
+    MeetingEditor: MeetingEditorPage,
+    MeetingList: MeetingListPage,
+  },
+};

@@ -1,0 +1,37 @@
+import type { MeetingTab } from "../../../core/navigation/routes";
+import type { MeetingDetail } from "../../../shared/api/generated";
+import { MeetingTasksSection } from "../../tasks/components/MeetingTasksSection";
+import { AgendaSection } from "./AgendaSection";
+import { OutcomeSection } from "./OutcomeSection";
+import { ParticipantsSection } from "./ParticipantsSection";
+
+/** The sections of one tab of the detail page. */
+export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab: MeetingTab }) {
+  const { id, allowedActions } = meeting;
+
+  switch (tab) {
+    case "overview":
+      return (
+        <>
+          <AgendaSection agenda={meeting.agenda} />
+          <ParticipantsSection meeting={meeting} />
+        </>
+      );
+    case "outcomes":
+      return (
+        <>
+          <OutcomeSection
+            kind="decisions"
+            meetingId={id}
+            isEditable={allowedActions.includes("edit_decisions")}
+          />
+          <OutcomeSection
+            kind="discussion-points"
+            meetingId={id}
+            isEditable={allowedActions.includes("edit_discussion_points")}
+          />
+          <MeetingTasksSection meetingId={id} />
+        </>
+      );
+  }
+}

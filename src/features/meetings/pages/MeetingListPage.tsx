@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import type { PageProps } from "../../../core/navigation/routes";
+import { useTimeZone } from "../../../hooks/useTimeZone";
+import { useListMeetingPagesInfiniteQuery } from "../../../shared/api/meetings";
+import { EmptyState, Screen } from "../../../shared/components";
+import { MeetingList } from "../components/MeetingList";
+
+/** The meetings behind a number on the dashboard. */
+export function MeetingListPage({ route }: PageProps<"MeetingList">) {
+  const { t } = useTranslation();
+  const { title, ...filters } = route.params;
+  const query = useListMeetingPagesInfiniteQuery({ ...filters, timeZone: useTimeZone() });
+
+  return (
+    <Screen title={title}>
+      <MeetingList
+        query={query}
+        empty={
+          <EmptyState
+            icon="calendar-days"
+            title={t("meetings.empty.filtered")}
+            description={t("meetings.empty.filteredHint")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

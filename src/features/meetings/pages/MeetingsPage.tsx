@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import type { TabPageProps } from "../../../core/navigation/routes";
+import { useIsOrganiser } from "../../../hooks/useCurrentMember";
+import type { MeetingListItem } from "../../../shared/api/generated";
+import {
+  useListMeetingPagesInfiniteQuery,
+  useListMeetingsQuery,
+} from "../../../shared/api/meetings";
+import {
+  EmptyState,
+  FloatingButton,
+  getListItems,
+  type ListQueryResult,
+  ListSkeleton,
+  PillTabs,
+  Screen,
+} from "../../../shared/components";
+import { useNow } from "../../../shared/utils/useNow";
+import { MeetingList } from "../components/MeetingList";
+import { useUpcomingMeetings } from "../hooks/useUpcomingMeetings";
+
+const VIEWS = ["upcoming", "past", "completed"] as const;
+
+type View = (typeof VIEWS)[number];
+
+export function MeetingsPage({ navigation, route }: TabPageProps<"Meetings">) {
+  const { t } = useTranslation();
+  const view = route.params?.view ?? "upcoming";
+
+  return (
+    <Screen>
+      <PillTabs
+        tabs={VIEWS.map((value) => ({ value, label: t(`meetings.views.${value}`) }))}
+        value={view}
+        onChange={(value) => navigation.setParams({ view: value })}
+      />
+      {view === "upcoming" ? <UpcomingMeetings /> : <EarlierMeetings key={view} view={view} />}
+    </Screen>
+  );
+}
+
+function UpcomingMeetings() {
+  return <MeetingsOfView view="upcoming" query={useUpcomingMeetings(useNow())} />;
+}
+
+function EarlierMeetings({ view }: { view: View }) {
+  return <MeetingsOfView view={view} query={useListMeetingPagesInfiniteQuery({ view })} />;
+}
+
+function MeetingsOfView({ view, query }: { view: View; query: ListQueryResult<MeetingListItem> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOrganiser = useIsOrganiser();
+  const openEditor = () => navigation.navigate("MeetingEditor", {});
+
+  return (
+    <>
+      <MeetingList
+        query={query}
+        hasNowSection={view === "upcoming"}
+        hasFloatingButton={isOrganiser}
+        empty={
+          isOrganiser ? (
+            <OrganiserEmptyState view={view} onCreate={openEditor} />
+          ) : (
+            <EmptyState
+              icon="calendar-days"
+              title={t(`meetings.empty.${view}`)}
+              description={t(`meetings.empty.${view}Hint`)}
+            />
+          )
+        }
+      />
+      {isOrganiser && getListItems(query.currentData).length > 0 && (
+        <FloatingButton aria-label={t("meetings.newMeeting")} onPress={openEditor} />
+      )}
+    </>
+  );
+}
+
+/** Invites the first meeting only if the organisation has none in any view. */
+function OrganiserEmptyState({ view, onCreate }: { view: View; onCreate: () => void }) {
+  const { t } = useTranslation();
+  const { currentData: anyMeetings, isLoading } = useListMeetingsQuery({ limit: 1 });
+  const variant = anyMeetings?.items.length === 0 ? "first" : view;
+  const hintVariant = variant === "upcoming" ? "upcomingOrganiser" : variant;
+
+  if (isLoading) return <ListSkeleton leading="time" />;
+  return (
+    <EmptyState
+      icon="calendar-days"
+      title={t(`meetings.empty.${variant}`)}
+      description={t(`meetings.empty.${hintVariant}Hint`)}
+      action={{ icon: "plus", label: t("meetings.newMeeting"), onPress: onCreate }}
+    />
+  );
+}

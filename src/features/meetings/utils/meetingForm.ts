@@ -1,0 +1,118 @@
+import type { TFunction } from "i18next";
+import type { DateTime } from "luxon";
+import { array, object, string } from "yup";
+
+import type { MeetingCreate, MeetingDetail, MeetingUpdate } from "../../../shared/api/generated";
+import { parseDateTime } from "../../../shared/utils/dates";
+import { getDurationSeconds } from "./phase";
+
+export const MAX_AGENDA_ITEM_COUNT = 100;
+const MAX_AGENDA_ITEM_LENGTH = 500;
+const MAX_LINK_LENGTH = 2000;
+const MAX_PARTICIPANT_COUNT = 500;
+const MAX_TITLE_LENGTH = 200;
+const DEFAULT_DURATION_SECONDS = 3600;
+const START_STEP_MINUTES = 30;
+
+export interface AgendaItemValue {
+  /** Identifies the row while it moves. */
+  key: string;
+  text: string;
+}
+
+export interface MeetingValues {
+  title: string;
+  start: string;
+  end: string;
+  /** Excludes the creator, who cannot be removed. */
+  participantIds: string[];
+  agenda: AgendaItemValue[];
+  link: string;
+  parentId: string;
+}
+
+function addSeconds(instant: string, seconds: number): string {
+  return parseDateTime(instant).plus({ seconds }).toJSDate().toISOString();
+}
+
+/** Returns the values of a one-hour meeting that starts at the next half hour. */
+export function buildNewValues(now: DateTime, parentId = ""): MeetingValues {
+  const minutes = START_STEP_MINUTES - (now.minute % START_STEP_MINUTES);
+  const start = now.startOf("minute").plus({ minutes }).toJSDate().toISOString();
+  const end = addSeconds(start, DEFAULT_DURATION_SECONDS);
+  return { title: "", start, end, participantIds: [], agenda: [], link: "", parentId };
+}
+
+export function buildEditValues(meeting: MeetingDetail): MeetingValues {
+  return {
+    title: meeting.title,
+    start: meeting.start,
+    end: meeting.end,
+    participantIds: meeting.participants
+      .map((participant) => participant.memberId)
+      .filter((memberId) => memberId !== meeting.createdBy),
+    agenda: meeting.agenda.map((text, index) => ({ key: String(index), text })),
+    link: meeting.link ?? "",
+    parentId: meeting.parentId ?? "",
+  };
+}
+
+/** Moves the meeting to `start` and keeps its duration, unless that duration is invalid. */
+export function moveStart(values: MeetingValues, start: string): MeetingValues {
+  const durationSeconds = getDurationSeconds(values);
+  const end = addSeconds(start, durationSeconds > 0 ? durationSeconds : DEFAULT_DURATION_SECONDS);
+  return { ...values, start, end };
+}
+
+/** Adds the scheme to a link that starts with its host, as Google Meet displays its links. */
+function normaliseLink(text: string): string {
+  const link = text.trim();
+  return /^[\w-]+(\.[\w-]+)+(:\d+)?(\/|$)/.test(link) ? `https://${link}` : link;
+}
+
+export function buildCreateBody(values: MeetingValues): MeetingCreate {
+  return {
+    ...values,
+    title: values.title.trim(),
+    agenda: values.agenda.map((item) => item.text.trim()).filter(Boolean),
+    link: normaliseLink(values.link) || null,
+    parentId: values.parentId || null,
+  };
+}
+
+/** Returns only the changed fields, so that another organiser's edit of the others survives. */
+export function buildUpdateBody(
+  initialValues: MeetingValues,
+  values: MeetingValues,
+): MeetingUpdate {
+  const initialBody: Record<string, unknown> = buildCreateBody(initialValues);
+  return Object.fromEntries(
+    Object.entries(buildCreateBody(values)).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialBody[name]),
+    ),
+  );
+}
+
+export function buildMeetingSchema(t: TFunction) {
+  const buildText = (count: number) =>
+    string().trim().max(count, t("common.validation.maxLength", { count }));
+
+  return object({
+    title: buildText(MAX_TITLE_LENGTH).required(t("common.validation.required")),
+    end: string().test(
+      "isAfterStart",
+      t("meetings.fieldErrors.end_before_start"),
+      (_end, { parent }) => getDurationSeconds(parent) > 0,
+    ),
+    participantIds: array().max(
+      MAX_PARTICIPANT_COUNT,
+      t("meetings.editor.tooManyParticipants", { count: MAX_PARTICIPANT_COUNT }),
+    ),
+    agenda: array(object({ text: buildText(MAX_AGENDA_ITEM_LENGTH) })),
+    link: buildText(MAX_LINK_LENGTH).test(
+      "isHttps",
+      t("meetings.fieldErrors.https_required"),
+      (link) => !link || /^https:\/\//i.test(normaliseLink(link)),
+    ),
+  });
+}
