@@ -4,8 +4,6 @@ import type { Tone } from "../../../core/theme";
 import type { TaskPriority } from "../../../shared/api/generated";
 import { Badge } from "../../../shared/components";
 
-export const PRIORITIES: TaskPriority[] = ["low", "medium", "high", "critical"];
-
 export const PRIORITY_TONES: Record<TaskPriority, Tone> = {
   low: "neutral",
   medium: "accent",
