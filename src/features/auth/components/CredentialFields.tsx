@@ -81,8 +81,14 @@ export function NewPasswordField() {
   );
 }
 
+interface SubmitButtonProps {
+  label: string;
+  /** Replaces the form's own submission. */
+  onSubmit?: () => void;
+}
+
 /** The enclosing form's last failure and its submit button. */
-export function SubmitButton({ label }: { label: string }) {
+export function SubmitButton({ label, onSubmit }: SubmitButtonProps) {
   const { isSubmitting, handleSubmit } = useFormikContext();
   return (
     <>
@@ -92,7 +98,7 @@ export function SubmitButton({ label }: { label: string }) {
         isLoading={isSubmitting}
         onPress={() => {
           Keyboard.dismiss();
-          handleSubmit();
+          (onSubmit ?? handleSubmit)();
         }}
       />
     </>
