@@ -6,6 +6,8 @@ import { persistStore } from "redux-persist";
 import { AppProviders } from "./AppProviders";
 import { linking } from "./core/navigation/linking";
 import type { Services } from "./core/services";
+import { IntegrityGate } from "./features/auth/components/IntegrityGate";
+import { TaskSwitcherMask } from "./features/auth/components/TaskSwitcherMask";
 import { CrashPage } from "./navigators/CrashPage";
 import { RootNavigator } from "./navigators/RootNavigator";
 import { createStore } from "./store";
@@ -30,8 +32,11 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services} store={store} navigationProps={navigationProps}>
       <ErrorBoundary FallbackComponent={CrashPage}>
-        <RootNavigator />
+        <IntegrityGate>
+          <RootNavigator />
+        </IntegrityGate>
       </ErrorBoundary>
+      <TaskSwitcherMask />
     </AppProviders>
   );
 }

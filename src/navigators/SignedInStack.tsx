@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { useLanguageReport } from "../hooks/useLanguageReport";
 import { useTimeZoneReport } from "../hooks/useTimeZoneReport";
 import { getScreens } from "./screens";
 import { Tabs } from "./Tabs";
@@ -7,6 +8,7 @@ import { Tabs } from "./Tabs";
 const Stack = createNativeStackNavigator();
 
 export function SignedInStack() {
+  useLanguageReport();
   useTimeZoneReport();
 
   return (

@@ -57,7 +57,11 @@ export function InvitationEditorPage({ navigation }: PageProps<"InvitationEditor
         hint={t(`admin.roleHints.${form.values.role}`)}
         options={roleOptions}
       />
-      <SelectField name="locale" label={t("admin.invitation.language")} options={LANGUAGE_OPTIONS} />
+      <SelectField
+        name="locale"
+        label={t("admin.invitation.language")}
+        options={LANGUAGE_OPTIONS}
+      />
     </EditorScreen>
   );
 }

@@ -34,7 +34,10 @@ function MemberSettings({ member }: { member: MemberDetail }) {
       <ProfileHeader name={member.name} email={member.email}>
         <MemberBadges member={member} />
       </ProfileHeader>
-      <SettingGroup title={t("admin.member.profile")} footnote={t(`admin.roleHints.${member.role}`)}>
+      <SettingGroup
+        title={t("admin.member.profile")}
+        footnote={t(`admin.roleHints.${member.role}`)}
+      >
         <SettingRow icon="pencil" label={t("admin.rename")} onPress={() => setOpenDrawer("name")} />
         <SettingRow
           icon="user"

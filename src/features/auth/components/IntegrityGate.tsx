@@ -12,7 +12,8 @@ export function IntegrityGate({ children }: PropsWithChildren) {
   const [verdict, setVerdict] = useState<IntegrityVerdict | "pending" | "failed">("pending");
 
   useEffect(() => {
-    if (verdict === "pending") integrity.checkIntegrity().then(setVerdict, () => setVerdict("failed"));
+    if (verdict === "pending")
+      integrity.checkIntegrity().then(setVerdict, () => setVerdict("failed"));
   }, [integrity, verdict]);
 
   if (verdict === "pending") return null;
