@@ -3,7 +3,9 @@ import { combineReducers, type Reducer } from "@reduxjs/toolkit";
 import { persistReducer } from "redux-persist";
 
 import { baseApi } from "../shared/api/baseApi";
+import { attachmentUploadsSlice } from "./attachmentUploadsSlice";
 import { cachePersistConfig } from "./cachePersistence";
+import { minutesDraftsSlice } from "./minutesDraftsSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { sessionSlice } from "./sessionSlice";
 
@@ -19,6 +21,8 @@ function persistSlice<State>(
 
 const combinedReducer = combineReducers({
   api: baseApi.reducer,
+  attachmentUploads: attachmentUploadsSlice.reducer,
+  minutesDrafts: persistSlice(minutesDraftsSlice, ["drafts"]),
   preferences: persistSlice(preferencesSlice),
   session: persistSlice(sessionSlice, ["member"]),
 });
