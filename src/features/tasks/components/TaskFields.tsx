@@ -5,6 +5,7 @@ import { useIsOrganiser } from "../../../hooks/useCurrentMember";
 import type { TaskDetail } from "../../../shared/api/generated";
 import { DateField, IconText, TextField } from "../../../shared/components";
 import { MemberField } from "../../admin/components/MemberField";
+import { MeetingField } from "../../meetings/components/MeetingField";
 import type { TaskFormValues } from "../formValues";
 import { PriorityField } from "./PriorityField";
 
@@ -59,6 +60,18 @@ export function TaskFields({ task, parent }: TaskFieldsProps) {
       />
       <DateField name="dueDate" label={t("tasks.fields.dueDate")} />
       <PriorityField name="priority" />
+      {isOrganiser && (
+        <MeetingField
+          name="meetingId"
+          label={t("tasks.fields.meeting")}
+          knownMeeting={
+            task?.meetingId && task.meetingTitle
+              ? { id: task.meetingId, title: task.meetingTitle }
+              : undefined
+          }
+          isOptional
+        />
+      )}
       <TextField name="description" label={t("tasks.fields.description")} isOptional multiline />
     </>
   );
