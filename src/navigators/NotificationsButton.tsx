@@ -1,11 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { useTimeZone } from "../hooks/useTimeZone";
+import { useGetHomeQuery } from "../shared/api/home";
 import { IconButton } from "../shared/components";
 
-export function NotificationsButton({ unreadCount = 0 }: { unreadCount?: number }) {
+export function NotificationsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The badge shares Home's cache entry, so it costs no request of its own.
+  const { unreadCount } = useGetHomeQuery(
+    { timeZone: useTimeZone() },
+    { selectFromResult: ({ data }) => ({ unreadCount: data?.unreadCount ?? 0 }) },
+  );
 
   return (
     <IconButton

@@ -1,7 +1,33 @@
-import { useCurrentMember } from "../../../hooks/useCurrentMember";
-import { EmptyState } from "../../../shared/components";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-export function HomePage() {
-  const member = useCurrentMember();
-  return <EmptyState icon="house" title={member.name} description={member.organisation.name} />;
+import type { TabPageProps } from "../../../core/navigation/routes";
+import { spacing } from "../../../core/theme";
+import { QueryView, Screen, SearchButton } from "../../../shared/components";
+import { useNow } from "../../../shared/utils/useNow";
+import { HomeContent } from "../components/HomeContent";
+import { HomeSkeleton } from "../components/HomeSkeleton";
+import { useHomeQuery } from "../hooks/useHomeQuery";
+
+export function HomePage({ navigation }: TabPageProps<"Home">) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useHomeQuery(now);
+
+  return (
+    <Screen>
+      <SearchButton
+        placeholder={t("search.placeholder")}
+        onPress={() => navigation.navigate("Search")}
+        style={styles.search}
+      />
+      <QueryView query={query} skeleton={<HomeSkeleton />} isPadded={false}>
+        {(home) => <HomeContent home={home} now={now} />}
+      </QueryView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+});

@@ -1,0 +1,78 @@
+import type { DateTime } from "luxon";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { radius, spacing, type Tone, useTheme } from "../../../core/theme";
+import type {
+  NotificationItem,
+  NotificationKind,
+  NotificationVariant,
+} from "../../../shared/api/generated";
+import { IconCircle, type IconName, ListRow, Text } from "../../../shared/components";
+import { formatDate, formatDateTime, formatTimeAgo } from "../../../shared/utils/dates";
+import { useOpenNotification } from "../hooks/useOpenNotification";
+
+const ICONS: Record<NotificationKind | NotificationVariant, { icon: IconName; tone: Tone }> = {
+  invite: { icon: "calendar-plus", tone: "accent" },
+  rescheduled: { icon: "calendar-clock", tone: "warning" },
+  cancelled: { icon: "calendar-x", tone: "error" },
+  transcript_ready: { icon: "audio-lines", tone: "accent" },
+  assignment: { icon: "square-check-big", tone: "success" },
+  as_reviewer: { icon: "eye", tone: "accent" },
+  review: { icon: "eye", tone: "warning" },
+  submitted: { icon: "eye", tone: "warning" },
+  returned: { icon: "undo-2", tone: "warning" },
+  approved: { icon: "circle-check", tone: "success" },
+  comment: { icon: "message-square", tone: "accent" },
+  due_soon: { icon: "clock", tone: "warning" },
+  risk_update: { icon: "shield-alert", tone: "warning" },
+  as_owner: { icon: "shield-alert", tone: "warning" },
+};
+
+interface NotificationRowProps {
+  notification: NotificationItem;
+  now: DateTime;
+}
+
+export function NotificationRow({ notification, now }: NotificationRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const openNotification = useOpenNotification();
+  const { title, actorName, variant, start, dueDate } = notification.parameters;
+  const messageKey = variant ?? notification.kind;
+  const { icon, tone } = ICONS[messageKey];
+
+  return (
+    <ListRow
+      align="top"
+      title={title}
+      titleColor={notification.read ? "textSecondary" : "text"}
+      subtitle={t(`notifications.messages.${messageKey}`, {
+        actor: actorName,
+        start: start && formatDateTime(start, now),
+        dueDate: dueDate && formatDate(dueDate, now),
+      })}
+      leading={<IconCircle icon={icon} tone={notification.read ? "neutral" : tone} size={36} />}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="caption" color="textMuted" align="right">
+            {formatTimeAgo(notification.createdAt, now)}
+          </Text>
+          {!notification.read && (
+            <View
+              role="img"
+              aria-label={t("notifications.unread")}
+              style={[styles.unreadDot, { backgroundColor: colors.accentSolid }]}
+            />
+          )}
+        </View>
+      }
+      onPress={() => openNotification(notification)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { maxWidth: "25%", alignItems: "flex-end", gap: spacing.sm, paddingTop: 3 },
+  unreadDot: { width: 10, height: 10, borderRadius: radius.pill },
+});

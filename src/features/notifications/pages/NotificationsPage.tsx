@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import {
+  useListNotificationPagesInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+} from "../../../shared/api/notifications";
+import {
+  EmptyState,
+  getVisibleData,
+  ListSkeleton,
+  QueryList,
+  Screen,
+  SectionHeader,
+  showErrorToast,
+} from "../../../shared/components";
+import { formatRelativeDay } from "../../../shared/utils/dates";
+import { useNow } from "../../../shared/utils/useNow";
+import { NotificationRow } from "../components/NotificationRow";
+
+export function NotificationsPage() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useListNotificationPagesInfiniteQuery();
+  const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
+  const unreadCount = getVisibleData(query)?.pages[0]?.unreadCount ?? 0;
+
+  return (
+    <Screen title={t("notifications.title")}>
+      {unreadCount > 0 && (
+        <SectionHeader
+          hasGutter
+          title={t("notifications.unreadCount", { count: unreadCount })}
+          action={{
+            label: t("notifications.markAllRead"),
+            icon: "check-check",
+            isLoading,
+            onPress: () => void markAllRead().unwrap().catch(showErrorToast),
+          }}
+        />
+      )}
+      <QueryList
+        query={query}
+        renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
+        getSectionTitle={({ createdAt }) => formatRelativeDay(createdAt, now)}
+        skeleton={<ListSkeleton leading="avatar" hasTrailing={false} />}
+        empty={
+          <EmptyState
+            icon="bell"
+            title={t("notifications.empty.title")}
+            description={t("notifications.empty.description")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
