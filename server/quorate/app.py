@@ -8,8 +8,10 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
 import quorate.models  # noqa: F401 - registers every table
+from quorate.approvals.router import router as approvals_router
 from quorate.attachments.router import router as attachments_router
 from quorate.auth.router import router as auth_router
+from quorate.carry_over.router import router as carry_over_router
 from quorate.connected.router import router as connected_router
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
@@ -19,7 +21,9 @@ from quorate.core.settings import get_settings
 from quorate.dashboard.router import router as dashboard_router
 from quorate.decisions.router import router as decisions_router
 from quorate.events.router import router as events_router
+from quorate.exports.router import router as exports_router
 from quorate.health.router import router as health_router
+from quorate.history.router import router as history_router
 from quorate.home.router import router as home_router
 from quorate.meetings.router import router as meetings_router
 from quorate.members.router import router as members_router
@@ -33,19 +37,23 @@ from quorate.search.router import router as search_router
 from quorate.tasks.router import router as tasks_router
 
 ROUTERS = [
+    approvals_router,
     attachments_router,
+    auth_router,
+    carry_over_router,
     connected_router,
     dashboard_router,
     decisions_router,
     events_router,
+    exports_router,
     health_router,
+    history_router,
     home_router,
     meetings_router,
-    auth_router,
     members_router,
-    organisations_router,
     minutes_router,
     notifications_router,
+    organisations_router,
     reassignment_router,
     recordings_router,
     risks_router,

@@ -2,9 +2,11 @@
 
 # ruff: noqa: F401
 
+import quorate.approvals.models
 import quorate.attachments.models
 import quorate.audit.models
 import quorate.auth.models
+import quorate.calendar_mail.models
 import quorate.decisions.models
 import quorate.jobs.models
 import quorate.meetings.models

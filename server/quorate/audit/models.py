@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import JSON, ForeignKey, String
+from sqlalchemy import JSON, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from quorate.audit.subject import SubjectType
@@ -11,6 +11,7 @@ class AuditEvent(Record):
     """One change. Rows are only ever inserted, and outlive their subject."""
 
     __tablename__ = "audit_events"
+    __table_args__ = (Index(None, "org_id", "subject_type"), Index(None, "org_id", "action"))
 
     org_id: Mapped[Id] = mapped_column(ForeignKey("organisations.id"), index=True)
     actor_id: Mapped[Id | None] = mapped_column(ForeignKey("members.id"), index=True)

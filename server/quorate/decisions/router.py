@@ -5,9 +5,11 @@ from fastapi import APIRouter, Query
 from quorate.auth.access import CurrentMember
 from quorate.core.dependencies import DatabaseSession
 from quorate.core.pagination import PageQuery
+from quorate.decisions.log import load_decision_log
 from quorate.decisions.models import Decision, DiscussionPoint
 from quorate.decisions.schemas import (
     DecisionDetail,
+    DecisionLogPage,
     DecisionPage,
     DiscussionPointPage,
     OutcomeCreate,
@@ -17,6 +19,13 @@ from quorate.decisions.schemas import (
 from quorate.decisions.service import create_outcome, delete_outcome, list_outcomes, update_outcome
 
 router = APIRouter(tags=["decisions"])
+
+
+@router.get("/decisions")
+def list_decision_log(
+    session: DatabaseSession, member: CurrentMember, query: Annotated[PageQuery, Query()]
+) -> DecisionLogPage:
+    return load_decision_log(session, member, query)
 
 
 @router.get("/meetings/{id}/decisions")

@@ -34,3 +34,11 @@ class DecisionPage(Page[DecisionDetail]):
 
 class DiscussionPointPage(Page[OutcomeDetail]):
     pass
+
+
+class DecisionLogEntry(DecisionDetail):
+    meeting_title: str
+
+
+class DecisionLogPage(Page[DecisionLogEntry]):
+    pass

@@ -23,6 +23,8 @@ class MeetingAction(StrEnum):
     MARK_ATTENDANCE = "mark_attendance"
     EDIT_DECISIONS = "edit_decisions"
     EDIT_DISCUSSION_POINTS = "edit_discussion_points"
+    APPROVE_MINUTES = "approve_minutes"
+    REOPEN_MINUTES = "reopen_minutes"
 
 
 def _require_uncancelled(meeting: Meeting) -> None:
@@ -45,6 +47,11 @@ def _require_never_approved(meeting: Meeting) -> None:
         raise ConflictError("meeting_was_approved", "A meeting with approved minutes is permanent.")
 
 
+def _require_approved(meeting: Meeting) -> None:
+    if meeting.minutes_approved_at is None:
+        raise ConflictError("minutes_not_approved", "The minutes are not approved.")
+
+
 _GUARDS_BY_ACTION = {
     MeetingAction.EDIT: [_require_uncancelled],
     MeetingAction.CANCEL: [_require_uncancelled, _require_uncompleted, require_minutes_unapproved],
@@ -53,6 +60,12 @@ _GUARDS_BY_ACTION = {
     MeetingAction.RECORD: [_require_uncancelled],
     MeetingAction.MARK_ATTENDANCE: [_require_uncancelled, require_minutes_unapproved],
     MeetingAction.EDIT_DECISIONS: [require_minutes_unapproved],
+    MeetingAction.APPROVE_MINUTES: [
+        _require_uncancelled,
+        _require_started,
+        require_minutes_unapproved,
+    ],
+    MeetingAction.REOPEN_MINUTES: [_require_approved],
 }
 
 

@@ -73,6 +73,8 @@ class Meeting(CreatedRecord):
     """Set while minutes, attendance and decisions are locked."""
     was_approved: Mapped[bool] = mapped_column(default=False)
     """Stays true after the minutes are reopened: the meeting can no longer be deleted."""
+    calendar_sequence: Mapped[int] = mapped_column(default=0)
+    """The iCalendar SEQUENCE of its newest calendar mail."""
 
     agenda_items: Mapped[list[AgendaItem]] = relationship(
         lazy="raise", order_by=AgendaItem.order, cascade="all, delete-orphan", passive_deletes=True

@@ -11,6 +11,7 @@ from quorate.audit.service import (
     get_initial_values,
     record_change,
 )
+from quorate.calendar_mail.service import queue_cancellations, queue_invitations, queue_updates
 from quorate.core.clock import get_now
 from quorate.core.errors import InvalidFieldError
 from quorate.core.idempotency import create_once
@@ -116,6 +117,7 @@ def _insert_meeting(session: Session, actor: Member, body: MeetingCreate) -> Mee
     subject = build_meeting_subject(meeting)
     record_change(session, actor, subject, CREATED, changes, search_text=search_text)
     _notify_participants(session, actor, meeting, NotificationKind.INVITE, participants.added_ids)
+    queue_invitations(session, meeting, participants.added_ids)
     return meeting
 
 
@@ -164,6 +166,7 @@ def update_meeting(
     if "start" in changes or "end" in changes:
         retained_ids = load_participant_ids(session, meeting) - participants.added_ids
         _notify_participants(session, actor, meeting, NotificationKind.RESCHEDULED, retained_ids)
+    queue_updates(session, meeting, changes, participants)
     return meeting
 
 
@@ -185,4 +188,5 @@ def cancel_meeting(session: Session, actor: Member, meeting_id: str) -> Meeting:
     _change_status(session, actor, meeting, MeetingStatus.CANCELLED)
     participant_ids = load_participant_ids(session, meeting)
     _notify_participants(session, actor, meeting, NotificationKind.CANCELLED, participant_ids)
+    queue_cancellations(session, meeting)
     return meeting

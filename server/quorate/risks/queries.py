@@ -4,7 +4,7 @@ from sqlalchemy import Select
 from sqlalchemy.orm import Session, defer, joinedload
 
 from quorate.core.lookup import get_record
-from quorate.core.pagination import SortKey, count_rows, load_page
+from quorate.core.pagination import PageQuery, SortKey, count_rows, load_page
 from quorate.meetings.access import select_visible_meetings
 from quorate.meetings.models import Meeting
 from quorate.members.models import Member
@@ -16,21 +16,20 @@ from quorate.risks.schemas import RiskAction, RiskDetail, RiskPage, RiskQuery, R
 HIGHEST_SCORE_FIRST = [SortKey(Risk.score, descending=True), SortKey(Risk.id, descending=True)]
 
 
-def add_row_options(statement: Select[Risk]) -> Select[Risk]:
-    """Load what `RiskRow` needs, and no plans."""
-    return statement.options(
+def load_risk_page(session: Session, statement: Select[Risk], query: PageQuery) -> RiskPage:
+    row_statement = statement.options(
         joinedload(Risk.owner), defer(Risk.mitigation), defer(Risk.contingency)
     )
-
-
-def list_risks(session: Session, member: Member, query: RiskQuery) -> RiskPage:
-    statement = select_filtered_risks(member, query)
-    risks, next_cursor = load_page(session, add_row_options(statement), HIGHEST_SCORE_FIRST, query)
+    risks, next_cursor = load_page(session, row_statement, HIGHEST_SCORE_FIRST, query)
     return RiskPage(
         items=[RiskRow.model_validate(risk) for risk in risks],
         next_cursor=next_cursor,
         total_count=count_rows(session, statement),
     )
+
+
+def list_risks(session: Session, member: Member, query: RiskQuery) -> RiskPage:
+    return load_risk_page(session, select_filtered_risks(member, query), query)
 
 
 def load_risk_detail(session: Session, member: Member, risk_id: str) -> RiskDetail:

@@ -27,7 +27,16 @@ from quorate.search.index import SearchText
 from quorate.search.models import SearchSource
 
 ORGANISER_FIELDS = {"title", "owner_id", "meeting_id"}
-INITIAL_HISTORY_FIELDS = ("title", "probability", "severity", "status", "mitigation", "contingency")
+INITIAL_HISTORY_FIELDS = (
+    "title",
+    "probability",
+    "severity",
+    "score",
+    "meeting_id",
+    "status",
+    "mitigation",
+    "contingency",
+)
 
 
 def _build_search_text(risk: Risk) -> SearchText:
@@ -80,10 +89,13 @@ def create_risk(session: Session, actor: Member, body: RiskCreate) -> Risk:
 
 def change_risk(session: Session, actor: Member, risk: Risk, values: dict[str, Any]) -> None:
     """Apply validated `values` to the locked `risk`, with its history and notifications."""
-    former_owner_id = risk.owner_id
+    former_owner_id, former_score = risk.owner_id, risk.score
     changes = apply_changes(risk, values)
     if not changes:
         return
+    session.flush()
+    if changes.keys() & {"probability", "severity"}:
+        changes["score"] = FieldChange(former_score, risk.score)
     subject = build_risk_subject(risk)
     notified_ids = {risk.owner_id, risk.created_by_id}
     if changes.pop("owner_id", None):

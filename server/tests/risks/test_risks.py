@@ -129,7 +129,7 @@ def test_update_records_old_and_new_value(organiser):
     organiser.patch(f"/risks/{risk['id']}", json={"severity": 5})
 
     [event] = load_rows(AuditEvent, subject_id=risk["id"], action="updated")
-    assert event.changes == {"severity": {"old": 3, "new": 5}}
+    assert event.changes == {"severity": {"old": 3, "new": 5}, "score": {"old": 6, "new": 10}}
 
 
 def test_deleted_risk_is_not_found(organiser):

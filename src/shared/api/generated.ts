@@ -1,6 +1,40 @@
 import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    approveMinutes: build.mutation<
+      ApproveMinutesApiResponse,
+      ApproveMinutesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/minutes/approve`,
+        method: "POST",
+        body: queryArg.approvalRequest,
+      }),
+    }),
+    reopenMinutes: build.mutation<
+      ReopenMinutesApiResponse,
+      ReopenMinutesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/minutes/reopen`,
+        method: "POST",
+        body: queryArg.reopenRequest,
+      }),
+    }),
+    listApprovals: build.query<ListApprovalsApiResponse, ListApprovalsApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/approvals`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getApproval: build.query<GetApprovalApiResponse, GetApprovalApiArg>({
+      query: (queryArg) => ({
+        url: `/approvals/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
     listMeetingAttachments: build.query<
       ListMeetingAttachmentsApiResponse,
       ListMeetingAttachmentsApiArg
@@ -55,194 +89,6 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
-      }),
-    }),
-    getConnectedView: build.query<
-      GetConnectedViewApiResponse,
-      GetConnectedViewApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/connected`,
-      }),
-    }),
-    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
-      query: (queryArg) => ({
-        url: `/dashboard`,
-        params: {
-          timeZone: queryArg.timeZone,
-          from: queryArg["from"],
-          to: queryArg.to,
-        },
-      }),
-    }),
-    listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/decisions`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createDecision: build.mutation<
-      CreateDecisionApiResponse,
-      CreateDecisionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/decisions`,
-        method: "POST",
-        body: queryArg.outcomeCreate,
-      }),
-    }),
-    updateDecision: build.mutation<
-      UpdateDecisionApiResponse,
-      UpdateDecisionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/decisions/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
-        body: queryArg.outcomeUpdate,
-      }),
-    }),
-    deleteDecision: build.mutation<
-      DeleteDecisionApiResponse,
-      DeleteDecisionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/decisions/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
-      }),
-    }),
-    listDiscussionPoints: build.query<
-      ListDiscussionPointsApiResponse,
-      ListDiscussionPointsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/discussion-points`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createDiscussionPoint: build.mutation<
-      CreateDiscussionPointApiResponse,
-      CreateDiscussionPointApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/discussion-points`,
-        method: "POST",
-        body: queryArg.outcomeCreate,
-      }),
-    }),
-    updateDiscussionPoint: build.mutation<
-      UpdateDiscussionPointApiResponse,
-      UpdateDiscussionPointApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/discussion-points/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
-        body: queryArg.outcomeUpdate,
-      }),
-    }),
-    deleteDiscussionPoint: build.mutation<
-      DeleteDiscussionPointApiResponse,
-      DeleteDiscussionPointApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/discussion-points/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
-      }),
-    }),
-    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
-    }),
-    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
-      query: () => ({ url: `/ready` }),
-    }),
-    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
-      query: (queryArg) => ({
-        url: `/home`,
-        params: {
-          timeZone: queryArg.timeZone,
-        },
-      }),
-    }),
-    listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
-      query: (queryArg) => ({
-        url: `/meetings`,
-        params: {
-          timeZone: queryArg.timeZone,
-          from: queryArg["from"],
-          to: queryArg.to,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          view: queryArg.view,
-          status: queryArg.status,
-          q: queryArg.q,
-        },
-      }),
-    }),
-    createMeeting: build.mutation<
-      CreateMeetingApiResponse,
-      CreateMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings`,
-        method: "POST",
-        body: queryArg.meetingCreate,
-      }),
-    }),
-    getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    updateMeeting: build.mutation<
-      UpdateMeetingApiResponse,
-      UpdateMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
-        body: queryArg.meetingUpdate,
-      }),
-    }),
-    deleteMeeting: build.mutation<
-      DeleteMeetingApiResponse,
-      DeleteMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
-      }),
-    }),
-    completeMeeting: build.mutation<
-      CompleteMeetingApiResponse,
-      CompleteMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/complete`,
-        method: "POST",
-      }),
-    }),
-    cancelMeeting: build.mutation<
-      CancelMeetingApiResponse,
-      CancelMeetingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/cancel`,
-        method: "POST",
-      }),
-    }),
-    updateAttendance: build.mutation<
-      UpdateAttendanceApiResponse,
-      UpdateAttendanceApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.memberId))}`,
-        method: "PATCH",
-        body: queryArg.attendanceUpdate,
       }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
@@ -335,6 +181,334 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/sign-out`, method: "POST" }),
     }),
+    listCarriedTasks: build.query<
+      ListCarriedTasksApiResponse,
+      ListCarriedTasksApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/carried-over/tasks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listCarriedRisks: build.query<
+      ListCarriedRisksApiResponse,
+      ListCarriedRisksApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/carried-over/risks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getConnectedView: build.query<
+      GetConnectedViewApiResponse,
+      GetConnectedViewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/connected`,
+      }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard`,
+        params: {
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    listDecisionLog: build.query<
+      ListDecisionLogApiResponse,
+      ListDecisionLogApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/decisions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/decisions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createDecision: build.mutation<
+      CreateDecisionApiResponse,
+      CreateDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/decisions`,
+        method: "POST",
+        body: queryArg.outcomeCreate,
+      }),
+    }),
+    updateDecision: build.mutation<
+      UpdateDecisionApiResponse,
+      UpdateDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/decisions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.outcomeUpdate,
+      }),
+    }),
+    deleteDecision: build.mutation<
+      DeleteDecisionApiResponse,
+      DeleteDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/decisions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    listDiscussionPoints: build.query<
+      ListDiscussionPointsApiResponse,
+      ListDiscussionPointsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/discussion-points`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createDiscussionPoint: build.mutation<
+      CreateDiscussionPointApiResponse,
+      CreateDiscussionPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/discussion-points`,
+        method: "POST",
+        body: queryArg.outcomeCreate,
+      }),
+    }),
+    updateDiscussionPoint: build.mutation<
+      UpdateDiscussionPointApiResponse,
+      UpdateDiscussionPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/discussion-points/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.outcomeUpdate,
+      }),
+    }),
+    deleteDiscussionPoint: build.mutation<
+      DeleteDiscussionPointApiResponse,
+      DeleteDiscussionPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/discussion-points/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    exportTasks: build.query<ExportTasksApiResponse, ExportTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/tasks`,
+        params: {
+          delimiter: queryArg.delimiter,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          filter: queryArg.filter,
+          sort: queryArg.sort,
+          includeFinished: queryArg.includeFinished,
+          meetingId: queryArg.meetingId,
+          status: queryArg.status,
+          priority: queryArg.priority,
+        },
+      }),
+    }),
+    exportRisks: build.query<ExportRisksApiResponse, ExportRisksApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/risks`,
+        params: {
+          delimiter: queryArg.delimiter,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          status: queryArg.status,
+          probability: queryArg.probability,
+          severity: queryArg.severity,
+          riskLevel: queryArg.riskLevel,
+          meetingId: queryArg.meetingId,
+        },
+      }),
+    }),
+    exportAuditEvents: build.query<
+      ExportAuditEventsApiResponse,
+      ExportAuditEventsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/audit-events`,
+        params: {
+          delimiter: queryArg.delimiter,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          subjectType: queryArg.subjectType,
+          actorId: queryArg.actorId,
+          action: queryArg.action,
+        },
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({ url: `/ready` }),
+    }),
+    listMeetingHistory: build.query<
+      ListMeetingHistoryApiResponse,
+      ListMeetingHistoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/history`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listTaskHistory: build.query<
+      ListTaskHistoryApiResponse,
+      ListTaskHistoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/history`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listRiskHistory: build.query<
+      ListRiskHistoryApiResponse,
+      ListRiskHistoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/risks/${encodeURIComponent(String(queryArg.id))}/history`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listAuditEvents: build.query<
+      ListAuditEventsApiResponse,
+      ListAuditEventsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/audit-events`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          subjectType: queryArg.subjectType,
+          actorId: queryArg.actorId,
+          action: queryArg.action,
+        },
+      }),
+    }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: (queryArg) => ({
+        url: `/home`,
+        params: {
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
+    listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings`,
+        params: {
+          timeZone: queryArg.timeZone,
+          from: queryArg["from"],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          view: queryArg.view,
+          status: queryArg.status,
+          q: queryArg.q,
+        },
+      }),
+    }),
+    createMeeting: build.mutation<
+      CreateMeetingApiResponse,
+      CreateMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings`,
+        method: "POST",
+        body: queryArg.meetingCreate,
+      }),
+    }),
+    getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMeeting: build.mutation<
+      UpdateMeetingApiResponse,
+      UpdateMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.meetingUpdate,
+      }),
+    }),
+    deleteMeeting: build.mutation<
+      DeleteMeetingApiResponse,
+      DeleteMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    completeMeeting: build.mutation<
+      CompleteMeetingApiResponse,
+      CompleteMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/complete`,
+        method: "POST",
+      }),
+    }),
+    cancelMeeting: build.mutation<
+      CancelMeetingApiResponse,
+      CancelMeetingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    updateAttendance: build.mutation<
+      UpdateAttendanceApiResponse,
+      UpdateAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.memberId))}`,
+        method: "PATCH",
+        body: queryArg.attendanceUpdate,
+      }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -393,16 +567,6 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
-    updateOrganisation: build.mutation<
-      UpdateOrganisationApiResponse,
-      UpdateOrganisationApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/organisation`,
-        method: "PATCH",
-        body: queryArg.organisationUpdate,
-      }),
-    }),
     getMinutes: build.query<GetMinutesApiResponse, GetMinutesApiArg>({
       query: (queryArg) => ({
         url: `/meetings/${encodeURIComponent(String(queryArg.id))}/minutes`,
@@ -441,6 +605,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
         method: "POST",
+      }),
+    }),
+    updateOrganisation: build.mutation<
+      UpdateOrganisationApiResponse,
+      UpdateOrganisationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/organisation`,
+        method: "PATCH",
+        body: queryArg.organisationUpdate,
       }),
     }),
     getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
@@ -664,6 +838,30 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type ApproveMinutesApiResponse =
+  /** status 200 Successful Response */ ApprovalSummary;
+export type ApproveMinutesApiArg = {
+  id: string;
+  approvalRequest: ApprovalRequest;
+};
+export type ReopenMinutesApiResponse =
+  /** status 200 Successful Response */ ApprovalSummary;
+export type ReopenMinutesApiArg = {
+  id: string;
+  reopenRequest: ReopenRequest;
+};
+export type ListApprovalsApiResponse =
+  /** status 200 Successful Response */ ApprovalPage;
+export type ListApprovalsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetApprovalApiResponse =
+  /** status 200 Successful Response */ ApprovalDetail;
+export type GetApprovalApiArg = {
+  id: string;
+};
 export type ListMeetingAttachmentsApiResponse =
   /** status 200 Successful Response */ AttachmentPage;
 export type ListMeetingAttachmentsApiArg = {
@@ -697,6 +895,63 @@ export type DeleteAttachmentApiResponse = unknown;
 export type DeleteAttachmentApiArg = {
   id: string;
 };
+export type SignInApiResponse =
+  /** status 200 Successful Response */ SignedIn | Challenge;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type VerifyTwoFactorApiResponse =
+  /** status 200 Successful Response */ SignedIn;
+export type VerifyTwoFactorApiArg = {
+  twoFactorVerification: TwoFactorVerification;
+};
+export type SetUpTwoFactorApiResponse =
+  /** status 200 Successful Response */ TwoFactorSetup;
+export type SetUpTwoFactorApiArg = {
+  twoFactorSetupRequest: TwoFactorSetupRequest;
+};
+export type ConfirmTwoFactorApiResponse =
+  /** status 200 Successful Response */ TwoFactorEnrolment;
+export type ConfirmTwoFactorApiArg = {
+  twoFactorConfirmation: TwoFactorConfirmation;
+};
+export type DisableTwoFactorApiResponse = unknown;
+export type DisableTwoFactorApiArg = {
+  twoFactorDisableRequest: TwoFactorDisableRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  accountIdentifier: AccountIdentifier;
+};
+export type ResetPasswordApiResponse = unknown;
+export type ResetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
+export type RefreshSessionApiResponse =
+  /** status 200 Successful Response */ Tokens;
+export type RefreshSessionApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListCarriedTasksApiResponse =
+  /** status 200 Successful Response */ TaskPage;
+export type ListCarriedTasksApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListCarriedRisksApiResponse =
+  /** status 200 Successful Response */ RiskPage;
+export type ListCarriedRisksApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetConnectedViewApiResponse =
   /** status 200 Successful Response */ ConnectedView;
 export type GetConnectedViewApiArg = {
@@ -709,6 +964,12 @@ export type GetDashboardApiArg = {
   timeZone?: string | null;
   from?: string | null;
   to?: string | null;
+};
+export type ListDecisionLogApiResponse =
+  /** status 200 Successful Response */ DecisionLogPage;
+export type ListDecisionLogApiArg = {
+  cursor?: string | null;
+  limit?: number;
 };
 export type ListDecisionsApiResponse =
   /** status 200 Successful Response */ DecisionPage;
@@ -756,12 +1017,87 @@ export type DeleteDiscussionPointApiResponse = unknown;
 export type DeleteDiscussionPointApiArg = {
   id: string;
 };
+export type ExportTasksApiResponse = unknown;
+export type ExportTasksApiArg = {
+  /** Excel expects `semicolon` in regions that write a decimal comma. */
+  delimiter?: Delimiter;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  filter?: TaskFilter;
+  sort?: TaskSort;
+  includeFinished?: boolean;
+  meetingId?: string | null;
+  status?: TaskStatus | null;
+  priority?: TaskPriority | null;
+};
+export type ExportRisksApiResponse = unknown;
+export type ExportRisksApiArg = {
+  /** Excel expects `semicolon` in regions that write a decimal comma. */
+  delimiter?: Delimiter;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  status?: RiskStatus | null;
+  probability?: number | null;
+  severity?: number | null;
+  riskLevel?: RiskLevel | null;
+  meetingId?: string | null;
+};
+export type ExportAuditEventsApiResponse = unknown;
+export type ExportAuditEventsApiArg = {
+  /** Excel expects `semicolon` in regions that write a decimal comma. */
+  delimiter?: Delimiter;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  subjectType?: SubjectType | null;
+  actorId?: string | null;
+  action?: string | null;
+};
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetReadinessApiArg = void;
+export type ListMeetingHistoryApiResponse =
+  /** status 200 Successful Response */ HistoryPage;
+export type ListMeetingHistoryApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListTaskHistoryApiResponse =
+  /** status 200 Successful Response */ HistoryPage;
+export type ListTaskHistoryApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListRiskHistoryApiResponse =
+  /** status 200 Successful Response */ HistoryPage;
+export type ListRiskHistoryApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListAuditEventsApiResponse =
+  /** status 200 Successful Response */ HistoryPage;
+export type ListAuditEventsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** Defaults to the member's last reported zone. */
+  timeZone?: string | null;
+  from?: string | null;
+  to?: string | null;
+  subjectType?: SubjectType | null;
+  actorId?: string | null;
+  action?: string | null;
+};
 export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
 export type GetHomeApiArg = {
   /** Defaults to the member's last reported zone. */
@@ -818,49 +1154,6 @@ export type UpdateAttendanceApiArg = {
   memberId: string;
   attendanceUpdate: AttendanceUpdate;
 };
-export type SignInApiResponse =
-  /** status 200 Successful Response */ SignedIn | Challenge;
-export type SignInApiArg = {
-  signInRequest: SignInRequest;
-};
-export type VerifyTwoFactorApiResponse =
-  /** status 200 Successful Response */ SignedIn;
-export type VerifyTwoFactorApiArg = {
-  twoFactorVerification: TwoFactorVerification;
-};
-export type SetUpTwoFactorApiResponse =
-  /** status 200 Successful Response */ TwoFactorSetup;
-export type SetUpTwoFactorApiArg = {
-  twoFactorSetupRequest: TwoFactorSetupRequest;
-};
-export type ConfirmTwoFactorApiResponse =
-  /** status 200 Successful Response */ TwoFactorEnrolment;
-export type ConfirmTwoFactorApiArg = {
-  twoFactorConfirmation: TwoFactorConfirmation;
-};
-export type DisableTwoFactorApiResponse = unknown;
-export type DisableTwoFactorApiArg = {
-  twoFactorDisableRequest: TwoFactorDisableRequest;
-};
-export type RequestPasswordResetApiResponse = unknown;
-export type RequestPasswordResetApiArg = {
-  accountIdentifier: AccountIdentifier;
-};
-export type ResetPasswordApiResponse = unknown;
-export type ResetPasswordApiArg = {
-  passwordReset: PasswordReset;
-};
-export type RefreshSessionApiResponse =
-  /** status 200 Successful Response */ Tokens;
-export type RefreshSessionApiArg = {
-  refreshRequest: RefreshRequest;
-};
-export type ChangePasswordApiResponse = unknown;
-export type ChangePasswordApiArg = {
-  passwordChange: PasswordChange;
-};
-export type SignOutApiResponse = unknown;
-export type SignOutApiArg = void;
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
@@ -902,11 +1195,6 @@ export type ResetMemberTwoFactorApiResponse =
 export type ResetMemberTwoFactorApiArg = {
   id: string;
 };
-export type UpdateOrganisationApiResponse =
-  /** status 200 Successful Response */ OrganisationDetail;
-export type UpdateOrganisationApiArg = {
-  organisationUpdate: OrganisationUpdate;
-};
 export type GetMinutesApiResponse =
   /** status 200 Successful Response */ MinutesDetail;
 export type GetMinutesApiArg = {
@@ -931,6 +1219,11 @@ export type MarkNotificationReadApiResponse =
   /** status 200 Successful Response */ NotificationItem;
 export type MarkNotificationReadApiArg = {
   id: string;
+};
+export type UpdateOrganisationApiResponse =
+  /** status 200 Successful Response */ OrganisationDetail;
+export type UpdateOrganisationApiArg = {
+  organisationUpdate: OrganisationUpdate;
 };
 export type GetOpenWorkApiResponse =
   /** status 200 Successful Response */ OpenWork;
@@ -1097,12 +1390,71 @@ export type CreateCommentApiArg = {
   id: string;
   commentCreate: CommentCreate;
 };
-export type ParentType = "meeting" | "task";
 export type MemberReference = {
   id: string;
   name: string;
   active: boolean;
 };
+export type ApprovalSummary = {
+  id: string;
+  meetingId: string;
+  approvedAt: string;
+  approvedBy: MemberReference;
+  minutesVersion: number;
+  reopenedAt: string | null;
+  reopenedBy: MemberReference | null;
+  reopenReason: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+  retryAt?: string | null;
+  /** Titles of the records that block a refused action. */
+  blockers?: string[] | null;
+};
+export type ApprovalRequest = {
+  /** The version of the minutes that the approver read. */
+  version: number;
+};
+export type ReopenRequest = {
+  reason: string;
+};
+export type ApprovalPage = {
+  items: ApprovalSummary[];
+  nextCursor: string | null;
+};
+export type Attendance = "unknown" | "present" | "absent";
+export type ApprovedAttendance = {
+  name: string;
+  attendance: Attendance;
+};
+export type ApprovedContent = {
+  title: string;
+  start: string;
+  end: string;
+  agenda: string[];
+  participants: ApprovedAttendance[];
+  minutesHtml: string;
+  decisions: string[];
+  discussionPoints: string[];
+};
+export type ApprovalDetail = {
+  id: string;
+  meetingId: string;
+  approvedAt: string;
+  approvedBy: MemberReference;
+  minutesVersion: number;
+  reopenedAt: string | null;
+  reopenedBy: MemberReference | null;
+  reopenReason: string | null;
+  content: ApprovedContent;
+  /** The fields of `content` whose value on the meeting is now different. */
+  changedFields: string[];
+};
+export type ParentType = "meeting" | "task";
 export type AttachmentDetail = {
   id: string;
   parentType: ParentType;
@@ -1119,296 +1471,6 @@ export type AttachmentDetail = {
 export type AttachmentPage = {
   items: AttachmentDetail[];
   nextCursor: string | null;
-};
-export type ErrorBody = {
-  code: string;
-  message: string;
-  fields?: {
-    [key: string]: string;
-  } | null;
-  retryAt?: string | null;
-  /** Titles of the records that block a refused action. */
-  blockers?: string[] | null;
-};
-export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
-export type ConnectedDecision = {
-  id: string;
-  text: string;
-};
-export type TaskStatus =
-  "open" | "in_progress" | "in_review" | "done" | "cancelled";
-export type ConnectedTask = {
-  id: string;
-  title: string;
-  status: TaskStatus;
-  assignee: MemberReference;
-};
-export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
-export type RiskLevel = "low" | "medium" | "high" | "critical";
-export type ConnectedRisk = {
-  id: string;
-  title: string;
-  status: RiskStatus;
-  score: number;
-  riskLevel: RiskLevel;
-};
-export type ConnectedMeeting = {
-  id: string;
-  title: string;
-  start: string;
-  end: string;
-  status: MeetingStatus;
-  decisions: ConnectedDecision[];
-  tasks: ConnectedTask[];
-  risks: ConnectedRisk[];
-};
-export type ConnectedNode = {
-  depth: number;
-  /** Null for a restricted meeting: one that the caller may not see, between visible ones. */
-  meeting: ConnectedMeeting | null;
-};
-export type ConnectedView = {
-  /** The tree in pre-order, with siblings by start. */
-  nodes: ConnectedNode[];
-  /** The tree has more meetings that the caller may see. */
-  truncated: boolean;
-  decisionCount: number;
-  openTaskCount: number;
-  openRiskCount: number;
-};
-export type MeetingStatusCount = {
-  status: MeetingStatus;
-  count: number;
-};
-export type TaskStatusCount = {
-  status: TaskStatus;
-  count: number;
-};
-export type TaskPriority = "low" | "medium" | "high" | "critical";
-export type TaskPriorityCount = {
-  priority: TaskPriority;
-  count: number;
-};
-export type RiskLevelCount = {
-  riskLevel: RiskLevel;
-  count: number;
-};
-export type RiskMatrixCell = {
-  probability: number;
-  severity: number;
-  riskLevel: RiskLevel;
-  count: number;
-};
-export type Dashboard = {
-  from: string;
-  to: string;
-  meetingCount: number;
-  taskCount: number;
-  riskCount: number;
-  /** A current total, whatever the range. */
-  upcomingMeetingCount: number;
-  /** A current total, whatever the range. */
-  overdueTaskCount: number;
-  meetingsByStatus: MeetingStatusCount[];
-  tasksByStatus: TaskStatusCount[];
-  tasksByPriority: TaskPriorityCount[];
-  risksByLevel: RiskLevelCount[];
-  riskMatrix: RiskMatrixCell[];
-};
-export type DecisionDetail = {
-  id: string;
-  meetingId: string;
-  text: string;
-  createdBy: string;
-  decidedAt: string;
-};
-export type DecisionPage = {
-  items: DecisionDetail[];
-  nextCursor: string | null;
-};
-export type OutcomeCreate = {
-  idempotencyKey?: string | null;
-  text: string;
-};
-export type OutcomeUpdate = {
-  text: string;
-};
-export type OutcomeDetail = {
-  id: string;
-  meetingId: string;
-  text: string;
-  createdBy: string;
-};
-export type DiscussionPointPage = {
-  items: OutcomeDetail[];
-  nextCursor: string | null;
-};
-export type HealthStatus = {
-  status: "ok";
-};
-export type LinkKind = "meet" | "teams" | "other";
-export type MeetingReference = {
-  id: string;
-  title: string;
-};
-export type MeetingAction =
-  | "edit"
-  | "cancel"
-  | "complete"
-  | "delete"
-  | "record"
-  | "add_related"
-  | "mark_attendance"
-  | "edit_decisions"
-  | "edit_discussion_points";
-export type MeetingListItem = {
-  id: string;
-  title: string;
-  start: string;
-  end: string;
-  status: MeetingStatus;
-  link: string | null;
-  linkKind: LinkKind | null;
-  linkHost: string | null;
-  /** Set only when the host is Google Meet's or Microsoft Teams' own. */
-  linkVendor: LinkKind | null;
-  parentId: string | null;
-  /** Null, like `parentId`, when the caller may not see the parent. */
-  parent: MeetingReference | null;
-  allowedActions: MeetingAction[];
-  participantPreview: MemberReference[];
-  participantCount: number;
-  agendaCount: number;
-};
-export type TaskAction =
-  "start" | "submit" | "complete" | "approve" | "return" | "cancel" | "reopen";
-export type TaskSummary = {
-  id: string;
-  orgId: string;
-  title: string;
-  status: TaskStatus;
-  priority: TaskPriority;
-  dueDate: string;
-  assigneeId: string;
-  assignee: MemberReference;
-  reviewerId: string | null;
-  reviewer: MemberReference | null;
-  meetingId: string | null;
-  /** Null when the caller may not see the meeting. */
-  meetingTitle: string | null;
-  parentTaskId: string | null;
-  /** Null when the caller may not see the parent. */
-  parentTaskTitle: string | null;
-  /** Cancelled sub-tasks are not counted. */
-  subtaskCount: number;
-  doneSubtaskCount: number;
-  commentCount: number;
-  attachmentCount: number;
-  allowedActions: TaskAction[];
-  updatedAt: string;
-};
-export type HomeTasks = {
-  /** The first few, by due date. */
-  items: TaskSummary[];
-  totalCount: number;
-};
-export type NotificationKind =
-  | "invite"
-  | "rescheduled"
-  | "cancelled"
-  | "transcript_ready"
-  | "assignment"
-  | "review"
-  | "comment"
-  | "due_soon"
-  | "risk_update";
-export type TargetType = "meeting" | "recording" | "task" | "risk";
-export type NotificationVariant =
-  "as_reviewer" | "as_owner" | "submitted" | "returned" | "approved";
-export type NotificationParameters = {
-  title: string;
-  actorName: string | null;
-  variant: NotificationVariant | null;
-  start: string | null;
-  dueDate: string | null;
-};
-export type NotificationItem = {
-  id: string;
-  kind: NotificationKind;
-  targetType: TargetType;
-  targetId: string;
-  parameters: NotificationParameters;
-  read: boolean;
-  createdAt: string;
-};
-export type Home = {
-  today: string;
-  /** The uncancelled meetings that overlap today, by start. */
-  meetings: MeetingListItem[];
-  overdueTasks: HomeTasks;
-  upcomingTasks: HomeTasks;
-  reviewTasks: HomeTasks;
-  /** The newest unread ones. */
-  notifications: NotificationItem[];
-  unreadCount: number;
-};
-export type MeetingPage = {
-  items: MeetingListItem[];
-  nextCursor: string | null;
-};
-export type MeetingView = "now" | "upcoming" | "past" | "completed";
-export type Attendance = "unknown" | "present" | "absent";
-export type MeetingParticipant = {
-  memberId: string;
-  member: MemberReference;
-  invitedAt: string;
-  attendance: Attendance;
-};
-export type MeetingDetail = {
-  id: string;
-  title: string;
-  start: string;
-  end: string;
-  status: MeetingStatus;
-  link: string | null;
-  linkKind: LinkKind | null;
-  linkHost: string | null;
-  /** Set only when the host is Google Meet's or Microsoft Teams' own. */
-  linkVendor: LinkKind | null;
-  parentId: string | null;
-  /** Null, like `parentId`, when the caller may not see the parent. */
-  parent: MeetingReference | null;
-  allowedActions: MeetingAction[];
-  /** The creator's member id. */
-  createdBy: string;
-  agenda: string[];
-  participants: MeetingParticipant[];
-  minutesApprovedAt: string | null;
-  /** The other meetings of its tree that the caller may see. */
-  connectedCount: number;
-};
-export type MeetingCreate = {
-  idempotencyKey?: string | null;
-  title: string;
-  start: string;
-  end: string;
-  agenda?: string[];
-  /** The creator is a participant whether listed or not. */
-  participantIds?: string[];
-  link?: string | null;
-  parentId?: string | null;
-};
-export type MeetingUpdate = {
-  title?: string;
-  start?: string;
-  end?: string;
-  agenda?: string[];
-  participantIds?: string[];
-  link?: string | null;
-  parentId?: string | null;
-};
-export type AttendanceUpdate = {
-  attendance: Attendance;
 };
 export type SignedIn = {
   accessToken: string;
@@ -1475,6 +1537,346 @@ export type PasswordChange = {
   currentPassword: string;
   newPassword: string;
 };
+export type TaskStatus =
+  "open" | "in_progress" | "in_review" | "done" | "cancelled";
+export type TaskPriority = "low" | "medium" | "high" | "critical";
+export type TaskAction =
+  "start" | "submit" | "complete" | "approve" | "return" | "cancel" | "reopen";
+export type TaskSummary = {
+  id: string;
+  orgId: string;
+  title: string;
+  status: TaskStatus;
+  priority: TaskPriority;
+  dueDate: string;
+  assigneeId: string;
+  assignee: MemberReference;
+  reviewerId: string | null;
+  reviewer: MemberReference | null;
+  meetingId: string | null;
+  /** Null when the caller may not see the meeting. */
+  meetingTitle: string | null;
+  parentTaskId: string | null;
+  /** Null when the caller may not see the parent. */
+  parentTaskTitle: string | null;
+  /** Cancelled sub-tasks are not counted. */
+  subtaskCount: number;
+  doneSubtaskCount: number;
+  commentCount: number;
+  attachmentCount: number;
+  allowedActions: TaskAction[];
+  updatedAt: string;
+};
+export type TaskPage = {
+  items: TaskSummary[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type RiskLevel = "low" | "medium" | "high" | "critical";
+export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
+export type RiskRow = {
+  id: string;
+  title: string;
+  probability: number;
+  severity: number;
+  score: number;
+  riskLevel: RiskLevel;
+  status: RiskStatus;
+  ownerId: string;
+  owner: MemberReference;
+  meetingId: string | null;
+};
+export type RiskPage = {
+  items: RiskRow[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
+export type ConnectedDecision = {
+  id: string;
+  text: string;
+};
+export type ConnectedTask = {
+  id: string;
+  title: string;
+  status: TaskStatus;
+  assignee: MemberReference;
+};
+export type ConnectedRisk = {
+  id: string;
+  title: string;
+  status: RiskStatus;
+  score: number;
+  riskLevel: RiskLevel;
+};
+export type ConnectedMeeting = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  decisions: ConnectedDecision[];
+  tasks: ConnectedTask[];
+  risks: ConnectedRisk[];
+};
+export type ConnectedNode = {
+  depth: number;
+  /** Null for a restricted meeting: one that the caller may not see, between visible ones. */
+  meeting: ConnectedMeeting | null;
+};
+export type ConnectedView = {
+  /** The tree in pre-order, with siblings by start. */
+  nodes: ConnectedNode[];
+  /** The tree has more meetings that the caller may see. */
+  truncated: boolean;
+  decisionCount: number;
+  openTaskCount: number;
+  openRiskCount: number;
+};
+export type MeetingStatusCount = {
+  status: MeetingStatus;
+  count: number;
+};
+export type TaskStatusCount = {
+  status: TaskStatus;
+  count: number;
+};
+export type TaskPriorityCount = {
+  priority: TaskPriority;
+  count: number;
+};
+export type RiskLevelCount = {
+  riskLevel: RiskLevel;
+  count: number;
+};
+export type RiskMatrixCell = {
+  probability: number;
+  severity: number;
+  riskLevel: RiskLevel;
+  count: number;
+};
+export type Dashboard = {
+  from: string;
+  to: string;
+  meetingCount: number;
+  taskCount: number;
+  riskCount: number;
+  /** A current total, whatever the range. */
+  upcomingMeetingCount: number;
+  /** A current total, whatever the range. */
+  overdueTaskCount: number;
+  meetingsByStatus: MeetingStatusCount[];
+  tasksByStatus: TaskStatusCount[];
+  tasksByPriority: TaskPriorityCount[];
+  risksByLevel: RiskLevelCount[];
+  riskMatrix: RiskMatrixCell[];
+};
+export type DecisionLogEntry = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+  decidedAt: string;
+  meetingTitle: string;
+};
+export type DecisionLogPage = {
+  items: DecisionLogEntry[];
+  nextCursor: string | null;
+};
+export type DecisionDetail = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+  decidedAt: string;
+};
+export type DecisionPage = {
+  items: DecisionDetail[];
+  nextCursor: string | null;
+};
+export type OutcomeCreate = {
+  idempotencyKey?: string | null;
+  text: string;
+};
+export type OutcomeUpdate = {
+  text: string;
+};
+export type OutcomeDetail = {
+  id: string;
+  meetingId: string;
+  text: string;
+  createdBy: string;
+};
+export type DiscussionPointPage = {
+  items: OutcomeDetail[];
+  nextCursor: string | null;
+};
+export type Delimiter = "comma" | "semicolon";
+export type TaskFilter = "mine" | "review" | "overdue" | "upcoming" | "all";
+export type TaskSort = "dueDate" | "priority";
+export type SubjectType =
+  "meeting" | "task" | "risk" | "member" | "organisation";
+export type HealthStatus = {
+  status: "ok";
+};
+export type HistoryChange = {
+  field: string;
+  old: string | boolean | number | number | string[] | null;
+  new: string | boolean | number | number | string[] | null;
+};
+export type HistoryEntry = {
+  id: string;
+  createdAt: string;
+  /** Null for the operator and for the server itself. */
+  actor: MemberReference | null;
+  action: string;
+  subjectType: SubjectType;
+  subjectId: string;
+  subjectTitle: string;
+  changes: HistoryChange[];
+};
+export type HistoryPage = {
+  items: HistoryEntry[];
+  nextCursor: string | null;
+};
+export type LinkKind = "meet" | "teams" | "other";
+export type MeetingReference = {
+  id: string;
+  title: string;
+};
+export type MeetingAction =
+  | "edit"
+  | "cancel"
+  | "complete"
+  | "delete"
+  | "record"
+  | "add_related"
+  | "mark_attendance"
+  | "edit_decisions"
+  | "edit_discussion_points"
+  | "approve_minutes"
+  | "reopen_minutes";
+export type MeetingListItem = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  link: string | null;
+  linkKind: LinkKind | null;
+  linkHost: string | null;
+  /** Set only when the host is Google Meet's or Microsoft Teams' own. */
+  linkVendor: LinkKind | null;
+  parentId: string | null;
+  /** Null, like `parentId`, when the caller may not see the parent. */
+  parent: MeetingReference | null;
+  allowedActions: MeetingAction[];
+  participantPreview: MemberReference[];
+  participantCount: number;
+  agendaCount: number;
+};
+export type HomeTasks = {
+  /** The first few, by due date. */
+  items: TaskSummary[];
+  totalCount: number;
+};
+export type NotificationKind =
+  | "invite"
+  | "rescheduled"
+  | "cancelled"
+  | "transcript_ready"
+  | "assignment"
+  | "review"
+  | "comment"
+  | "due_soon"
+  | "risk_update";
+export type TargetType = "meeting" | "recording" | "task" | "risk";
+export type NotificationVariant =
+  "as_reviewer" | "as_owner" | "submitted" | "returned" | "approved";
+export type NotificationParameters = {
+  title: string;
+  actorName: string | null;
+  variant: NotificationVariant | null;
+  start: string | null;
+  dueDate: string | null;
+};
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  targetType: TargetType;
+  targetId: string;
+  parameters: NotificationParameters;
+  read: boolean;
+  createdAt: string;
+};
+export type Home = {
+  today: string;
+  /** The uncancelled meetings that overlap today, by start. */
+  meetings: MeetingListItem[];
+  overdueTasks: HomeTasks;
+  upcomingTasks: HomeTasks;
+  reviewTasks: HomeTasks;
+  /** The newest unread ones. */
+  notifications: NotificationItem[];
+  unreadCount: number;
+};
+export type MeetingPage = {
+  items: MeetingListItem[];
+  nextCursor: string | null;
+};
+export type MeetingView = "now" | "upcoming" | "past" | "completed";
+export type MeetingParticipant = {
+  memberId: string;
+  member: MemberReference;
+  invitedAt: string;
+  attendance: Attendance;
+};
+export type MeetingDetail = {
+  id: string;
+  title: string;
+  start: string;
+  end: string;
+  status: MeetingStatus;
+  link: string | null;
+  linkKind: LinkKind | null;
+  linkHost: string | null;
+  /** Set only when the host is Google Meet's or Microsoft Teams' own. */
+  linkVendor: LinkKind | null;
+  parentId: string | null;
+  /** Null, like `parentId`, when the caller may not see the parent. */
+  parent: MeetingReference | null;
+  allowedActions: MeetingAction[];
+  /** The creator's member id. */
+  createdBy: string;
+  agenda: string[];
+  participants: MeetingParticipant[];
+  minutesApprovedAt: string | null;
+  /** The other meetings of its tree that the caller may see. */
+  connectedCount: number;
+};
+export type MeetingCreate = {
+  idempotencyKey?: string | null;
+  title: string;
+  start: string;
+  end: string;
+  agenda?: string[];
+  /** The creator is a participant whether listed or not. */
+  participantIds?: string[];
+  link?: string | null;
+  parentId?: string | null;
+};
+export type MeetingUpdate = {
+  title?: string;
+  start?: string;
+  end?: string;
+  agenda?: string[];
+  participantIds?: string[];
+  link?: string | null;
+  parentId?: string | null;
+};
+export type AttendanceUpdate = {
+  attendance: Attendance;
+};
 export type Role = "admin" | "organiser" | "member";
 export type Locale = "en" | "hi" | "te" | "kn" | "es";
 export type OrganisationDetail = {
@@ -1530,12 +1932,6 @@ export type MemberUpdate = {
   role?: Role;
   active?: boolean;
 };
-export type OrganisationUpdate = {
-  name?: string;
-  aiEnabled?: boolean;
-  require2fa?: boolean;
-  maskScreens?: boolean;
-};
 export type MinutesDetail = {
   html: string;
   /** 0 until the first save. */
@@ -1553,6 +1949,12 @@ export type NotificationPage = {
   items: NotificationItem[];
   nextCursor: string | null;
   unreadCount: number;
+};
+export type OrganisationUpdate = {
+  name?: string;
+  aiEnabled?: boolean;
+  require2fa?: boolean;
+  maskScreens?: boolean;
 };
 export type OpenWork = {
   taskCount: number;
@@ -1671,23 +2073,6 @@ export type SummaryItemConfirmation = {
   /** Replaces the proposed text. */
   text?: string;
 };
-export type RiskRow = {
-  id: string;
-  title: string;
-  probability: number;
-  severity: number;
-  score: number;
-  riskLevel: RiskLevel;
-  status: RiskStatus;
-  ownerId: string;
-  owner: MemberReference;
-  meetingId: string | null;
-};
-export type RiskPage = {
-  items: RiskRow[];
-  nextCursor: string | null;
-  totalCount: number;
-};
 export type RiskAction = "update" | "edit" | "delete";
 export type RiskDetail = {
   id: string;
@@ -1782,13 +2167,6 @@ export type SearchResults = {
   nextCursors: SearchCursors;
 };
 export type SearchGroup = "meetings" | "decisions" | "tasks" | "risks";
-export type TaskPage = {
-  items: TaskSummary[];
-  nextCursor: string | null;
-  totalCount: number;
-};
-export type TaskFilter = "mine" | "review" | "overdue" | "upcoming" | "all";
-export type TaskSort = "dueDate" | "priority";
 export type TaskDetail = {
   id: string;
   orgId: string;

@@ -10,6 +10,34 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "calendar_notices",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invitation",
+                "update",
+                "cancellation",
+                name="noticekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("meeting_id", sa.String(length=32), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("start", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("end", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("link", sa.String(length=2000), nullable=True),
+        sa.Column("agenda", sa.JSON(), nullable=False),
+        sa.Column("pending_member_ids", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_table(
         "jobs",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -252,6 +280,15 @@ def upgrade() -> None:
     op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
     op.create_index(op.f("ix_audit_events_org_id"), "audit_events", ["org_id"], unique=False)
     op.create_index(
+        op.f("ix_audit_events_org_id_action"), "audit_events", ["org_id", "action"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_events_org_id_subject_type"),
+        "audit_events",
+        ["org_id", "subject_type"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_audit_events_subject_id"), "audit_events", ["subject_id"], unique=False
     )
     op.create_table(
@@ -301,6 +338,7 @@ def upgrade() -> None:
         sa.Column("parent_id", sa.String(length=32), nullable=True),
         sa.Column("minutes_approved_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("was_approved", sa.Boolean(), nullable=False),
+        sa.Column("calendar_sequence", sa.Integer(), nullable=False),
         sa.Column("created_by_id", sa.String(length=32), nullable=False),
         sa.Column("idempotency_key", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -414,6 +452,31 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_agenda_items_meeting_id"), "agenda_items", ["meeting_id"], unique=False
     )
+    op.create_table(
+        "approvals",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("meeting_id", sa.String(length=32), nullable=False),
+        sa.Column("approved_by_id", sa.String(length=32), nullable=False),
+        sa.Column("minutes_version", sa.Integer(), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("reopened_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reopened_by_id", sa.String(length=32), nullable=True),
+        sa.Column("reopen_reason", sa.String(length=2000), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["approved_by_id"], ["members.id"], name=op.f("fk_approvals_approved_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_approvals_meeting_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reopened_by_id"], ["members.id"], name=op.f("fk_approvals_reopened_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_bin",
+    )
+    op.create_index(op.f("ix_approvals_meeting_id"), "approvals", ["meeting_id"], unique=False)
     op.create_table(
         "decisions",
         sa.Column("id", sa.String(length=32), nullable=False),

@@ -1,0 +1,31 @@
+"""The decision log: every decision that a member may see, newest first."""
+
+from sqlalchemy.orm import Session
+
+from quorate.core.pagination import PageQuery, SortKey, load_page
+from quorate.decisions.models import Decision
+from quorate.decisions.schemas import DecisionDetail, DecisionLogEntry, DecisionLogPage
+from quorate.decisions.service import select_visible_outcomes
+from quorate.meetings.responses import load_meeting_references
+from quorate.members.models import Member
+
+NEWEST_FIRST = [
+    SortKey(Decision.decided_at, descending=True),
+    SortKey(Decision.id, descending=True),
+]
+
+
+def load_decision_log(session: Session, viewer: Member, query: PageQuery) -> DecisionLogPage:
+    statement = select_visible_outcomes(viewer, Decision).where(Decision.org_id == viewer.org_id)
+    decisions, next_cursor = load_page(session, statement, NEWEST_FIRST, query)
+    meetings = load_meeting_references(session, viewer, (each.meeting_id for each in decisions))
+    items = [
+        DecisionLogEntry(
+            **dict(DecisionDetail.model_validate(decision)),
+            meeting_title=meetings[decision.meeting_id].title,
+        )
+        for decision in decisions
+        # A meeting can be deleted between the two queries.
+        if decision.meeting_id in meetings
+    ]
+    return DecisionLogPage(items=items, next_cursor=next_cursor)
