@@ -118,6 +118,8 @@ class SummaryItem(Record):
     text: Mapped[str] = mapped_column(String(MAX_SUMMARY_ITEM_LENGTH))
     start_sec: Mapped[float]
     state: Mapped[SummaryItemState] = mapped_column(default=SummaryItemState.PROPOSED)
+    record_id: Mapped[Id | None]
+    """The task that confirmed a proposed task."""
 
     meeting_id: Mapped[Id] = column_property(
         select(Recording.meeting_id)

@@ -105,7 +105,10 @@ def test_participant_has_no_allowed_actions(organiser, member):
     [
         ({"status": "held"}, set()),
         ({"status": "completed"}, {"complete", "cancel"}),
-        ({"status": "cancelled"}, {"edit", "complete", "cancel", "record", "mark_attendance"}),
+        (
+            {"status": "cancelled"},
+            {"edit", "complete", "cancel", "record", "mark_attendance", "approve_minutes"},
+        ),
         ({"was_approved": True}, {"delete"}),
     ],
 )

@@ -37,6 +37,9 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
     )
+    op.create_index(
+        op.f("ix_calendar_notices_meeting_id"), "calendar_notices", ["meeting_id"], unique=False
+    )
     op.create_table(
         "jobs",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -897,6 +900,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("record_id", sa.String(length=32), nullable=True),
         sa.ForeignKeyConstraint(
             ["recording_id"],
             ["recordings.id"],
