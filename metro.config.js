@@ -8,4 +8,7 @@ config.resolver.blockList.push(
   new RegExp(`^${rootPattern}[\\\\/](server|e2e|test-results|dev[\\\\/]\\.state)([\\\\/]|$)`),
 );
 
+// Babel inlines this address, and Metro's cache would otherwise keep that of an earlier build.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? "";
+
 module.exports = config;

@@ -7,6 +7,7 @@ import { DEV_DIRECTORY, ROOT_DIRECTORY } from "./paths";
 import { runCommand } from "./processes";
 
 const PLATFORMS = ["ios", "android"];
+const API_URL = "https://api.quorate.example";
 const MAX_BUNDLE_BYTES = 8_000_000;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
 // Source maps name modules by their path from the repository root.
@@ -26,7 +27,7 @@ function exportBundles(): Promise<void> {
   return runCommand(
     buildExpoCommand(args, {
       cwd: ROOT_DIRECTORY,
-      variables: { EXPO_PUBLIC_API_URL: "https://api.quorate.example" },
+      variables: { EXPO_PUBLIC_API_URL: API_URL },
       stdio: ["ignore", "ignore", "inherit"],
     }),
   );
@@ -59,6 +60,9 @@ function findViolations(bundlePath: string, testLogins: string[]): string[] {
     violations.push(
       `The source map of ${name} lacks ${RELEASE_ENTRY}: its paths cannot be checked.`,
     );
+  }
+  if (!bundle.includes(API_URL)) {
+    violations.push(`${name} lacks the EXPO_PUBLIC_API_URL of this export, ${API_URL}.`);
   }
   if (bundle.length > MAX_BUNDLE_BYTES) {
     violations.push(`${name} has ${bundle.length} bytes; the limit is ${MAX_BUNDLE_BYTES}.`);
