@@ -76,8 +76,9 @@ export function AgendaItemInput({
           </Text>
         }
         trailing={
+          // "box-only" keeps the release of a drag from pressing the button.
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false}>
+            <View collapsable={false} pointerEvents={isDragged ? "box-only" : "auto"}>
               <IconButton
                 icon="grip-vertical"
                 iconSize={18}

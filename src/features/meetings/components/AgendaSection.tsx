@@ -11,7 +11,11 @@ export function AgendaSection({ agenda }: { agenda: string[] }) {
   return (
     <View>
       <SectionHeader title={t("meetings.agenda.title")} />
-      {agenda.length === 0 && <Text color="textMuted">{t("meetings.agenda.empty")}</Text>}
+      {agenda.length === 0 && (
+        <Text variant="bodySmall" color="textMuted">
+          {t("meetings.agenda.empty")}
+        </Text>
+      )}
       <View role="list" style={styles.items}>
         {agenda.map((text, index) => (
           <View key={index} role="listitem" accessible style={styles.item}>

@@ -42,7 +42,7 @@ export function OutcomeSection({ kind, meetingId, isEditable }: OutcomeSectionPr
             ? {
                 label: t("common.add"),
                 "aria-label": addLabel,
-                icon: "plus",
+
                 onPress: () => setIsAdding(true),
               }
             : undefined
@@ -51,7 +51,9 @@ export function OutcomeSection({ kind, meetingId, isEditable }: OutcomeSectionPr
       <QuerySection query={query}>
         {() =>
           outcomes.length === 0 ? (
-            <Text color="textMuted">{t(`meetings.outcomes.${kind}.empty`)}</Text>
+            <Text variant="bodySmall" color="textMuted">
+              {t(`meetings.outcomes.${kind}.empty`)}
+            </Text>
           ) : (
             outcomes.map((outcome) => (
               <OutcomeRow key={outcome.id} kind={kind} outcome={outcome} isEditable={isEditable} />
