@@ -118,7 +118,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   emptyText: { paddingVertical: spacing.sm },
-  recordRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  recordRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   recordIcon: { width: 22, alignItems: "center" },
   recordText: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { JoinButton } from "./JoinButton";
 import { MeetingPhaseBadge } from "./MeetingPhaseBadge";
 import { ParticipantAvatars } from "./ParticipantAvatars";
 
-const TIME_COLUMN_WIDTH = 68;
+const TIME_COLUMN_WIDTHS = { withDayPeriod: 68, withoutDayPeriod: 58 };
 const MAX_TIME_SCALE = 1.3;
 
 /** Returns the most useful single fact for the row's second line. */
@@ -41,6 +41,8 @@ export function MeetingRow({ meeting, showsDate = false }: MeetingRowProps) {
   const { fontScale } = useWindowDimensions();
   const phase = getMeetingPhase(meeting, useNow());
   const joinLink = phase === "now" ? meeting.link : null;
+  const hasDayPeriod = /[^\d:.]/.test(formatTime(meeting.start));
+  const timeWidth = TIME_COLUMN_WIDTHS[hasDayPeriod ? "withDayPeriod" : "withoutDayPeriod"];
 
   return (
     <ListRow
@@ -48,7 +50,7 @@ export function MeetingRow({ meeting, showsDate = false }: MeetingRowProps) {
       title={meeting.title}
       titleColor={phase === "cancelled" ? "textMuted" : "text"}
       leading={
-        <View style={{ width: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE) }}>
+        <View style={{ width: timeWidth * Math.min(fontScale, MAX_TIME_SCALE) }}>
           <Text variant="labelStrong" maxFontSizeMultiplier={MAX_TIME_SCALE} style={styles.time}>
             {showsDate ? formatShortDate(meeting.start) : formatTime(meeting.start)}
           </Text>
@@ -72,5 +74,5 @@ export function MeetingRow({ meeting, showsDate = false }: MeetingRowProps) {
 }
 
 const styles = StyleSheet.create({
-  time: { lineHeight: 24, fontVariant: ["tabular-nums"] },
+  time: { lineHeight: 24 },
 });
