@@ -1,5 +1,7 @@
 import type { MeetingTab } from "../../../core/navigation/routes";
 import type { MeetingDetail } from "../../../shared/api/generated";
+import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
+import { MinutesSection } from "../../minutes/components/MinutesSection";
 import { MeetingTasksSection } from "../../tasks/components/MeetingTasksSection";
 import { AgendaSection } from "./AgendaSection";
 import { OutcomeSection } from "./OutcomeSection";
@@ -17,6 +19,8 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
           <ParticipantsSection meeting={meeting} />
         </>
       );
+    case "minutes":
+      return <MinutesSection meetingId={id} />;
     case "outcomes":
       return (
         <>
@@ -33,5 +37,7 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
           <MeetingTasksSection meetingId={id} />
         </>
       );
+    case "files":
+      return <AttachmentsSection parentType="meeting" parentId={id} />;
   }
 }

@@ -10,7 +10,7 @@ import { MeetingSections } from "../components/MeetingSections";
 import { useMeeting } from "../hooks/useMeeting";
 import { useMeetingActions } from "../hooks/useMeetingActions";
 
-const TABS: MeetingTab[] = ["overview", "outcomes"];
+const TABS: MeetingTab[] = ["overview", "minutes", "outcomes", "files"];
 
 export function MeetingDetailPage({ navigation, route }: PageProps<"MeetingDetail">) {
   const { t } = useTranslation();
