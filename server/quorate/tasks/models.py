@@ -32,6 +32,7 @@ class Task(CreatedRecord):
     __table_args__ = (
         build_idempotency_index(),
         Index(None, "org_id", "due_date"),
+        Index(None, "org_id", "status", "due_date"),
         Index(None, "org_id", "priority_rank", "due_date"),
         Index(None, "assignee_id", "status", "due_date"),
         Index(None, "reviewer_id", "status"),

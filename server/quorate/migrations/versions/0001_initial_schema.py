@@ -799,6 +799,12 @@ def upgrade() -> None:
         ["org_id", "priority_rank", "due_date"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_tasks_org_id_status_due_date"),
+        "tasks",
+        ["org_id", "status", "due_date"],
+        unique=False,
+    )
     op.create_index(op.f("ix_tasks_parent_task_id"), "tasks", ["parent_task_id"], unique=False)
     op.create_index(
         op.f("ix_tasks_reviewer_id_status"), "tasks", ["reviewer_id", "status"], unique=False

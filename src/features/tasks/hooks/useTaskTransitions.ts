@@ -19,13 +19,14 @@ export function useTaskTransitions(taskId: string) {
   const confirm = useConfirm();
   const [transitionTask, { isLoading, originalArgs }] = useTransitionTaskMutation();
   const [blockingError, setBlockingError] = useState<unknown>();
+  const clearBlockedMessage = useCallback(() => setBlockingError(undefined), []);
 
   // The member leaves the page to finish the blocking tasks, which outdates the message.
-  useFocusEffect(useCallback(() => () => setBlockingError(undefined), []));
+  useFocusEffect(useCallback(() => clearBlockedMessage, [clearBlockedMessage]));
 
   /** Rejects if the server refuses `action`. */
   async function sendAction(action: TaskAction, comment?: string) {
-    setBlockingError(undefined);
+    clearBlockedMessage();
     const task = await transitionTask({ id: taskId, taskTransition: { action, comment } }).unwrap();
     if (task.status === "done") haptics.playSuccess();
     showToast(t(`tasks.outcomes.${action}`));
@@ -69,6 +70,7 @@ export function useTaskTransitions(taskId: string) {
     sendAction,
     runAction,
     confirmCancellation,
+    clearBlockedMessage,
     pendingAction: isLoading ? originalArgs?.taskTransition.action : undefined,
     /** Says why the last action was blocked, and by which tasks. */
     blockedMessage: blockingError ? formatBlockingError() : undefined,

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { PageProps } from "../../../core/navigation/routes";
 import { spacing } from "../../../core/theme";
@@ -56,7 +56,15 @@ export function TaskDetailPage({ navigation, route }: PageProps<"TaskDetail">) {
       <QueryView query={query}>
         {(loadedTask) => <TaskContent key={taskId} task={loadedTask} />}
       </QueryView>
-      {!!transitions.blockedMessage && <Banner tone="error" message={transitions.blockedMessage} />}
+      {!!transitions.blockedMessage && (
+        <ScrollView style={styles.blockedMessage} alwaysBounceVertical={false}>
+          <Banner
+            tone="error"
+            message={transitions.blockedMessage}
+            action={{ label: t("common.close"), onPress: transitions.clearBlockedMessage }}
+          />
+        </ScrollView>
+      )}
     </Screen>
   );
 }
@@ -94,5 +102,6 @@ function TaskContent({ task }: { task: TaskDetail }) {
 }
 
 const styles = StyleSheet.create({
+  blockedMessage: { flexGrow: 0, flexShrink: 0, maxHeight: "40%" },
   summary: { gap: spacing.md },
 });

@@ -60,7 +60,11 @@ export function TasksPage({ navigation, route }: TabPageProps<"Tasks">) {
         empty={
           <EmptyState
             icon={EMPTY_ICONS[filter]}
-            title={t(`tasks.empty.${includeFinished === false ? "mine" : filter}.title`)}
+            title={
+              includeFinished === false
+                ? t("tasks.empty.unfinished")
+                : t(`tasks.empty.${filter}.title`)
+            }
             description={t(`tasks.empty.${filter}.description`)}
           />
         }
