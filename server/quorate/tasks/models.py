@@ -31,9 +31,10 @@ class Task(CreatedRecord):
     __tablename__ = "tasks"
     __table_args__ = (
         build_idempotency_index(),
-        Index(None, "org_id", "due_date"),
+        # The trailing status lets a scan in list order skip finished tasks within the index.
+        Index(None, "org_id", "due_date", "id", "status"),
+        Index(None, "org_id", "priority_rank", "due_date", "id", "status"),
         Index(None, "org_id", "status", "due_date"),
-        Index(None, "org_id", "priority_rank", "due_date"),
         Index(None, "assignee_id", "status", "due_date"),
         Index(None, "reviewer_id", "status"),
     )
