@@ -792,11 +792,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_tasks_meeting_id"), "tasks", ["meeting_id"], unique=False)
-    op.create_index(op.f("ix_tasks_org_id_due_date"), "tasks", ["org_id", "due_date"], unique=False)
     op.create_index(
-        op.f("ix_tasks_org_id_priority_rank_due_date"),
+        op.f("ix_tasks_org_id_due_date_id_status"),
         "tasks",
-        ["org_id", "priority_rank", "due_date"],
+        ["org_id", "due_date", "id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tasks_org_id_priority_rank_due_date_id_status"),
+        "tasks",
+        ["org_id", "priority_rank", "due_date", "id", "status"],
         unique=False,
     )
     op.create_index(

@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from "../../../shared/components";
+import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
 import { CommentsSection } from "../components/CommentsSection";
 import { StatusSteps } from "../components/StatusSteps";
 import { SubtasksSection } from "../components/SubtasksSection";
@@ -97,6 +98,7 @@ function TaskContent({ task }: { task: TaskDetail }) {
       </View>
       <SubtasksSection task={task} />
       <CommentsSection taskId={task.id} />
+      <AttachmentsSection parentType="task" parentId={task.id} />
     </>
   );
 }
