@@ -1,8 +1,10 @@
 import { View } from "react-native";
 
+import { FakeNotifier } from "../dev/FakeNotifier";
 import type { Services } from "../src/core/services";
 import type { Tokens } from "../src/core/services/tokens";
 import { API_URL } from "./fakeApi";
+import { createFakeSocket } from "./fakeSocket";
 import { createFakeFiles } from "./fakeFiles";
 
 export function createFakeConnectivity() {
@@ -45,6 +47,8 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     integrity: { checkIntegrity: jest.fn(async () => "passed") },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    notifier: new FakeNotifier(),
+    openSocket: jest.fn(createFakeSocket),
     screenCapture: {
       blockCapture: jest.fn(async () => {}),
       releaseCapture: jest.fn(async () => {}),

@@ -1,4 +1,5 @@
 import type { Services } from "../../src/core/services";
+import { disabledNotifier } from "../../src/core/services/notifier";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { browserConnectivity } from "./connectivity";
 import { browserIntegrity } from "./integrity";
@@ -17,6 +18,8 @@ export function createBrowserServices(apiUrl: string): Services {
     haptics: { playImpact() {}, playSuccess() {} },
     integrity: browserIntegrity,
     links: browserLinks,
+    notifier: disabledNotifier,
+    openSocket: (url) => new WebSocket(url),
     screenCapture: browserScreenCapture,
     tokens: browserTokenStorage,
   };

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useLanguageReport } from "../hooks/useLanguageReport";
+import { useLiveUpdates } from "../hooks/useLiveUpdates";
+import { usePushMessages } from "../hooks/usePushMessages";
 import { useTimeZoneReport } from "../hooks/useTimeZoneReport";
 import { getScreens } from "./screens";
 import { Tabs } from "./Tabs";
@@ -9,6 +11,8 @@ const Stack = createNativeStackNavigator();
 
 export function SignedInStack() {
   useLanguageReport();
+  useLiveUpdates();
+  usePushMessages();
   useTimeZoneReport();
 
   return (

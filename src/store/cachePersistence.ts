@@ -3,7 +3,7 @@ import { QueryStatus } from "@reduxjs/toolkit/query";
 import { createTransform, type PersistedState } from "redux-persist";
 
 import { type ApiState, CACHE_PERSIST_KEY } from "../shared/api/baseApi";
-import { isUnavailableError } from "../shared/api/errors";
+import type { generatedApi } from "../shared/api/generated";
 
 /** Increment when a response changes shape; a cache of another version is discarded. */
 const CACHE_VERSION = 1;
@@ -11,21 +11,40 @@ const CACHE_VERSION = 1;
 /** Android limits an AsyncStorage entry to about 2 MB, and a character takes up to 3 bytes. */
 export const MAX_CACHE_LENGTH = 600_000;
 
-/** Transcripts are too large and too sensitive for unencrypted storage; searches are transient. */
-const UNPERSISTED_ENDPOINTS = ["getRecording", "search"];
+/** Their responses hold transcript text, which is too large and sensitive for unencrypted storage. */
+export const TRANSCRIPT_ENDPOINTS: ReadonlySet<string> = new Set([
+  "getRecording",
+  "searchRecords",
+] satisfies (keyof typeof generatedApi.endpoints)[]);
+
+/** True for a list that is filtered by typed text, as in the member and meeting pickers. */
+function isTextSearch(args: unknown): boolean {
+  return typeof args === "object" && args !== null && "q" in args && !!args.q;
+}
+
+/** Returns the `[cacheKey, entry]` pairs that may be kept for offline reading, newest first. */
+export function getPersistableEntries({ queries }: ApiState) {
+  return Object.entries(queries)
+    .filter(
+      ([, entry]) =>
+        entry?.data !== undefined &&
+        !TRANSCRIPT_ENDPOINTS.has(entry.endpointName ?? "") &&
+        !isTextSearch(entry.originalArgs),
+    )
+    .sort(
+      ([, first], [, second]) =>
+        (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
+    );
+}
 
 /** Returns the most recently loaded entries that fit `MAX_CACHE_LENGTH`, marked as fulfilled. */
-function selectPersistedCache({ queries, provided }: ApiState) {
-  const entries = Object.entries(queries).sort(
-    ([, first], [, second]) => (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
-  );
+function selectPersistedCache(cache: ApiState) {
+  const { provided } = cache;
   const persistedQueries: Record<string, unknown> = {};
   const persistedTags: Record<string, unknown> = {};
   let totalLength = 0;
 
-  for (const [cacheKey, entry] of entries) {
-    if (entry?.data === undefined || isUnavailableError(entry.error)) continue;
-    if (UNPERSISTED_ENDPOINTS.includes(entry.endpointName ?? "")) continue;
+  for (const [cacheKey, entry] of getPersistableEntries(cache)) {
     const entryLength = JSON.stringify(entry).length;
     if (totalLength + entryLength > MAX_CACHE_LENGTH) continue;
 

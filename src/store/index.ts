@@ -5,6 +5,7 @@ import type { Services } from "../core/services";
 import { baseApi } from "../shared/api/baseApi";
 import type { ThunkExtra } from "../shared/api/baseQuery";
 import { TokenManager } from "../shared/api/tokenManager";
+import { evictionMiddleware, retentionMiddleware } from "./cacheMiddleware";
 import { rootReducer, type RootState } from "./rootReducer";
 import { endSession } from "./sessionThunks";
 
@@ -21,7 +22,7 @@ export function createStore(services: Services) {
         // Both development checks walk the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(retentionMiddleware, evictionMiddleware, baseApi.middleware),
     // The default batches on animation frames, which stop while the app records in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: "tick" } }),
   });

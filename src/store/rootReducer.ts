@@ -2,9 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineReducers, type Reducer } from "@reduxjs/toolkit";
 import { persistReducer } from "redux-persist";
 
-import { baseApi } from "../shared/api/baseApi";
 import { attachmentUploadsSlice } from "./attachmentUploadsSlice";
 import { cachePersistConfig } from "./cachePersistence";
+import { cacheReducer } from "./cacheReducer";
 import { minutesDraftsSlice } from "./minutesDraftsSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { sessionSlice } from "./sessionSlice";
@@ -20,7 +20,7 @@ function persistSlice<State>(
 }
 
 const combinedReducer = combineReducers({
-  api: baseApi.reducer,
+  api: cacheReducer,
   attachmentUploads: attachmentUploadsSlice.reducer,
   minutesDrafts: persistSlice(minutesDraftsSlice, ["drafts"]),
   preferences: persistSlice(preferencesSlice),

@@ -13,12 +13,16 @@ from sqlalchemy.orm import Session
 from quorate.auth.access import authenticate_session, decode_session_id, select_signed_in_members
 from quorate.auth.models import AuthSession
 from quorate.core.dependencies import run_in_app_transaction, run_in_transaction
-from quorate.core.errors import UnauthorisedError, UnavailableError
+from quorate.core.errors import ApiError, UnauthorisedError, UnavailableError
 from quorate.events.hub import CLOSE_TRY_AGAIN, CLOSE_UNAUTHORISED, EventHub, Subscriber
 from quorate.events.schemas import EventCredentials, EventType, LiveEvent
 from quorate.members.models import Member
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
+
+
+class UpgradeRequiredError(ApiError):
+    status_code = 426
 
 
 def _load_open_sessions(session: Session, session_ids: Collection[str]) -> dict[str, bool]:
@@ -77,6 +81,18 @@ async def _serve_subscriber(socket: WebSocket, hub: EventHub, subscriber: Subscr
             tasks.cancel_scope.cancel()
     finally:
         hub.remove_subscriber(subscriber)
+
+
+# OpenAPI has no WebSocket operations, so this route puts `LiveEvent` in the document.
+@router.get(
+    "/events",
+    tags=["events"],
+    status_code=426,
+    responses={"1XX": {"model": LiveEvent, "description": "Each message after the upgrade"}},
+)
+def upgrade_to_event_socket() -> None:
+    """Open it as a WebSocket, and send `{accessToken}` as the first message."""
+    raise UpgradeRequiredError("upgrade_required", "Open /events as a WebSocket.")
 
 
 @router.websocket("/events")

@@ -28,6 +28,8 @@ class NotificationItem(Schema):
     kind: NotificationKind
     target_type: TargetType
     target_id: str
+    subject_id: str
+    """The meeting, task or risk whose visibility applies; for a recording, its meeting."""
     parameters: NotificationParameters
     read: bool
     created_at: datetime

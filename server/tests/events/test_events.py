@@ -98,3 +98,9 @@ def test_invalid_first_message_closes_socket(client, message):
 
         with pytest.raises(WebSocketDisconnect, check=lambda error: error.code == 4401):
             socket.receive_json()
+
+
+def test_request_without_upgrade_gets_426(member):
+    response = member.client.get("/events")
+
+    assert (response.status_code, response.json()["code"]) == (426, "upgrade_required")

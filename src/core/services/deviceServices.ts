@@ -5,6 +5,7 @@ import { deviceFiles } from "./files";
 import { deviceHaptics } from "./haptics";
 import { deviceIntegrity } from "./integrity";
 import { deviceLinks } from "./links";
+import { disabledNotifier } from "./notifier";
 import { deviceScreenCapture } from "./screenCapture";
 import { deviceTokenStorage } from "./tokens";
 
@@ -18,6 +19,8 @@ export function createDeviceServices(apiUrl: string): Services {
     haptics: deviceHaptics,
     integrity: deviceIntegrity,
     links: deviceLinks,
+    notifier: disabledNotifier,
+    openSocket: (url) => new WebSocket(url),
     screenCapture: deviceScreenCapture,
     tokens: deviceTokenStorage,
   };

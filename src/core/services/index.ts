@@ -6,6 +6,7 @@ import type { Files } from "./files";
 import type { Haptics } from "./haptics";
 import type { Integrity } from "./integrity";
 import type { Links } from "./links";
+import type { Notifier } from "./notifier";
 import type { ScreenCaptureControl } from "./screenCapture";
 import type { TokenStorage } from "./tokens";
 
@@ -20,6 +21,8 @@ export interface Services {
   haptics: Haptics;
   integrity: Integrity;
   links: Links;
+  notifier: Notifier;
+  openSocket: (url: string) => WebSocket;
   screenCapture: ScreenCaptureControl;
   tokens: TokenStorage;
 }

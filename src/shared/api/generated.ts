@@ -314,6 +314,12 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    upgradeToEventSocket: build.query<
+      UpgradeToEventSocketApiResponse,
+      UpgradeToEventSocketApiArg
+    >({
+      query: () => ({ url: `/events` }),
+    }),
     exportTasks: build.query<ExportTasksApiResponse, ExportTasksApiArg>({
       query: (queryArg) => ({
         url: `/exports/tasks`,
@@ -1017,6 +1023,8 @@ export type DeleteDiscussionPointApiResponse = unknown;
 export type DeleteDiscussionPointApiArg = {
   id: string;
 };
+export type UpgradeToEventSocketApiResponse = unknown;
+export type UpgradeToEventSocketApiArg = void;
 export type ExportTasksApiResponse = unknown;
 export type ExportTasksApiArg = {
   /** Excel expects `semicolon` in regions that write a decimal comma. */
@@ -1711,6 +1719,20 @@ export type DiscussionPointPage = {
   items: OutcomeDetail[];
   nextCursor: string | null;
 };
+export type EventType =
+  | "meeting"
+  | "task"
+  | "risk"
+  | "member"
+  | "organisation"
+  | "notification"
+  | "ready";
+export type LiveEvent = {
+  type: EventType;
+  id: string;
+  /** The record was deleted or is no longer visible: remove it from the cache. */
+  evicted: boolean;
+};
 export type Delimiter = "comma" | "semicolon";
 export type TaskFilter = "mine" | "review" | "overdue" | "upcoming" | "all";
 export type TaskSort = "dueDate" | "priority";
@@ -1805,6 +1827,8 @@ export type NotificationItem = {
   kind: NotificationKind;
   targetType: TargetType;
   targetId: string;
+  /** The meeting, task or risk whose visibility applies; for a recording, its meeting. */
+  subjectId: string;
   parameters: NotificationParameters;
   read: boolean;
   createdAt: string;
