@@ -51,8 +51,11 @@ export function AgendaItemInput({
       onDrag(translationY);
     })
     .onEnd(({ translationY }, isCompleted) => {
-      dragOffsetY.set(0);
-      onDrop(isCompleted ? translationY : 0);
+      // The release can also press the handle; `isDragged` must still be true at that point.
+      requestAnimationFrame(() => {
+        dragOffsetY.set(0);
+        onDrop(isCompleted ? translationY : 0);
+      });
     });
 
   return (
@@ -76,15 +79,14 @@ export function AgendaItemInput({
           </Text>
         }
         trailing={
-          // "box-only" keeps the release of a drag from pressing the button.
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} pointerEvents={isDragged ? "box-only" : "auto"}>
+            <View collapsable={false}>
               <IconButton
                 icon="grip-vertical"
                 iconSize={18}
                 color="textMuted"
                 label={t("meetings.agenda.itemActions", { position })}
-                onPress={onOpenMenu}
+                onPress={() => !isDragged && onOpenMenu()}
               />
             </View>
           </GestureDetector>
