@@ -32,12 +32,7 @@ export function PillTabs<Value extends string>({
   }
 
   return (
-    <View
-      style={[
-        hasDivider && styles.divider,
-        { borderColor: colors.divider, backgroundColor: colors.background },
-      ]}
-    >
+    <View style={[hasDivider && styles.divider, { borderColor: colors.divider }]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
