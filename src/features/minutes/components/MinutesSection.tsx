@@ -1,16 +1,16 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../core/theme";
 import type { MinutesDetail } from "../../../shared/api/generated";
 import { useGetMinutesQuery } from "../../../shared/api/minutes";
-import { Banner, Button, EmptyState, QuerySection, Text } from "../../../shared/components";
-import { formatDateTime } from "../../../shared/utils/dates";
+import { Button, EmptyState, QuerySection } from "../../../shared/components";
 import { convertToPlainText } from "../blocks";
-import { useMinutesDraft } from "../hooks/useMinutesDraft";
+import { MinutesByline } from "./MinutesByline";
 import { MinutesSkeleton } from "./MinutesSkeleton";
 import { MinutesText } from "./MinutesText";
+import { UnsavedMinutesBanners } from "./UnsavedMinutesBanners";
 
 /** A meeting's minutes for reading, for a padded scrolling page. */
 export function MinutesSection({ meetingId }: { meetingId: string }) {
@@ -21,7 +21,7 @@ export function MinutesSection({ meetingId }: { meetingId: string }) {
 
   return (
     <View style={styles.section}>
-      <DraftBanner meetingId={meetingId} label={t("minutes.draft.open")} onPress={openEditor} />
+      <UnsavedMinutesBanners meetingId={meetingId} />
       <QuerySection query={query} skeleton={<MinutesSkeleton />}>
         {(minutes) => <MinutesContent minutes={minutes} onEdit={openEditor} />}
       </QuerySection>
@@ -29,24 +29,9 @@ export function MinutesSection({ meetingId }: { meetingId: string }) {
   );
 }
 
-interface DraftBannerProps {
-  meetingId: string;
-  label: string;
-  onPress: () => void;
-}
-
-/** A component of its own, so that typing in the editor does not render the minutes again. */
-function DraftBanner({ meetingId, ...action }: DraftBannerProps) {
-  const { t } = useTranslation();
-  const { draft } = useMinutesDraft(meetingId);
-  const isFocused = useIsFocused();
-  if (!draft || !isFocused) return null;
-  return <Banner isRounded icon="smartphone" message={t("minutes.draft.notice")} action={action} />;
-}
-
 function MinutesContent({ minutes, onEdit }: { minutes: MinutesDetail; onEdit: () => void }) {
   const { t } = useTranslation();
-  const { html, canEdit, updatedAt, updatedBy } = minutes;
+  const { html, canEdit } = minutes;
 
   if (convertToPlainText(html) === "") {
     return (
@@ -64,11 +49,9 @@ function MinutesContent({ minutes, onEdit }: { minutes: MinutesDetail; onEdit: (
   return (
     <>
       <View style={styles.byline}>
-        <Text variant="caption" color="textMuted" style={styles.bylineText}>
-          {updatedAt &&
-            updatedBy &&
-            t("minutes.editedBy", { name: updatedBy.name, time: formatDateTime(updatedAt) })}
-        </Text>
+        <View style={styles.bylineText}>
+          <MinutesByline minutes={minutes} />
+        </View>
         {canEdit && (
           <Button
             variant="text"
