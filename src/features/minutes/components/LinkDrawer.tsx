@@ -47,7 +47,7 @@ function LinkForm({ onClose, onSubmit, inputRef }: LinkFormProps & { inputRef: R
         ref={inputRef}
         name="address"
         label={t("minutes.link.address")}
-        inputMode="email"
+        inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
       />
