@@ -37,6 +37,11 @@ function FakeDatePicker(props) {
   return <View testID="date-picker" {...props} />;
 }
 
+/** Type with `fireEvent(screen.getByTestId("rich-text-editor"), "change", html)`. */
+function FakeRichTextEditor({ ref: _ref, ...props }) {
+  return <View testID="rich-text-editor" {...props} />;
+}
+
 export function createFakeServices(overrides: Partial<Services> = {}) {
   return {
     apiUrl: API_URL,
@@ -49,6 +54,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     notifier: new FakeNotifier(),
     openSocket: jest.fn(createFakeSocket),
+    RichTextEditor: FakeRichTextEditor,
     screenCapture: {
       blockCapture: jest.fn(async () => {}),
       releaseCapture: jest.fn(async () => {}),

@@ -1,6 +1,7 @@
 import type { Services } from "../../src/core/services";
 import { disabledNotifier } from "../../src/core/services/notifier";
 import { BrowserDatePicker } from "./BrowserDatePicker";
+import { BrowserRichTextEditor } from "./BrowserRichTextEditor";
 import { browserConnectivity } from "./connectivity";
 import { browserIntegrity } from "./integrity";
 import { browserFiles } from "./files";
@@ -20,6 +21,7 @@ export function createBrowserServices(apiUrl: string): Services {
     links: browserLinks,
     notifier: disabledNotifier,
     openSocket: (url) => new WebSocket(url),
+    RichTextEditor: BrowserRichTextEditor,
     screenCapture: browserScreenCapture,
     tokens: browserTokenStorage,
   };

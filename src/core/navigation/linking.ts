@@ -23,6 +23,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       MeetingDetail: "meetings/:meetingId",
+      MinutesEditor: "meetings/:meetingId/minutes",
       Recording: "recordings/:recordingId",
       TaskDetail: "tasks/:taskId",
       RiskDetail: "risks/:riskId",

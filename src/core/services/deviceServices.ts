@@ -6,6 +6,7 @@ import { deviceHaptics } from "./haptics";
 import { deviceIntegrity } from "./integrity";
 import { deviceLinks } from "./links";
 import { disabledNotifier } from "./notifier";
+import { DeviceRichTextEditor } from "./RichTextEditor";
 import { deviceScreenCapture } from "./screenCapture";
 import { deviceTokenStorage } from "./tokens";
 
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
     links: deviceLinks,
     notifier: disabledNotifier,
     openSocket: (url) => new WebSocket(url),
+    RichTextEditor: DeviceRichTextEditor,
     screenCapture: deviceScreenCapture,
     tokens: deviceTokenStorage,
   };

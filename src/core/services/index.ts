@@ -7,6 +7,7 @@ import type { Haptics } from "./haptics";
 import type { Integrity } from "./integrity";
 import type { Links } from "./links";
 import type { Notifier } from "./notifier";
+import type { RichTextEditorProps } from "./richText";
 import type { ScreenCaptureControl } from "./screenCapture";
 import type { TokenStorage } from "./tokens";
 
@@ -23,6 +24,7 @@ export interface Services {
   links: Links;
   notifier: Notifier;
   openSocket: (url: string) => WebSocket;
+  RichTextEditor: ComponentType<RichTextEditorProps>;
   screenCapture: ScreenCaptureControl;
   tokens: TokenStorage;
 }

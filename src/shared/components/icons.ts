@@ -38,7 +38,8 @@ import Flag from "lucide-react-native/icons/flag";
 import Gavel from "lucide-react-native/icons/gavel";
 import GitFork from "lucide-react-native/icons/git-fork";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import Heading from "lucide-react-native/icons/heading";
+import Heading1 from "lucide-react-native/icons/heading-1";
+import Heading2 from "lucide-react-native/icons/heading-2";
 import House from "lucide-react-native/icons/house";
 import Info from "lucide-react-native/icons/info";
 import Italic from "lucide-react-native/icons/italic";
@@ -129,7 +130,8 @@ export const icons = {
   gavel: Gavel,
   "git-fork": GitFork,
   "grip-vertical": GripVertical,
-  heading: Heading,
+  "heading-1": Heading1,
+  "heading-2": Heading2,
   house: House,
   info: Info,
   italic: Italic,
