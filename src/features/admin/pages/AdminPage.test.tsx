@@ -47,7 +47,8 @@ describe("Admin", () => {
   test("a refused toggle returns to its saved value", async () => {
     await renderAdminPage(AdminPage, { "PATCH /organisation": createErrorResponse(503, "down") });
     await press("tab", "Organisation");
-    await press("switch", "Mask sensitive screens");
+    const maskingSwitch = screen.getByRole("switch", { name: "Mask sensitive screens" });
+    await act(async () => void fireEvent(maskingSwitch, "valueChange", true));
     await screen.findByText(/The server had a problem/);
     expect(screen.getByRole("switch", { name: "Mask sensitive screens" })).not.toBeChecked();
   });
@@ -81,6 +82,17 @@ describe("member", () => {
     await press("button", "Deactivate");
     await press("button", "Cancel");
     expect(api.getRequests("PATCH /members/2")).toEqual([]);
+  });
+
+  test("deactivation offers to reassign open work", async () => {
+    await renderMember({
+      "PATCH /members/2": { ...ravi, active: false },
+      "GET /members/2/open-work": { taskCount: 2, reviewCount: 0, riskCount: 0 },
+    });
+    await press("button", "Deactivate");
+    await screen.findByText("Deactivate Ravi Menon?");
+    await press("button", "Deactivate");
+    expect(await screen.findByRole("heading", { name: /Reassign.*Ravi Menon/ })).toBeOnTheScreen();
   });
 
   test("the refusal to lose the last admin is explained", async () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { PageProps } from "../../../core/navigation/routes";
 import { spacing } from "../../../core/theme";
-import { Avatar, FloatingButton, ListRow, PillTabs } from "../../../shared/components";
+import { Avatar, FloatingButton, ListRow, PillTabs, Text } from "../../../shared/components";
 import { AdminScreen } from "../components/AdminScreen";
 import { MemberBadges } from "../components/MemberBadges";
 import { MemberSearchList } from "../components/MemberSearchList";
@@ -33,7 +33,11 @@ export function AdminPage({ navigation }: PageProps<"Admin">) {
               <ListRow
                 title={member.name}
                 titleColor={member.active ? "text" : "textMuted"}
-                subtitle={member.email}
+                subtitle={
+                  <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+                    {member.email}
+                  </Text>
+                }
                 leading={<Avatar name={member.name} size="large" />}
                 trailing={
                   <View style={styles.badges}>

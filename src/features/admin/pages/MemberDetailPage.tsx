@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../../core/navigation/routes";
 import type { MemberDetail } from "../../../shared/api/generated";
 import { useGetMemberQuery } from "../../../shared/api/members";
+import { useGetOpenWorkQuery } from "../../../shared/api/tasks";
 import { QueryView, SelectDrawer, SettingGroup, SettingRow } from "../../../shared/components";
 import { ProfileHeader } from "../../settings/components/ProfileHeader";
+import { hasOpenWork, ReassignWorkDrawer } from "../../tasks/components/ReassignWorkDrawer";
 import { AdminScreen } from "../components/AdminScreen";
 import { MemberBadges } from "../components/MemberBadges";
 import { NameDrawer } from "../components/NameDrawer";
@@ -26,8 +28,13 @@ function MemberSettings({ member }: { member: MemberDetail }) {
   const { t } = useTranslation();
   const roleOptions = useRoleOptions();
   const actions = useMemberActions(member);
-  const [openDrawer, setOpenDrawer] = useState<"name" | "role" | null>(null);
+  const [openDrawer, setOpenDrawer] = useState<"name" | "role" | "reassignment" | null>(null);
   const closeDrawer = () => setOpenDrawer(null);
+  const { currentData: openWork } = useGetOpenWorkQuery({ id: member.id }, { skip: member.active });
+
+  async function deactivateMember() {
+    if ((await actions.deactivateMember()) && !actions.isSelf) setOpenDrawer("reassignment");
+  }
 
   return (
     <>
@@ -71,13 +78,20 @@ function MemberSettings({ member }: { member: MemberDetail }) {
             onPress={actions.resendInvitation}
           />
         )}
+        {!member.active && openWork && hasOpenWork(openWork) && (
+          <SettingRow
+            icon="users"
+            label={t("admin.member.reassign")}
+            onPress={() => setOpenDrawer("reassignment")}
+          />
+        )}
         {member.active ? (
           <SettingRow
             isDestructive
             icon="user-x"
             label={t("admin.member.deactivate")}
             disabled={actions.isSaving}
-            onPress={actions.deactivateMember}
+            onPress={deactivateMember}
           />
         ) : (
           <SettingRow
@@ -93,6 +107,12 @@ function MemberSettings({ member }: { member: MemberDetail }) {
         onClose={closeDrawer}
         initialText={member.name}
         onSubmit={actions.renameMember}
+      />
+      <ReassignWorkDrawer
+        memberId={member.id}
+        memberName={member.name}
+        visible={openDrawer === "reassignment"}
+        onClose={closeDrawer}
       />
       <SelectDrawer
         isOpen={openDrawer === "role"}

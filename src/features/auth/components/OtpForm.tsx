@@ -5,7 +5,7 @@ import { CodeField } from "react-native-confirmation-code-field";
 
 import { radius, spacing, useTheme } from "../../../core/theme";
 import { getErrorMessage, getErrorStatus } from "../../../shared/api/errors";
-import { Banner, Button, Text } from "../../../shared/components";
+import { Banner, Button, Field, Text } from "../../../shared/components";
 
 const OTP_LENGTH = 6;
 
@@ -50,30 +50,32 @@ export function OtpForm({ onSubmit, autoFocus }: OtpFormProps) {
   const idleBorderColor = error && !otpCode ? colors.errorSolid : colors.border;
   return (
     <>
-      <CodeField
-        aria-label={t("auth.twoFactor.code")}
-        value={otpCode}
-        onChangeText={changeCode}
-        cellCount={OTP_LENGTH}
-        // Authenticators copy codes as "123 456", which the default limit would truncate.
-        maxLength={2 * OTP_LENGTH}
-        autoComplete="one-time-code"
-        autoFocus={autoFocus}
-        inputMode="numeric"
-        keyboardAppearance={isDark ? "dark" : "light"}
-        rootStyle={styles.cells}
-        renderCell={({ index, symbol, isFocused }) => (
-          <View
-            key={index}
-            aria-hidden
-            style={[styles.cell, { borderColor: isFocused ? colors.accent : idleBorderColor }]}
-          >
-            <Text variant="pageTitle" maxFontSizeMultiplier={1.4}>
-              {symbol}
-            </Text>
-          </View>
-        )}
-      />
+      <Field label={t("auth.twoFactor.code")}>
+        <CodeField
+          aria-label={t("auth.twoFactor.code")}
+          value={otpCode}
+          onChangeText={changeCode}
+          cellCount={OTP_LENGTH}
+          // Authenticators copy codes as "123 456", which the default limit would truncate.
+          maxLength={2 * OTP_LENGTH}
+          autoComplete="one-time-code"
+          autoFocus={autoFocus}
+          inputMode="numeric"
+          keyboardAppearance={isDark ? "dark" : "light"}
+          rootStyle={styles.cells}
+          renderCell={({ index, symbol, isFocused }) => (
+            <View
+              key={index}
+              aria-hidden
+              style={[styles.cell, { borderColor: isFocused ? colors.accent : idleBorderColor }]}
+            >
+              <Text variant="pageTitle" maxFontSizeMultiplier={1.4}>
+                {symbol}
+              </Text>
+            </View>
+          )}
+        />
+      </Field>
       {!!error && <Banner tone="error" isRounded message={getErrorMessage(error)} />}
       <Button
         label={t("auth.twoFactor.submit")}

@@ -104,7 +104,7 @@ describe("2FA", () => {
       "POST /auth/sign-in": createErrorResponse(423, "account_locked", { retryAt }),
     });
     expect(await screen.findByRole("timer")).toHaveTextContent(/15:00|14:\d\d/);
-    await act(() => jest.advanceTimersByTimeAsync(15 * 60_000));
+    jest.setSystemTime(new Date(retryAt));
     await act(() => jest.advanceTimersByTimeAsync(1000));
     expect(await screen.findByText("You can try again")).toBeOnTheScreen();
   });
