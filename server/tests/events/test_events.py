@@ -1,7 +1,5 @@
 """A test that expects no event sends a later one to the same socket and asserts that it is next."""
 
-from contextlib import contextmanager
-
 import pytest
 from sqlalchemy import delete, update
 from starlette.websockets import WebSocketDisconnect
@@ -10,15 +8,8 @@ from quorate.auth.models import AuthSession
 from quorate.core.database import open_transaction
 from quorate.events.service import publish_session_check
 from quorate.members.models import Member, Role
+from tests.support.events import open_socket
 from tests.support.risks import create_risk
-
-
-@contextmanager
-def open_socket(member):
-    with member.client.websocket_connect("/events") as socket:
-        socket.send_json({"accessToken": member.access_token})
-        assert socket.receive_json()["type"] == "ready"
-        yield socket
 
 
 def execute_with_session_check(statement, member):

@@ -4,6 +4,7 @@ from quorate.audit.models import AuditEvent
 from quorate.notifications.models import Notification
 from quorate.search.models import SearchDocument
 from tests.support.database import load_rows
+from tests.support.events import open_socket
 from tests.support.meetings import build_meeting_body, create_meeting, lock_minutes
 
 
@@ -60,6 +61,17 @@ def test_removed_participant_loses_access(organiser, member):
     patch_meeting(organiser, meeting, participantIds=[])
 
     assert member.get(f"/meetings/{meeting['id']}").status_code == 404
+
+
+def test_removed_participant_gets_an_eviction_event(organiser, member):
+    meeting = create_meeting(organiser)
+    with open_socket(member) as socket:
+        patch_meeting(organiser, meeting, participantIds=[member.id])
+        patch_meeting(organiser, meeting, participantIds=[])
+
+        events = [socket.receive_json() for _ in range(3)]
+
+    assert events[-1] == {"type": "meeting", "id": meeting["id"], "evicted": True}
 
 
 def test_creator_stays_a_participant(admin, organiser):
