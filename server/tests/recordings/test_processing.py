@@ -184,7 +184,7 @@ def test_sound_without_recognised_words_fails_as_no_speech(organiser, path, tran
 
 def test_retry_while_processing_enqueues_nothing(organiser, path):
     assert organiser.post(f"{path}/retry").status_code == 200
-    assert len(load_rows(Job)) == 1
+    assert len(load_rows(Job, queue="transcription")) == 1
 
 
 def test_language_cannot_change_while_processing(organiser, path):
