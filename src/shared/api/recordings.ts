@@ -1,0 +1,64 @@
+import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+
+import { generatedApi, type SummaryItemDetail } from "./generated";
+import { LIST, type Tag } from "./tags";
+
+const RECORDING_LISTS: Tag = { type: "Recording", id: LIST };
+const TRANSCRIPT_CACHE_LIFETIME_SEC = 300;
+
+/** Shows a reviewed item without waiting for its recording, and transcript, to load again. */
+async function cacheSummaryItem(
+  _arg: unknown,
+  api: {
+    dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+    queryFulfilled: Promise<{ data: SummaryItemDetail }>;
+  },
+): Promise<void> {
+  const item = (await api.queryFulfilled.catch(() => null))?.data;
+  if (!item) return;
+  const { recordingId } = item;
+  api.dispatch(
+    generatedApi.util.updateQueryData("getRecording", { recordingId }, ({ summary }) => {
+      Object.assign(summary?.items.find(({ id }) => id === item.id) ?? {}, item);
+    }),
+  );
+}
+
+export const recordingsApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    listRecordings: {
+      providesTags: (_page, _error, { meetingId }) => [
+        { type: "Recording", id: meetingId },
+        RECORDING_LISTS,
+      ],
+    },
+    getRecording: {
+      keepUnusedDataFor: TRANSCRIPT_CACHE_LIFETIME_SEC,
+      providesTags: (recording, _error, { recordingId }) => [
+        { type: "Recording", id: recording?.meetingId ?? recordingId },
+        // Creating a task confirms the item that suggested it.
+        { type: "Task", id: LIST },
+      ],
+    },
+    retryRecording: {
+      invalidatesTags: (_recording, error) => (error && error.status !== 409 ? [] : ["Recording"]),
+    },
+    deleteRecording: {
+      invalidatesTags: (_result, error) => (error ? [] : [RECORDING_LISTS, "History", "Search"]),
+    },
+    confirmSummaryItem: {
+      onQueryStarted: cacheSummaryItem,
+      invalidatesTags: (_item, error) => (error ? [] : ["Decision", "History", "Meeting", "Search"]),
+    },
+    dismissSummaryItem: { onQueryStarted: cacheSummaryItem },
+  },
+});
+
+export const {
+  useListRecordingsQuery,
+  useGetRecordingQuery,
+  useRetryRecordingMutation,
+  useDeleteRecordingMutation,
+  useConfirmSummaryItemMutation,
+  useDismissSummaryItemMutation,
+} = recordingsApi;
