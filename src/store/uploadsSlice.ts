@@ -40,12 +40,17 @@ export interface LocalRecording {
   problem: UploadProblem | null;
 }
 
+interface UploadedRecording {
+  recordingId: string;
+  meetingId: string;
+}
+
 interface UploadsState {
   /** The only persisted field. */
   recordings: LocalRecording[];
   transfer: { id: string; progress: number } | null;
-  /** The server's recording id, by the id of each local recording uploaded since start-up. */
-  uploadedIds: Record<string, string>;
+  /** The server's ids, by the id of each local recording uploaded since start-up. */
+  uploaded: Record<string, UploadedRecording>;
 }
 
 export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
@@ -57,7 +62,7 @@ export const QUEUED = {
   problem: null,
 } as const;
 
-const initialState: UploadsState = { recordings: [], transfer: null, uploadedIds: {} };
+const initialState: UploadsState = { recordings: [], transfer: null, uploaded: {} };
 
 function findRecording(state: UploadsState, id: string | undefined) {
   return state.recordings.find((recording) => recording.id === id);
@@ -79,8 +84,9 @@ export const uploadsSlice = createSlice({
     transferProgressed(state, action: PayloadAction<UploadsState["transfer"]>) {
       state.transfer = action.payload;
     },
-    uploadConfirmed(state, action: PayloadAction<{ id: string; recordingId: string }>) {
-      state.uploadedIds[action.payload.id] = action.payload.recordingId;
+    uploadConfirmed(state, action: PayloadAction<{ id: string } & UploadedRecording>) {
+      const { id, ...uploaded } = action.payload;
+      state.uploaded[id] = uploaded;
     },
     uploadFailed(
       state,
@@ -105,7 +111,7 @@ export const uploadsSlice = createSlice({
     selectIsTransferring: (state) => state.transfer !== null,
     selectUploadProgress: ({ transfer }, id: string) =>
       transfer?.id === id ? transfer.progress : null,
-    selectUploadedId: (state, id: string | undefined) => (id ? state.uploadedIds[id] : undefined),
+    selectUploadedRecording: (state, id: string | undefined) => (id ? state.uploaded[id] : undefined),
   },
 });
 
@@ -124,7 +130,7 @@ export const {
   selectLocalRecording,
   selectIsTransferring,
   selectUploadProgress,
-  selectUploadedId,
+  selectUploadedRecording,
 } = uploadsSlice.selectors;
 
 /** The signed-in member's local recordings. Those of other members stay hidden and unsent. */

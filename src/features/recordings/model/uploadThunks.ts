@@ -65,7 +65,7 @@ function sendRecording(
       return "checksum";
     }
 
-    dispatch(uploadConfirmed({ id, recordingId: stored.id }));
+    dispatch(uploadConfirmed({ id, recordingId: stored.id, meetingId }));
     dispatch(recordingsApi.util.invalidateTags(getAffectedTags({ type: "meeting", id: meetingId })));
     await dispatch(deleteLocalRecording(id));
     return null;
