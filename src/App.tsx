@@ -8,6 +8,7 @@ import { linking } from "./core/navigation/linking";
 import type { Services } from "./core/services";
 import { IntegrityGate } from "./features/auth/components/IntegrityGate";
 import { TaskSwitcherMask } from "./features/auth/components/TaskSwitcherMask";
+import { RecordingsHost } from "./features/recordings/components/RecordingsHost";
 import { CrashPage } from "./navigators/CrashPage";
 import { RootNavigator } from "./navigators/RootNavigator";
 import { createStore } from "./store";
@@ -31,11 +32,11 @@ export function App({ services }: { services: Services }) {
 
   return (
     <AppProviders services={services} store={store} navigationProps={navigationProps}>
-      <ErrorBoundary FallbackComponent={CrashPage}>
+      <RecordingsHost><ErrorBoundary FallbackComponent={CrashPage}>
         <IntegrityGate>
           <RootNavigator />
         </IntegrityGate>
-      </ErrorBoundary>
+      </ErrorBoundary></RecordingsHost>
       <TaskSwitcherMask />
     </AppProviders>
   );

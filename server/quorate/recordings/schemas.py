@@ -36,6 +36,8 @@ class RecordingFields(Schema):
     size_bytes: int
     sha256: str
     """The SHA-256 of the stored original, in lower-case hexadecimal."""
+    md5: str
+    """Its MD5, the only digest that a phone computes natively from a file."""
     language: Locale
     duration_sec: int
     state: RecordingState

@@ -32,6 +32,7 @@ def insert_recording(meeting_id, organiser):
         file_extension="aac",
         size_bytes=1,
         sha256="0" * 64,
+        md5="0" * 32,
         language="en",
         duration_sec=60,
         state="done",

@@ -24,6 +24,7 @@ def test_response_has_the_checksum_of_the_stored_file(organiser, meeting_id):
     [path] = list_stored_files(meeting_id)
     assert path.read_bytes() == encode_speech()
     assert recording["sha256"] == hashlib.sha256(encode_speech()).hexdigest()
+    assert recording["md5"] == hashlib.md5(encode_speech(), usedforsecurity=False).hexdigest()
 
 
 def test_server_measures_the_duration(organiser, meeting_id):

@@ -44,7 +44,9 @@ export type SignedInParams = {
   MinutesEditor: { meetingId: string };
 
   Recorder: { meetingId: string };
-  Recording: { recordingId: string };
+  /** With AI off, only `meetingId` lets the page find the recording. */
+  Recording: { recordingId: string; meetingId?: string };
+  UnsentRecordings: undefined;
 
   FilteredTasks: {
     title: string;

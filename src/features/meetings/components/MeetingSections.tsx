@@ -2,6 +2,7 @@ import type { MeetingTab } from "../../../core/navigation/routes";
 import type { MeetingDetail } from "../../../shared/api/generated";
 import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
 import { MinutesSection } from "../../minutes/components/MinutesSection";
+import { RecordingsSection } from "../../recordings/components/RecordingsSection";
 import { MeetingTasksSection } from "../../tasks/components/MeetingTasksSection";
 import { AgendaSection } from "./AgendaSection";
 import { OutcomeSection } from "./OutcomeSection";
@@ -38,6 +39,6 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
         </>
       );
     case "files":
-      return <AttachmentsSection parentType="meeting" parentId={id} />;
+      return <><RecordingsSection meetingId={id} meetingTitle={meeting.title} canRecord={allowedActions.includes("record")} /><AttachmentsSection parentType="meeting" parentId={id} /></>;
   }
 }
