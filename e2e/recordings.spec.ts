@@ -114,7 +114,10 @@ test("audio recorded before a crash is offered at the next start", async ({
 test.describe("with AI on", () => {
   test.use({ organisationOptions: { aiEnabled: true } });
 
-  test("a spoken decision becomes a record once it is confirmed", async ({ organiser, openApp }) => {
+  test("a spoken decision becomes a record once it is confirmed", async ({
+    organiser,
+    openApp,
+  }) => {
     const meeting = await createMeeting(organiser);
     const page = await openApp(organiser, { path: `/meetings/${meeting.id}` });
     await recordFor(page, MICROPHONE_CLIP.durationSec);

@@ -32,11 +32,13 @@ export function App({ services }: { services: Services }) {
 
   return (
     <AppProviders services={services} store={store} navigationProps={navigationProps}>
-      <RecordingsHost><ErrorBoundary FallbackComponent={CrashPage}>
-        <IntegrityGate>
-          <RootNavigator />
-        </IntegrityGate>
-      </ErrorBoundary></RecordingsHost>
+      <RecordingsHost>
+        <ErrorBoundary FallbackComponent={CrashPage}>
+          <IntegrityGate>
+            <RootNavigator />
+          </IntegrityGate>
+        </ErrorBoundary>
+      </RecordingsHost>
       <TaskSwitcherMask />
     </AppProviders>
   );

@@ -5,6 +5,7 @@ import type { Services } from "../src/core/services";
 import type { Tokens } from "../src/core/services/tokens";
 import { API_URL } from "./fakeApi";
 import { createFakeSocket } from "./fakeSocket";
+import { createFakeRecorder, createFakeStartPlayer } from "./fakeAudio";
 import { createFakeFiles } from "./fakeFiles";
 
 export function createFakeConnectivity() {
@@ -43,23 +44,26 @@ function FakeRichTextEditor({ ref: _ref, ...props }) {
 }
 
 export function createFakeServices(overrides: Partial<Services> = {}) {
+  const files = createFakeFiles();
   return {
     apiUrl: API_URL,
     connectivity: createFakeConnectivity(),
     DatePicker: FakeDatePicker,
     fetch: jest.fn(),
-    files: createFakeFiles(),
+    files,
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     integrity: { checkIntegrity: jest.fn(async () => "passed") },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     notifier: new FakeNotifier(),
     openSocket: jest.fn(createFakeSocket),
     RichTextEditor: FakeRichTextEditor,
+    recorder: createFakeRecorder(files),
     screenCapture: {
       blockCapture: jest.fn(async () => {}),
       releaseCapture: jest.fn(async () => {}),
       setSwitcherProtection: jest.fn(async () => {}),
     },
+    startPlayer: createFakeStartPlayer(),
     tokens: createFakeTokenStorage(null),
     ...overrides,
   };

@@ -7,6 +7,8 @@ import { browserIntegrity } from "./integrity";
 import { browserFiles } from "./files";
 import { browserLinks } from "./links";
 import { browserScreenCapture } from "./screenCapture";
+import { startBrowserPlayer } from "./player";
+import { createBrowserRecorder } from "./recorder";
 import { browserTokenStorage } from "./tokens";
 
 export function createBrowserServices(apiUrl: string): Services {
@@ -22,7 +24,9 @@ export function createBrowserServices(apiUrl: string): Services {
     notifier: disabledNotifier,
     openSocket: (url) => new WebSocket(url),
     RichTextEditor: BrowserRichTextEditor,
+    recorder: createBrowserRecorder(),
     screenCapture: browserScreenCapture,
+    startPlayer: startBrowserPlayer,
     tokens: browserTokenStorage,
   };
 }

@@ -1,7 +1,13 @@
 import type { PlayerStatus, StartPlayer } from "../../src/core/services/player";
 
 /** An audio element cannot send a header, so the whole file is fetched first. */
-export const startBrowserPlayer: StartPlayer = async ({ url, headers, startSec, rate, onStatus }) => {
+export const startBrowserPlayer: StartPlayer = async ({
+  url,
+  headers,
+  startSec,
+  rate,
+  onStatus,
+}) => {
   const response = await fetch(url, { headers });
   if (!response.ok) throw new Error(`GET ${url} answered ${response.status}.`);
   const audio = new Audio(URL.createObjectURL(await response.blob()));

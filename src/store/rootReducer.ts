@@ -7,7 +7,9 @@ import { cachePersistConfig } from "./cachePersistence";
 import { cacheReducer } from "./cacheReducer";
 import { minutesDraftsSlice } from "./minutesDraftsSlice";
 import { preferencesSlice } from "./preferencesSlice";
+import { recorderSlice } from "./recorderSlice";
 import { sessionSlice } from "./sessionSlice";
+import { uploadsSlice } from "./uploadsSlice";
 
 /** Persists `slice` under its own storage key: every field, or only `fieldNames`. */
 function persistSlice<State>(
@@ -24,7 +26,9 @@ const combinedReducer = combineReducers({
   attachmentUploads: attachmentUploadsSlice.reducer,
   minutesDrafts: persistSlice(minutesDraftsSlice, ["drafts"]),
   preferences: persistSlice(preferencesSlice),
+  recorder: recorderSlice.reducer,
   session: persistSlice(sessionSlice, ["member"]),
+  uploads: persistSlice(uploadsSlice, ["recordings"]),
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -111,7 +111,8 @@ export const uploadsSlice = createSlice({
     selectIsTransferring: (state) => state.transfer !== null,
     selectUploadProgress: ({ transfer }, id: string) =>
       transfer?.id === id ? transfer.progress : null,
-    selectUploadedRecording: (state, id: string | undefined) => (id ? state.uploaded[id] : undefined),
+    selectUploadedRecording: (state, id: string | undefined) =>
+      id ? state.uploaded[id] : undefined,
   },
 });
 

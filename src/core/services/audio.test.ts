@@ -133,7 +133,10 @@ describe("player", () => {
 
   test("the token travels in a header", async () => {
     await startPlayer();
-    expect(Audio.createAudioPlayer.mock.lastCall[0]).toEqual({ uri: source.url, headers: source.headers });
+    expect(Audio.createAudioPlayer.mock.lastCall[0]).toEqual({
+      uri: source.url,
+      headers: source.headers,
+    });
   });
 
   test("it plays from startSec once loaded", async () => {

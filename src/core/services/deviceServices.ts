@@ -7,6 +7,8 @@ import { deviceIntegrity } from "./integrity";
 import { deviceLinks } from "./links";
 import { disabledNotifier } from "./notifier";
 import { DeviceRichTextEditor } from "./RichTextEditor";
+import { startDevicePlayer } from "./player";
+import { createDeviceRecorder } from "./recorder";
 import { deviceScreenCapture } from "./screenCapture";
 import { deviceTokenStorage } from "./tokens";
 
@@ -23,7 +25,9 @@ export function createDeviceServices(apiUrl: string): Services {
     notifier: disabledNotifier,
     openSocket: (url) => new WebSocket(url),
     RichTextEditor: DeviceRichTextEditor,
+    recorder: createDeviceRecorder(),
     screenCapture: deviceScreenCapture,
+    startPlayer: startDevicePlayer,
     tokens: deviceTokenStorage,
   };
 }

@@ -47,7 +47,10 @@ test("uploadFile streams from disk through the native multipart task", async () 
   const upload = jest.spyOn(File.prototype, "upload");
   const fields = { name: "año.pdf" };
   const uri = await files.writeTextFile("report.pdf", "text");
-  await files.uploadFile("https://api.example.com/attachments", uri, { ...transferOptions, fields });
+  await files.uploadFile("https://api.example.com/attachments", uri, {
+    ...transferOptions,
+    fields,
+  });
   expect(upload.mock.lastCall[1]).toMatchObject({
     uploadType: UploadType.MULTIPART,
     fieldName: "file",

@@ -8,6 +8,8 @@ import type { Integrity } from "./integrity";
 import type { Links } from "./links";
 import type { Notifier } from "./notifier";
 import type { RichTextEditorProps } from "./richText";
+import type { StartPlayer } from "./player";
+import type { Recorder } from "./recorder";
 import type { ScreenCaptureControl } from "./screenCapture";
 import type { TokenStorage } from "./tokens";
 
@@ -25,7 +27,9 @@ export interface Services {
   notifier: Notifier;
   openSocket: (url: string) => WebSocket;
   RichTextEditor: ComponentType<RichTextEditorProps>;
+  recorder: Recorder;
   screenCapture: ScreenCaptureControl;
+  startPlayer: StartPlayer;
   tokens: TokenStorage;
 }
 

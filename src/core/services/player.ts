@@ -26,7 +26,13 @@ export type StartPlayer = (options: PlayerOptions) => Promise<Player>;
 
 const STATUS_INTERVAL_MS = 250;
 
-export const startDevicePlayer: StartPlayer = async ({ url, headers, startSec, rate, onStatus }) => {
+export const startDevicePlayer: StartPlayer = async ({
+  url,
+  headers,
+  startSec,
+  rate,
+  onStatus,
+}) => {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "doNotMix" });
   const player = createAudioPlayer(
     { uri: url, headers },
@@ -56,7 +62,8 @@ export const startDevicePlayer: StartPlayer = async ({ url, headers, startSec, r
     if (phase === "loading" && status.isLoaded) void applyRequestedState();
     if (phase !== "ready") return;
     if (status.didJustFinish) return onStatus({ state: "ended", positionSec });
-    if (status.isBuffering && requested.shouldPlay) return onStatus({ state: "loading", positionSec });
+    if (status.isBuffering && requested.shouldPlay)
+      return onStatus({ state: "loading", positionSec });
     onStatus({ state: status.playing ? "playing" : "paused", positionSec });
   });
 

@@ -9,10 +9,20 @@ import { createStore } from "../../store";
 import { endSession, restoreSession, startSession } from "../../store/sessionThunks";
 import { INACTIVITY_TIMEOUT_MS } from "../../store/transferThunks";
 import { RecordingsHost } from "./components/RecordingsHost";
-import { pauseRecording, resumeRecording, startRecording, stopRecording } from "./model/recorderThunks";
+import {
+  pauseRecording,
+  resumeRecording,
+  startRecording,
+  stopRecording,
+} from "./model/recorderThunks";
 import { RecorderPage } from "./pages/RecorderPage";
 
-const TARGET = { memberId: "member-1", meetingId: "meeting-1", meetingTitle: "Budget review", language: "en" };
+const TARGET = {
+  memberId: "member-1",
+  meetingId: "meeting-1",
+  meetingTitle: "Budget review",
+  language: "en",
+};
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -71,7 +81,10 @@ describe("Recorder page", () => {
     await capture(services, 1, "b");
     await pressButton("Stop");
     expect(uploads).toEqual(["aab"]);
-    expect(onNavigate).toHaveBeenCalledWith("Recording", { recordingId: "recording-1", meetingId: "meeting-1" });
+    expect(onNavigate).toHaveBeenCalledWith("Recording", {
+      recordingId: "recording-1",
+      meetingId: "meeting-1",
+    });
   });
 
   test("10 minutes, a phone call and 5 more minutes keep 15 minutes", async () => {
@@ -258,7 +271,10 @@ describe("above the navigators", () => {
     [422, { code: "invalid_input", fields: { meetingId: "not_found" } }, "meetingGone"],
     [403, { code: "forbidden" }, "forbidden"],
   ])("a %i refusal stops the retries and keeps the file", async (status, body, problem) => {
-    const { files, getQueue } = await startFailingUpload(async () => ({ status, body: JSON.stringify(body) }));
+    const { files, getQueue } = await startFailingUpload(async () => ({
+      status,
+      body: JSON.stringify(body),
+    }));
     await exhaustRetries();
     expect(files.uploadFile).toHaveBeenCalledTimes(1);
     expect(getQueue()).toMatchObject([{ status: "refused", problem }]);
@@ -271,7 +287,9 @@ describe("above the navigators", () => {
     acceptUploads(app.services.files);
     app.services.files.uploadFile.mockResolvedValueOnce({ status: 401, body: "{}" });
     await recordAudio(app);
-    expect(app.services.files.uploadFile.mock.lastCall[2].headers).toEqual({ Authorization: "Bearer access-2" });
+    expect(app.services.files.uploadFile.mock.lastCall[2].headers).toEqual({
+      Authorization: "Bearer access-2",
+    });
     expect(app.getQueue()).toEqual([]);
   });
 
@@ -288,7 +306,9 @@ describe("above the navigators", () => {
 
   test("a join that is cut short keeps the segments", async () => {
     const { run, services } = await startApp();
-    services.files.concatenateFiles.mockImplementation(async (_uris, uri) => services.files.contents.set(uri, "a"));
+    services.files.concatenateFiles.mockImplementation(async (_uris, uri) =>
+      services.files.contents.set(uri, "a"),
+    );
     await run(startRecording(TARGET));
     await capture(services, 2, "a");
     await run(pauseRecording("user"));

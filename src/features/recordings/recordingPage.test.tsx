@@ -2,18 +2,36 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 
 import { buildMember, renderPage } from "../../../test";
 import { buildRecording } from "../../../test/recordings";
+import * as textSearch from "../../shared/utils/textSearch";
 import { segmentStarted } from "../../store/recorderSlice";
 import { startSession } from "../../store/sessionThunks";
 import { RecordingsSection } from "./components/RecordingsSection";
-import * as transcriptModel from "./model/transcript";
 import { RecordingPage } from "./pages/RecordingPage";
 
 const ITEM = { recordingId: "recording-1", state: "proposed", recordId: null };
-const DECISION = { ...ITEM, id: "item-1", kind: "decision", text: "Move on Friday.", startSec: 62, allowedActions: ["confirm", "dismiss"] };
-const TASK = { ...ITEM, id: "item-2", kind: "task", text: "Test the link.", startSec: 95, allowedActions: ["create_task", "dismiss"] };
+const DECISION = {
+  ...ITEM,
+  id: "item-1",
+  kind: "decision",
+  text: "Move on Friday.",
+  startSec: 62,
+  allowedActions: ["confirm", "dismiss"],
+};
+const TASK = {
+  ...ITEM,
+  id: "item-2",
+  kind: "task",
+  text: "Test the link.",
+  startSec: 95,
+  allowedActions: ["create_task", "dismiss"],
+};
 
 function buildTranscript(texts: string[]) {
-  const segments = texts.map((text, index) => ({ text, startSec: index * 4, endSec: index * 4 + 3 }));
+  const segments = texts.map((text, index) => ({
+    text,
+    startSec: index * 4,
+    endSec: index * 4 + 3,
+  }));
   return { text: texts.join(" "), segments, isComplete: true };
 }
 
@@ -46,7 +64,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test("an edited decision is confirmed with its new text", async () => {
-  const confirmed = { ...DECISION, text: "Move on Monday.", state: "confirmed", allowedActions: [] };
+  const confirmed = {
+    ...DECISION,
+    text: "Move on Monday.",
+    state: "confirmed",
+    allowedActions: [],
+  };
   const route = "POST /summary-items/item-1/confirm";
   const { api } = await openRecording({}, { routes: { [route]: confirmed } });
   await pressButton("Edit and confirm: Move on Friday.");
@@ -67,12 +90,21 @@ test("a dismissed item leaves the summary", async () => {
 test("Create task opens the editor with the suggestion", async () => {
   const { onNavigate } = await openRecording();
   await pressButton("Create task: Test the link.");
-  expect(onNavigate).toHaveBeenCalledWith("TaskEditor", { meetingId: "meeting-1", summaryItemId: "item-2", title: "Test the link." });
+  expect(onNavigate).toHaveBeenCalledWith("TaskEditor", {
+    meetingId: "meeting-1",
+    summaryItemId: "item-2",
+    title: "Test the link.",
+  });
 });
 
 test("a processing recording is polled every 5 s until it is done", async () => {
   const route = "GET /recordings/recording-1";
-  const { api } = await openRecording({ state: "transcribing", isProcessing: true, transcript: null, summary: null });
+  const { api } = await openRecording({
+    state: "transcribing",
+    isProcessing: true,
+    transcript: null,
+    summary: null,
+  });
   await screen.findByText("Transcribing");
   api.routes[route] = buildRecording({ summary: { items: [DECISION] } });
   await act(() => jest.advanceTimersByTimeAsync(5_000));
@@ -82,7 +114,12 @@ test("a processing recording is polled every 5 s until it is done", async () => 
 });
 
 test("a failed summary keeps the transcript and offers Retry", async () => {
-  const { api } = await openRecording({ state: "failed", error: "summary_failed", summary: null, allowedActions: ["retry"] });
+  const { api } = await openRecording({
+    state: "failed",
+    error: "summary_failed",
+    summary: null,
+    allowedActions: ["retry"],
+  });
   await pressButton("Retry");
   expect(api.getRequests("POST /recordings/recording-1/retry")).toHaveLength(1);
   await openTranscript();
@@ -98,16 +135,24 @@ test("with AI off only the player is shown", async () => {
 test("an item's time plays its speech", async () => {
   const { services } = await openRecording();
   await pressButton("Play from 1:02");
-  expect(services.startPlayer.mock.lastCall[0]).toMatchObject({ startSec: 62, headers: { Authorization: "Bearer access-1" } });
+  expect(services.startPlayer.mock.lastCall[0]).toMatchObject({
+    startSec: 62,
+    headers: { Authorization: "Bearer access-1" },
+  });
 });
 
 test("playback continues from its position under a refreshed token", async () => {
   const { services, store } = await openRecording();
   await pressButton("Play");
   act(() => services.startPlayer.mock.lastCall[0].onStatus({ state: "playing", positionSec: 300 }));
-  await act(() => store.dispatch(startSession({ accessToken: "access-2", refreshToken: "refresh-2" })));
+  await act(() =>
+    store.dispatch(startSession({ accessToken: "access-2", refreshToken: "refresh-2" })),
+  );
   await act(() => jest.advanceTimersByTimeAsync(20_000));
-  expect(services.startPlayer.mock.lastCall[0]).toMatchObject({ startSec: 300, headers: { Authorization: "Bearer access-2" } });
+  expect(services.startPlayer.mock.lastCall[0]).toMatchObject({
+    startSec: 300,
+    headers: { Authorization: "Bearer access-2" },
+  });
 });
 
 test("playback is refused while a recording runs", async () => {
@@ -117,13 +162,16 @@ test("playback is refused while a recording runs", async () => {
   expect(services.startPlayer).not.toHaveBeenCalled();
 });
 
-test.each(["REVISION", " (c++) "])("searching for %j leaves the matching row", async (searchText) => {
-  await openRecording();
-  await openTranscript();
-  fireEvent.changeText(screen.getByPlaceholderText("Search the transcript"), searchText);
-  expect(await screen.findByText("1 match")).toBeOnTheScreen();
-  expect(screen.queryByText("Good morning")).toBeNull();
-});
+test.each(["REVISION", " (c++) "])(
+  "searching for %j leaves the matching row",
+  async (searchText) => {
+    await openRecording();
+    await openTranscript();
+    fireEvent.changeText(screen.getByPlaceholderText("Search the transcript"), searchText);
+    expect(await screen.findByText("1 match")).toBeOnTheScreen();
+    expect(screen.queryByText("Good morning")).toBeNull();
+  },
+);
 
 describe("a 3-hour transcript", () => {
   async function openLongTranscript() {
@@ -143,9 +191,12 @@ describe("a 3-hour transcript", () => {
     await pressButton(/Sentence 1$/);
     const { onStatus } = services.startPlayer.mock.lastCall[0];
     // Each render of a row calls it once.
-    const splitMatches = jest.spyOn(transcriptModel, "splitMatches");
+    const splitByMatches = jest.spyOn(textSearch, "splitByMatches");
     for (const positionSec of [5, 6, 7, 8]) act(() => onStatus({ state: "playing", positionSec }));
-    expect(splitMatches.mock.calls.map(([text]) => text).sort()).toEqual(["Sentence 1", "Sentence 2"]);
+    expect(splitByMatches.mock.calls.map(([text]) => text).sort()).toEqual([
+      "Sentence 1",
+      "Sentence 2",
+    ]);
   });
 });
 
@@ -156,7 +207,11 @@ describe("import", () => {
       { routes: { "GET /meetings/meeting-1/recordings": { items: [] } } },
     );
     page.services.files.contents.set("temporary/picked", "audio");
-    page.services.files.pickFile.mockResolvedValue({ uri: "temporary/picked", name: "Meet.MP4", sizeBytes });
+    page.services.files.pickFile.mockResolvedValue({
+      uri: "temporary/picked",
+      name: "Meet.MP4",
+      sizeBytes,
+    });
     await pressButton("Import a recording");
     return page;
   }

@@ -48,7 +48,8 @@ export const recordingsApi = generatedApi.enhanceEndpoints({
     },
     confirmSummaryItem: {
       onQueryStarted: cacheSummaryItem,
-      invalidatesTags: (_item, error) => (error ? [] : ["Decision", "History", "Meeting", "Search"]),
+      invalidatesTags: (_item, error) =>
+        error ? [] : ["Decision", "History", "Meeting", "Search"],
     },
     dismissSummaryItem: { onQueryStarted: cacheSummaryItem },
   },

@@ -39,6 +39,15 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
         </>
       );
     case "files":
-      return <><RecordingsSection meetingId={id} meetingTitle={meeting.title} canRecord={allowedActions.includes("record")} /><AttachmentsSection parentType="meeting" parentId={id} /></>;
+      return (
+        <>
+          <RecordingsSection
+            meetingId={id}
+            meetingTitle={meeting.title}
+            canRecord={allowedActions.includes("record")}
+          />
+          <AttachmentsSection parentType="meeting" parentId={id} />
+        </>
+      );
   }
 }

@@ -44,7 +44,9 @@ export function ActiveRecordingBanner() {
       {own ? (
         <Touchable
           accessibilityHint={t("recordings.banner.return")}
-          onPress={() => navigation.navigate("Recorder", { meetingId: own.meetingId }, { pop: true })}
+          onPress={() =>
+            navigation.navigate("Recorder", { meetingId: own.meetingId }, { pop: true })
+          }
           style={styles.row}
         >
           {status}

@@ -81,14 +81,22 @@ export function LocalRecordingCard({ recording, showsMeeting, style }: LocalReco
   }
 
   const retryAction = { label: t("common.retry"), onPress: () => queue() };
-  const moveAction = { label: t("recordings.upload.move"), onPress: () => setOpenDrawer("meetings") };
+  const moveAction = {
+    label: t("recordings.upload.move"),
+    onPress: () => setOpenDrawer("meetings"),
+  };
   const shareAction = { label: t("recordings.upload.share"), onPress: share };
   const menuItems: MenuItem[] = [
     { ...retryAction, label: t("recordings.upload.upload"), icon: "cloud-upload" },
     // An attempt whose response was lost may have stored it in the first meeting already.
     ...(status === "refused" ? [{ ...moveAction, icon: "calendar-days" as const }] : []),
     { ...shareAction, icon: "share" },
-    { label: t("recordings.upload.delete"), icon: "trash", tone: "error", onPress: confirmDeletion },
+    {
+      label: t("recordings.upload.delete"),
+      icon: "trash",
+      tone: "error",
+      onPress: confirmDeletion,
+    },
   ];
 
   function getMainAction(): ButtonProps | undefined {
@@ -112,7 +120,9 @@ export function LocalRecordingCard({ recording, showsMeeting, style }: LocalReco
           <View style={styles.details}>
             <Badge
               label={t(
-                isUploading ? "recordings.upload.uploading" : `recordings.upload.statuses.${status}`,
+                isUploading
+                  ? "recordings.upload.uploading"
+                  : `recordings.upload.statuses.${status}`,
               )}
               tone={isUploading ? "accent" : STATUS_TONES[status]}
             />
@@ -151,7 +161,11 @@ export function LocalRecordingCard({ recording, showsMeeting, style }: LocalReco
         onClose={() => setOpenDrawer(null)}
         excludedId={meetingId}
         onSelect={(meeting) =>
-          queue({ meetingId: meeting.id, meetingTitle: meeting.title, idempotencyKey: randomUUID() })
+          queue({
+            meetingId: meeting.id,
+            meetingTitle: meeting.title,
+            idempotencyKey: randomUUID(),
+          })
         }
       />
     </Card>

@@ -25,7 +25,13 @@ export function ProcessingStatus({ recording }: { recording: RecordingListItem }
 
   if (recording.isProcessing) {
     return (
-      <EmptyState isCompact icon="sparkles" tone="accent" title={stateLabel} description={t("recordings.processing.hint")}>
+      <EmptyState
+        isCompact
+        icon="sparkles"
+        tone="accent"
+        title={stateLabel}
+        description={t("recordings.processing.hint")}
+      >
         <View style={styles.progress}>
           <ProgressBar label={stateLabel} progress={recording.progress} />
         </View>
@@ -45,9 +51,19 @@ export function ProcessingStatus({ recording }: { recording: RecordingListItem }
         >
           {allowedActions.includes("retry") && (
             <>
-              <Button size="small" label={t("common.retry")} isLoading={isLoading} onPress={() => retry()} />
+              <Button
+                size="small"
+                label={t("common.retry")}
+                isLoading={isLoading}
+                onPress={() => retry()}
+              />
               {(error === "language_unsupported" || error === "no_speech") && (
-                <Button size="small" variant="text" label={t("recordings.processing.changeLanguage")} onPress={chooseLanguage} />
+                <Button
+                  size="small"
+                  variant="text"
+                  label={t("recordings.processing.changeLanguage")}
+                  onPress={chooseLanguage}
+                />
               )}
             </>
           )}

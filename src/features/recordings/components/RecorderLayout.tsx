@@ -23,7 +23,13 @@ interface RecorderLayoutProps extends PropsWithChildren {
   controls: ReactNode;
 }
 
-export function RecorderLayout({ title, phase, durationSec, controls, children }: RecorderLayoutProps) {
+export function RecorderLayout({
+  title,
+  phase,
+  durationSec,
+  controls,
+  children,
+}: RecorderLayoutProps) {
   const { t } = useTranslation();
   return (
     <>

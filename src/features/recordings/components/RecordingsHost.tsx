@@ -1,5 +1,11 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
-import { type PropsWithChildren, useCallback, useContext, useMemo, useSyncExternalStore } from "react";
+import {
+  type PropsWithChildren,
+  useCallback,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";

@@ -123,7 +123,10 @@ function RecordingRow({ recording }: { recording: RecordingListItem }) {
             {`${formatTimecode(recording.durationSec)} · ${recording.createdBy.name}`}
           </Text>
           {aiEnabled && (isProcessing || state !== "uploaded") && (
-            <Badge label={t(`recordings.states.${state}`)} tone={isProcessing ? "accent" : settledTone} />
+            <Badge
+              label={t(`recordings.states.${state}`)}
+              tone={isProcessing ? "accent" : settledTone}
+            />
           )}
         </>
       }

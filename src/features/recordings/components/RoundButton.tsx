@@ -16,7 +16,12 @@ interface RoundButtonProps {
 export function RoundButton({ label, icon, isRed = false, disabled, onPress }: RoundButtonProps) {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <View style={[styles.circle, { backgroundColor: isRed ? colors.errorSolid : colors.fill }]}>
         {icon === "stop" ? (
           <View style={[styles.square, { backgroundColor: colors.onSolid }]} />

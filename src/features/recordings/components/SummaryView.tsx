@@ -68,7 +68,12 @@ export function SummaryView({ items, meetingId, playback }: SummaryViewProps) {
             <SectionHeader title={t(`recordings.summary.${kind}`)} count={proposals.length} />
             <View style={styles.cards}>
               {proposals.map((item) => (
-                <SummaryItemCard key={item.id} item={item} meetingId={meetingId} playback={playback} />
+                <SummaryItemCard
+                  key={item.id}
+                  item={item}
+                  meetingId={meetingId}
+                  playback={playback}
+                />
               ))}
             </View>
           </View>

@@ -5,19 +5,19 @@ import { spacing, useTheme } from "../../../core/theme";
 import type { TranscriptSegmentDetail } from "../../../shared/api/generated";
 import { Text, Touchable } from "../../../shared/components";
 import { formatTimecode } from "../../../shared/utils/dates";
-import { splitMatches } from "../model/transcript";
+import { splitByMatches } from "../../../shared/utils/textSearch";
 
 interface TranscriptRowProps {
   segment: TranscriptSegmentDetail;
   isCurrent: boolean;
-  searchText: string;
+  searchWords: string[];
   onPress: (startSec: number) => void;
 }
 
 export const TranscriptRow = memo(function TranscriptRow({
   segment,
   isCurrent,
-  searchText,
+  searchWords,
   onPress,
 }: TranscriptRowProps) {
   const { colors } = useTheme();
@@ -34,13 +34,13 @@ export const TranscriptRow = memo(function TranscriptRow({
         {formatTimecode(segment.startSec)}
       </Text>
       <Text color={isCurrent ? "text" : "textSecondary"} style={styles.text}>
-        {splitMatches(segment.text, searchText).map((part, index) =>
-          index % 2 === 0 ? (
-            part
-          ) : (
+        {splitByMatches(segment.text, searchWords).map(({ text, isMatch }, index) =>
+          isMatch ? (
             <NativeText key={index} style={[styles.match, matchStyle]}>
-              {part}
+              {text}
             </NativeText>
+          ) : (
+            text
           ),
         )}
       </Text>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../core/theme";
 import type { Transcript, TranscriptSegmentDetail } from "../../../shared/api/generated";
 import { Banner, Button, EmptyState, SearchBar, Text } from "../../../shared/components";
-import { normaliseText } from "../../../shared/utils/normaliseText";
+import { normaliseText, splitWords } from "../../../shared/utils/textSearch";
 import { useDebouncedValue } from "../../../shared/utils/useDebouncedValue";
 import { usePlaybackValue } from "../hooks/usePlayback";
 import type { Playback } from "../model/Playback";
@@ -26,16 +26,20 @@ export function TranscriptView({ transcript, playback }: TranscriptViewProps) {
   const [input, setInput] = useState("");
   const [isFollowing, setIsFollowing] = useState(true);
   const [isLoaded, setIsLoaded] = useState(false);
-  const searchText = useDebouncedValue(input.trim().replace(/\s+/g, " "));
+  const searchText = useDebouncedValue(input.trim());
+  const searchWords = useMemo(() => splitWords(searchText), [searchText]);
   const isPlaying = usePlaybackValue(playback, ({ state }) => state !== "paused");
   const currentIndex = usePlaybackValue(playback, ({ state, positionSec }) =>
     state === "paused" && positionSec === 0 ? -1 : findSegmentIndex(segments, positionSec),
   );
 
-  const matches = useMemo(() => {
-    const needle = normaliseText(searchText);
-    return needle ? segments.filter(({ text }) => normaliseText(text).includes(needle)) : segments;
-  }, [searchText, segments]);
+  const matches = useMemo(
+    () =>
+      segments.filter(({ text }) =>
+        searchWords.every((word) => normaliseText(text).includes(word)),
+      ),
+    [searchWords, segments],
+  );
 
   useEffect(() => {
     if (!isLoaded || !isFollowing || searchText || currentIndex < 0) return;
@@ -57,7 +61,11 @@ export function TranscriptView({ transcript, playback }: TranscriptViewProps) {
   return (
     <View style={styles.fill}>
       <View style={styles.header}>
-        <SearchBar placeholder={t("recordings.transcript.search")} value={input} onChangeText={setInput} />
+        <SearchBar
+          placeholder={t("recordings.transcript.search")}
+          value={input}
+          onChangeText={setInput}
+        />
         {!!searchText && matches.length > 0 && (
           <Text variant="caption" color="textSecondary" aria-live="polite">
             {t("recordings.transcript.matchCount", { count: matches.length })}
@@ -75,7 +83,7 @@ export function TranscriptView({ transcript, playback }: TranscriptViewProps) {
           <TranscriptRow
             segment={item}
             isCurrent={item === segments[currentIndex]}
-            searchText={searchText}
+            searchWords={searchWords}
             onPress={playSegment}
           />
         )}

@@ -14,7 +14,12 @@ interface WaveformProps {
   height: number;
 }
 
-export const Waveform = memo(function Waveform({ levels, activeCount, color, height }: WaveformProps) {
+export const Waveform = memo(function Waveform({
+  levels,
+  activeCount,
+  color,
+  height,
+}: WaveformProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.row, { height }]}>

@@ -17,7 +17,9 @@ export function useRecorderMonitor(): void {
   const hasOpenSegment = useAppSelector(
     ({ recorder: { active } }) => !!active && active.phase !== "paused",
   );
-  const warning = useAppSelector(({ recorder: { active } }) => active && getRecorderWarning(active));
+  const warning = useAppSelector(
+    ({ recorder: { active } }) => active && getRecorderWarning(active),
+  );
 
   useEffect(() => {
     if (!hasOpenSegment) return;

@@ -22,7 +22,9 @@ export function useRecordingMenu(recording: RecordingListItem | undefined): Menu
   async function shareAudio() {
     showToast(t("recordings.menu.downloading"), "neutral");
     const fileName = `${t("recordings.title")} ${parseDateTime(createdAt).toISODate()}.m4a`;
-    const uri = await dispatch(downloadFile({ path: `/recordings/${recordingId}/audio`, fileName }));
+    const uri = await dispatch(
+      downloadFile({ path: `/recordings/${recordingId}/audio`, fileName }),
+    );
     await files.shareFile(uri, "audio/mp4");
   }
 

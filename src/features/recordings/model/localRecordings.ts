@@ -44,7 +44,10 @@ export function getFileExtension(fileName: string): string {
 }
 
 /** Moves `file` out of the cache directory, which the system may clear, and queues it. */
-export function importRecording(target: RecordingTarget, file: PickedFile): AppThunk<Promise<void>> {
+export function importRecording(
+  target: RecordingTarget,
+  file: PickedFile,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { files } }) => {
     const recording = buildLocalRecording(target);
     const path = `recording-${recording.id}${getFileExtension(file.name)}`;

@@ -9,14 +9,9 @@ export function findSegmentIndex(segments: TranscriptSegmentDetail[], positionSe
   let high = segments.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((segments[middle]?.startSec ?? Infinity) <= positionSec + SEEK_TOLERANCE_SEC) low = middle + 1;
+    if ((segments[middle]?.startSec ?? Infinity) <= positionSec + SEEK_TOLERANCE_SEC)
+      low = middle + 1;
     else high = middle;
   }
   return low - 1;
-}
-
-/** Splits `text` around `searchText`, ignoring case. The parts at odd indexes are the matches. */
-export function splitMatches(text: string, searchText: string): string[] {
-  if (!searchText) return [text];
-  return text.split(new RegExp(`(${searchText.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")})`, "i"));
 }

@@ -66,7 +66,9 @@ function sendRecording(
     }
 
     dispatch(uploadConfirmed({ id, recordingId: stored.id, meetingId }));
-    dispatch(recordingsApi.util.invalidateTags(getAffectedTags({ type: "meeting", id: meetingId })));
+    dispatch(
+      recordingsApi.util.invalidateTags(getAffectedTags({ type: "meeting", id: meetingId })),
+    );
     await dispatch(deleteLocalRecording(id));
     return null;
   };

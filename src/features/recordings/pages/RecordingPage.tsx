@@ -38,7 +38,11 @@ export function RecordingPage({ route }: PageProps<"Recording">) {
     <Screen title={t("recordings.title")} menuItems={menuItems}>
       <QueryView query={query} isScrollable={false} skeleton={<RecordingSkeleton />}>
         {(recording) => (
-          <RecordingContent recording={recording} isAiEnabled={isAiEnabled} refetch={query.refetch} />
+          <RecordingContent
+            recording={recording}
+            isAiEnabled={isAiEnabled}
+            refetch={query.refetch}
+          />
         )}
       </QueryView>
     </Screen>
@@ -63,14 +67,24 @@ function RecordingContent({ recording, isAiEnabled, refetch }: RecordingContentP
       return (
         <View>
           <DetailRow label={t("recordings.details.addedBy")} value={recording.createdBy.name} />
-          <DetailRow label={t("recordings.details.added")} value={formatDateTime(recording.createdAt)} />
-          <DetailRow label={t("recordings.details.size")} value={formatFileSize(recording.sizeBytes)} />
+          <DetailRow
+            label={t("recordings.details.added")}
+            value={formatDateTime(recording.createdAt)}
+          />
+          <DetailRow
+            label={t("recordings.details.size")}
+            value={formatFileSize(recording.sizeBytes)}
+          />
         </View>
       );
     }
     if (!recording.summary) return <ProcessingStatus recording={recording} />;
     return (
-      <SummaryView items={recording.summary.items} meetingId={recording.meetingId} playback={playback} />
+      <SummaryView
+        items={recording.summary.items}
+        meetingId={recording.meetingId}
+        playback={playback}
+      />
     );
   }
 

@@ -3,20 +3,25 @@ import { useTranslation } from "react-i18next";
 import { useCurrentMember } from "../../../hooks/useCurrentMember";
 import { useSignOutMutation } from "../../../shared/api/auth";
 import { useConfirm } from "../../../shared/components";
-import { useAppDispatch } from "../../../store";
+import { useAppDispatch, useAppSelector } from "../../../store";
 import { endSession } from "../../../store/sessionThunks";
+import { selectUnsentRecordingCount } from "../../../store/uploadsSlice";
 
 export function useSignOut() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const member = useCurrentMember();
+  const recordingCount = useAppSelector(selectUnsentRecordingCount);
   const [requestSignOut, { isLoading: isSigningOut }] = useSignOutMutation();
 
   async function signOut() {
+    const paragraphs = [t("settings.signOut.message")];
+    if (recordingCount > 0)
+      paragraphs.push(t("recordings.unsent.signOutWarning", { count: recordingCount }));
     const isConfirmed = await confirm({
       title: t("settings.signOut.title", { organisation: member.organisation.name }),
-      message: t("settings.signOut.message"),
+      message: paragraphs.join("\n\n"),
       confirmLabel: t("settings.signOut.label"),
       isDestructive: true,
     });
