@@ -2015,6 +2015,8 @@ export type RecordingListItem = {
   sizeBytes: number;
   /** The SHA-256 of the stored original, in lower-case hexadecimal. */
   sha256: string;
+  /** Its MD5, the only digest that a phone computes natively from a file. */
+  md5: string;
   language: Locale;
   durationSec: number;
   state: RecordingState;
@@ -2072,6 +2074,8 @@ export type RecordingDetail = {
   sizeBytes: number;
   /** The SHA-256 of the stored original, in lower-case hexadecimal. */
   sha256: string;
+  /** Its MD5, the only digest that a phone computes natively from a file. */
+  md5: string;
   language: Locale;
   durationSec: number;
   state: RecordingState;

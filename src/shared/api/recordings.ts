@@ -1,5 +1,6 @@
-import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type { TypedMutationOnQueryStarted } from "@reduxjs/toolkit/query";
 
+import type { baseQuery } from "./baseQuery";
 import { generatedApi, type SummaryItemDetail } from "./generated";
 import { LIST, type Tag } from "./tags";
 
@@ -7,13 +8,12 @@ const RECORDING_LISTS: Tag = { type: "Recording", id: LIST };
 const TRANSCRIPT_CACHE_LIFETIME_SEC = 300;
 
 /** Shows a reviewed item without waiting for its recording, and transcript, to load again. */
-async function cacheSummaryItem(
-  _arg: unknown,
-  api: {
-    dispatch: ThunkDispatch<never, unknown, UnknownAction>;
-    queryFulfilled: Promise<{ data: SummaryItemDetail }>;
-  },
-): Promise<void> {
+const cacheSummaryItem: TypedMutationOnQueryStarted<
+  SummaryItemDetail,
+  unknown,
+  typeof baseQuery,
+  "api"
+> = async (_arg, api) => {
   const item = (await api.queryFulfilled.catch(() => null))?.data;
   if (!item) return;
   const { recordingId } = item;
@@ -22,7 +22,7 @@ async function cacheSummaryItem(
       Object.assign(summary?.items.find(({ id }) => id === item.id) ?? {}, item);
     }),
   );
-}
+};
 
 export const recordingsApi = generatedApi.enhanceEndpoints({
   endpoints: {

@@ -594,6 +594,7 @@ def upgrade() -> None:
         sa.Column("file_extension", sa.String(length=8), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("sha256", sa.String(length=64), nullable=False),
+        sa.Column("md5", sa.String(length=32), nullable=False),
         sa.Column(
             "language",
             sa.Enum("en", "hi", "te", "kn", "es", name="locale", native_enum=False, length=32),
