@@ -16,6 +16,7 @@ export function SubtasksSection({ task }: { task: TaskDetail }) {
   const progress = { done: task.doneSubtaskCount, total: task.subtaskCount };
   const addAction = {
     label: t("common.add"),
+    icon: "plus" as const,
     "aria-label": t("tasks.subtasks.add"),
     onPress: () => navigation.navigate("TaskEditor", { parentTaskId: task.id }),
   };
