@@ -6,14 +6,15 @@ import { createErrorResponse } from "../../test/fakeApi";
 import { baseApi } from "../shared/api/baseApi";
 import { generatedApi } from "../shared/api/generated";
 import { meetingsApi } from "../shared/api/meetings";
+import { searchApi } from "../shared/api/search";
 import { tasksApi } from "../shared/api/tasks";
 import { MAX_RETAINED_ENTRY_COUNT } from "./cacheMiddleware";
 import { recordEvicted } from "./cacheReducer";
 import { COALESCING_WINDOW_MS, startLiveUpdates } from "./liveUpdates";
 
-const { getMe, getRecording, listMembers, listNotifications, searchRecords } =
-  generatedApi.endpoints;
+const { getMe, getRecording, listMembers, listNotifications } = generatedApi.endpoints;
 const { getTask, listTaskPages } = tasksApi.endpoints;
+const { searchRecordPages } = searchApi.endpoints;
 const { getMeeting } = meetingsApi.endpoints;
 
 const task = {
@@ -56,7 +57,7 @@ async function createLoadedStore(options = {}) {
     loadQuery(getRecording, { id: "recording-1" }),
     loadQuery(listNotifications, {}),
     loadQuery(listMembers, { q: "lu" }),
-    loadQuery(searchRecords, { q: "spoken" }),
+    loadQuery(searchRecordPages, { q: "spoken" }),
   ]);
   return {
     ...environment,

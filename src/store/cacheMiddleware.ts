@@ -30,7 +30,7 @@ const isRecordRejected = isAnyOf(
 export const retentionMiddleware: Middleware<object, RootState> = (store) => (next) => (action) => {
   if (!baseApi.internalActions.removeQueryResult.match(action)) return next(action);
 
-  const isRetained = getPersistableEntries(store.getState().api)
+  const isRetained = getPersistableEntries(store.getState().api.queries)
     .slice(0, MAX_RETAINED_ENTRY_COUNT)
     .some(([cacheKey]) => cacheKey === action.payload.queryCacheKey);
   return isRetained ? action : next(action);

@@ -3,7 +3,7 @@ import { QueryStatus } from "@reduxjs/toolkit/query";
 import { createTransform, type PersistedState } from "redux-persist";
 
 import { type ApiState, CACHE_PERSIST_KEY } from "../shared/api/baseApi";
-import type { generatedApi } from "../shared/api/generated";
+import type { searchApi } from "../shared/api/search";
 
 /** Increment when a response changes shape; a cache of another version is discarded. */
 const CACHE_VERSION = 1;
@@ -15,7 +15,8 @@ export const MAX_CACHE_LENGTH = 600_000;
 export const TRANSCRIPT_ENDPOINTS: ReadonlySet<string> = new Set([
   "getRecording",
   "searchRecords",
-] satisfies (keyof typeof generatedApi.endpoints)[]);
+  "searchRecordPages",
+] satisfies (keyof typeof searchApi.endpoints)[]);
 
 /** True for a list that is filtered by typed text, as in the member and meeting pickers. */
 function isTextSearch(args: unknown): boolean {
@@ -23,7 +24,7 @@ function isTextSearch(args: unknown): boolean {
 }
 
 /** Returns the `[cacheKey, entry]` pairs that may be kept for offline reading, newest first. */
-export function getPersistableEntries({ queries }: ApiState) {
+export function getPersistableEntries(queries: ApiState["queries"]) {
   return Object.entries(queries)
     .filter(
       ([, entry]) =>
@@ -38,13 +39,12 @@ export function getPersistableEntries({ queries }: ApiState) {
 }
 
 /** Returns the most recently loaded entries that fit `MAX_CACHE_LENGTH`, marked as fulfilled. */
-function selectPersistedCache(cache: ApiState) {
-  const { provided } = cache;
+function selectPersistedCache({ queries, provided }: ApiState) {
   const persistedQueries: Record<string, unknown> = {};
   const persistedTags: Record<string, unknown> = {};
   let totalLength = 0;
 
-  for (const [cacheKey, entry] of getPersistableEntries(cache)) {
+  for (const [cacheKey, entry] of getPersistableEntries(queries)) {
     const entryLength = JSON.stringify(entry).length;
     if (totalLength + entryLength > MAX_CACHE_LENGTH) continue;
 
