@@ -4,6 +4,7 @@ import { useCurrentMember } from "../../../hooks/useCurrentMember";
 import { useSignOutMutation } from "../../../shared/api/auth";
 import { useConfirm } from "../../../shared/components";
 import { useAppDispatch, useAppSelector } from "../../../store";
+import { selectMinutesDrafts } from "../../../store/minutesDraftsSlice";
 import { endSession } from "../../../store/sessionThunks";
 import { selectUnsentRecordingCount } from "../../../store/uploadsSlice";
 
@@ -13,12 +14,14 @@ export function useSignOut() {
   const confirm = useConfirm();
   const member = useCurrentMember();
   const recordingCount = useAppSelector(selectUnsentRecordingCount);
+  const draftCount = useAppSelector(selectMinutesDrafts).length;
   const [requestSignOut, { isLoading: isSigningOut }] = useSignOutMutation();
 
   async function signOut() {
     const paragraphs = [t("settings.signOut.message")];
     if (recordingCount > 0)
       paragraphs.push(t("recordings.unsent.signOutWarning", { count: recordingCount }));
+    if (draftCount > 0) paragraphs.push(t("settings.signOut.draftWarning", { count: draftCount }));
     const isConfirmed = await confirm({
       title: t("settings.signOut.title", { organisation: member.organisation.name }),
       message: paragraphs.join("\n\n"),

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 
 import { buildMember, createErrorResponse, renderPage } from "../../../../test";
 import { useLanguageReport } from "../../../hooks/useLanguageReport";
+import { minutesDraftsSlice } from "../../../store/minutesDraftsSlice";
 import { languageSelected, selectLanguage } from "../../../store/preferencesSlice";
 import { selectSessionStatus } from "../../../store/sessionSlice";
 import { PasswordEditorPage } from "./PasswordEditorPage";
@@ -40,6 +41,18 @@ test("sign-out removes the tokens offline too", async () => {
   await setOnline(false);
   await pressAndConfirm("Sign out");
   await waitFor(async () => expect(await services.tokens.loadTokens()).toBeNull());
+});
+
+test("sign-out warns about the member's own minutes drafts", async () => {
+  const { store } = await renderPage(SettingsPage);
+  const draft = { meetingId: "meeting-1", meetingTitle: "Budget review", html: "<p>Agreed</p>" };
+  for (const memberId of ["member-1", "member-2"]) {
+    await act(async () =>
+      store.dispatch(minutesDraftsSlice.actions.draftEdited({ ...draft, memberId })),
+    );
+  }
+  await pressButton("Sign out");
+  expect(await screen.findByText(/The minutes of 1 meeting aren't saved/)).toBeOnTheScreen();
 });
 
 test("a wrong current password is shown under its field and sent once", async () => {
