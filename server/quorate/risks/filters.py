@@ -18,7 +18,8 @@ def select_filtered_risks(member: Member, filters: RiskFilters) -> Select[Risk]:
     statement = select_visible_risks(member).filter_by(**exact_values)
     if filters.risk_level:
         statement = statement.where(Risk.score.in_(SCORE_RANGE_BY_LEVEL[filters.risk_level]))
-    if (filters.from_date or filters.to_date) and not filters.status:
+    is_dashboard_range = (filters.from_date or filters.to_date) and not filters.status
+    if is_dashboard_range or not filters.include_closed:
         statement = statement.where(Risk.status != RiskStatus.CLOSED)
     if filters.to_date:
         range_end = get_day_end(filters.to_date, member.get_time_zone(filters.time_zone))

@@ -53,6 +53,7 @@ class RiskFilters(DateRangeQuery):
     severity: Rating | None = None
     risk_level: RiskLevel | None = None
     meeting_id: RecordId | None = None
+    include_closed: bool = True
 
 
 class RiskQuery(RiskFilters, PageQuery):

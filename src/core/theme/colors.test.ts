@@ -9,6 +9,8 @@ const COLOR_PAIRS = [
   ...TONES.map((tone) => [tone, `${tone}Tint`]),
   ["onPrimary", "primary"],
   ["onSolid", "errorSolid"],
+  ["onSolid", "criticalRisk"],
+  ...["lowRisk", "mediumRisk", "highRisk"].map((background) => ["onRisk", background]),
 ];
 
 function getLuminance(hexColor) {

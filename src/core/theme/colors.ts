@@ -31,6 +31,20 @@ export const lightColors = {
   accentSolid: "#2970FF",
   errorSolid: "#D92D20",
   onSolid: "#FFFFFF",
+
+  neutralSolid: "#A0A0AB",
+  successSolid: "#17B26A",
+  warningSolid: "#F79009",
+
+  lowRisk: "#75E0A7",
+  lowRiskTint: "#DCFAE6",
+  mediumRisk: "#FDE272",
+  mediumRiskTint: "#FEF7C3",
+  highRisk: "#F7B27A",
+  highRiskTint: "#FDEAD7",
+  criticalRisk: "#D92D20",
+  criticalRiskTint: "#FEE4E2",
+  onRisk: "#1A1A1E",
 };
 
 export type Colors = typeof lightColors;
@@ -66,6 +80,20 @@ export const darkColors: Colors = {
   accentSolid: "#2970FF",
   errorSolid: "#D92D20",
   onSolid: "#FFFFFF",
+
+  neutralSolid: "#A0A0AB",
+  successSolid: "#17B26A",
+  warningSolid: "#F79009",
+
+  lowRisk: "#75E0A7",
+  lowRiskTint: "#12291F",
+  mediumRisk: "#FDE272",
+  mediumRiskTint: "#2E2A14",
+  highRisk: "#F7B27A",
+  highRiskTint: "#382415",
+  criticalRisk: "#D92D20",
+  criticalRiskTint: "#421A17",
+  onRisk: "#1A1A1E",
 };
 
 /** The logo's colours, which are the same in both themes. */

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing, useTheme } from "../../../core/theme";
+import { type RiskCriteria, useListRiskPagesInfiniteQuery } from "../../../shared/api/risks";
+import { ListSkeleton, QueryList, Text } from "../../../shared/components";
+import { RiskRow } from "./RiskRow";
+
+interface RiskListProps {
+  criteria: RiskCriteria;
+  empty: ReactNode;
+  hasFloatingButton?: boolean;
+}
+
+/** A paged list of risks under a toolbar with their count. */
+export function RiskList({ criteria, ...listProps }: RiskListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const query = useListRiskPagesInfiniteQuery(criteria);
+  const totalCount = query.currentData?.pages[0]?.totalCount;
+  return (
+    <>
+      <View style={[styles.toolbar, { borderColor: colors.divider }]}>
+        <Text variant="bodySmall" color="textSecondary">
+          {totalCount !== undefined && t("risks.count", { count: totalCount })}
+        </Text>
+        <Text variant="bodySmall" color="textMuted">
+          {t("risks.sortOrder")}
+        </Text>
+      </View>
+      <QueryList
+        query={query}
+        renderItem={(risk) => <RiskRow risk={risk} />}
+        skeleton={<ListSkeleton leading="avatar" />}
+        {...listProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    minHeight: sizes.control + 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    borderBottomWidth: 1,
+  },
+});
