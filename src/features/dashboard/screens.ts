@@ -1,3 +1,4 @@
 import type { FeatureScreens } from "../../core/navigation/routes";
+import { DashboardPage } from "./pages/DashboardPage";
 
-export const dashboardScreens: FeatureScreens = {};
+export const dashboardScreens: FeatureScreens = { tabs: { Dashboard: DashboardPage } };
