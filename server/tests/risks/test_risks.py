@@ -73,6 +73,15 @@ def test_malformed_cursor_is_refused(organiser, cursor):
     assert organiser.get("/risks", params={"cursor": cursor}).status_code == 422
 
 
+def test_list_omits_closed_risks_on_request(organiser):
+    open_risk = create_risk(organiser, organiser)
+    create_risk(organiser, organiser, status="closed")
+
+    items = organiser.get("/risks", params={"includeClosed": False}).json()["items"]
+
+    assert [item["id"] for item in items] == [open_risk["id"]]
+
+
 def test_list_filters_by_status(organiser):
     create_risk(organiser, organiser)
     closed_risk = create_risk(organiser, organiser, status="closed")

@@ -3,7 +3,8 @@ import { DateTime } from "luxon";
 import { object, string } from "yup";
 
 import type { SignedInParams } from "../../core/navigation/routes";
-import type { TaskDetail, TaskPriority, TaskUpdate } from "../../shared/api/generated";
+import type { TaskDetail, TaskPriority } from "../../shared/api/generated";
+import { buildTextSchema } from "../../shared/utils/forms";
 
 const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 10_000;
@@ -21,18 +22,9 @@ export interface TaskFormValues {
 }
 
 export function buildTaskSchema(t: TFunction) {
-  // The server counts code points; yup's `max` counts UTF-16 units.
-  const buildTextSchema = (count: number) =>
-    string()
-      .trim()
-      .test(
-        "maxLength",
-        t("common.validation.maxLength", { count }),
-        (text = "") => [...text].length <= count,
-      );
   return object({
-    title: buildTextSchema(MAX_TITLE_LENGTH).required(t("tasks.editor.titleRequired")),
-    description: buildTextSchema(MAX_DESCRIPTION_LENGTH),
+    title: buildTextSchema(t, MAX_TITLE_LENGTH).required(t("tasks.editor.titleRequired")),
+    description: buildTextSchema(t, MAX_DESCRIPTION_LENGTH),
     assigneeId: string().required(t("tasks.editor.assigneeRequired")),
     reviewerId: string().test(
       "differsFromAssignee",
@@ -75,15 +67,4 @@ export function getDefaultValues(
 
 export function toRequestBody(values: TaskFormValues) {
   return { ...values, reviewerId: values.reviewerId || null, meetingId: values.meetingId || null };
-}
-
-/** Omits unchanged fields, so that a save keeps another member's concurrent edit to them. */
-export function getChangedFields(
-  initialValues: TaskFormValues,
-  values: TaskFormValues,
-): TaskUpdate {
-  const initialBody: Record<string, unknown> = toRequestBody(initialValues);
-  return Object.fromEntries(
-    Object.entries(toRequestBody(values)).filter(([name, value]) => value !== initialBody[name]),
-  );
 }

@@ -35,6 +35,7 @@ export * from "./Logo";
 export * from "./MenuDrawer";
 export * from "./OptionRow";
 export * from "./OverlayProvider";
+export * from "./PagedSection";
 export * from "./PillTabs";
 export * from "./ProgressBar";
 export * from "./QueryList";

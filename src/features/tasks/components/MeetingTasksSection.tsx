@@ -1,16 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { useIsOrganiser } from "../../../hooks/useCurrentMember";
 import { useListTaskPagesInfiniteQuery } from "../../../shared/api/tasks";
-import {
-  Button,
-  getListItems,
-  QuerySection,
-  SectionHeader,
-  Text,
-} from "../../../shared/components";
+import { PagedSection } from "../../../shared/components";
 import { TaskRow } from "./TaskRow";
 
 /** The tasks of one meeting, for a page that supplies the gutter and the scrolling. */
@@ -26,41 +19,13 @@ export function MeetingTasksSection({ meetingId }: { meetingId: string }) {
   };
 
   return (
-    <View>
-      <SectionHeader
-        title={t("tasks.tasks")}
-        count={query.currentData?.pages[0]?.totalCount || undefined}
-        action={isOrganiser ? addAction : undefined}
-      />
-      <QuerySection query={query}>
-        {(data) => {
-          const tasks = getListItems(data);
-          if (tasks.length === 0) {
-            return (
-              <Text variant="bodySmall" color="textMuted">
-                {t("tasks.empty.meeting")}
-              </Text>
-            );
-          }
-          return tasks.map((task, index) => (
-            <TaskRow
-              key={task.id}
-              task={task}
-              hasGutter={false}
-              hasDivider={index < tasks.length - 1}
-            />
-          ));
-        }}
-      </QuerySection>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          size="small"
-          label={t("common.showMore")}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
-    </View>
+    <PagedSection
+      title={t("tasks.tasks")}
+      count={query.currentData?.pages[0]?.totalCount || undefined}
+      action={isOrganiser ? addAction : undefined}
+      query={query}
+      emptyText={t("tasks.empty.meeting")}
+      renderItem={(task, rowProps) => <TaskRow task={task} {...rowProps} />}
+    />
   );
 }

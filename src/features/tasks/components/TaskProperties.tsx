@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { useCurrentMember } from "../../../hooks/useCurrentMember";
-import type { MemberReference, TaskSummary } from "../../../shared/api/generated";
-import { Avatar, Badge, DetailRow, Text } from "../../../shared/components";
+import type { TaskSummary } from "../../../shared/api/generated";
+import { DetailRow, Text } from "../../../shared/components";
 import { formatDate } from "../../../shared/utils/dates";
 import { useNow } from "../../../shared/utils/useNow";
+import { MemberDetailRow } from "../../admin/components/MemberDetailRow";
 import { getOverdueDayCount } from "../status";
 import { PriorityBadge } from "./PriorityBadge";
 
@@ -19,8 +19,8 @@ export function TaskProperties({ task }: { task: TaskSummary }) {
 
   return (
     <View>
-      <MemberRow label={t("tasks.fields.assignee")} member={task.assignee} />
-      {task.reviewer && <MemberRow label={t("tasks.fields.reviewer")} member={task.reviewer} />}
+      <MemberDetailRow label={t("tasks.fields.assignee")} member={task.assignee} />
+      {task.reviewer && <MemberDetailRow label={t("tasks.fields.reviewer")} member={task.reviewer} />}
       <DetailRow label={t("tasks.fields.due")} value={formatDate(task.dueDate, now)}>
         {overdueDayCount > 0 && (
           <Text variant="bodySmall" color="error">
@@ -50,22 +50,3 @@ export function TaskProperties({ task }: { task: TaskSummary }) {
     </View>
   );
 }
-
-function MemberRow({ label, member }: { label: string; member: MemberReference }) {
-  const { t } = useTranslation();
-  const isCurrentMember = useCurrentMember().id === member.id;
-  return (
-    <DetailRow label={label}>
-      <Avatar name={member.name} size="tiny" />
-      <Text variant="bodySmall" style={styles.name}>
-        {isCurrentMember ? t("common.you") : member.name}
-      </Text>
-      {!member.active && <Badge label={t("tasks.inactiveMember")} />}
-    </DetailRow>
-  );
-}
-
-const styles = StyleSheet.create({
-  // The limit keeps a long name on the avatar's line.
-  name: { maxWidth: "80%" },
-});

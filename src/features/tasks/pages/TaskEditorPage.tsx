@@ -17,10 +17,10 @@ import {
   showToast,
   useForm,
 } from "../../../shared/components";
+import { getChangedFields } from "../../../shared/utils/forms";
 import { TaskFields } from "../components/TaskFields";
 import {
   buildTaskSchema,
-  getChangedFields,
   getDefaultValues,
   getStoredValues,
   toRequestBody,
@@ -75,7 +75,7 @@ function TaskEditor({ title, task, parent, navigation, route }: TaskEditorProps)
       if (task)
         return updateTask({
           id: task.id,
-          taskUpdate: getChangedFields(initialValues, values),
+          taskUpdate: getChangedFields(toRequestBody(initialValues), toRequestBody(values)),
         }).unwrap();
       const taskCreate = { ...toRequestBody(values), parentTaskId, summaryItemId, idempotencyKey };
       return createTask({ taskCreate }).unwrap();
