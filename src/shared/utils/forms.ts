@@ -14,7 +14,10 @@ export function buildTextSchema(t: TFunction, maxLength: number) {
 }
 
 /** Omits unchanged fields, so that a save keeps another member's concurrent edit to them. */
-export function getChangedFields<Body extends object>(initialBody: Body, body: Body): Partial<Body> {
+export function getChangedFields<Body extends object>(
+  initialBody: Body,
+  body: Body,
+): Partial<Body> {
   const changedFields: Partial<Body> = {};
   for (const name in body) {
     if (body[name] !== initialBody[name]) changedFields[name] = body[name];

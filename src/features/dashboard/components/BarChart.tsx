@@ -35,7 +35,11 @@ export function BarChart({ bars }: { bars: Bar[] }) {
       onPress={onPress}
       style={styles.row}
     >
-      <Text variant="bodySmall" color="textSecondary" style={{ width: LABEL_WIDTH * fontScale, maxWidth: "55%" }}>
+      <Text
+        variant="bodySmall"
+        color="textSecondary"
+        style={{ width: LABEL_WIDTH * fontScale, maxWidth: "55%" }}
+      >
         {label}
       </Text>
       <View style={styles.track}>

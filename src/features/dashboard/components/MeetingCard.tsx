@@ -36,7 +36,8 @@ export function MeetingCard({ dashboard }: { dashboard: Dashboard }) {
       total={{
         label: upcomingTitle,
         count: dashboard.upcomingMeetingCount,
-        onPress: () => navigation.navigate("MeetingList", { title: upcomingTitle, view: "upcoming" }),
+        onPress: () =>
+          navigation.navigate("MeetingList", { title: upcomingTitle, view: "upcoming" }),
       }}
     >
       <BarChart bars={bars} />

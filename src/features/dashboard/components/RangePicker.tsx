@@ -65,7 +65,9 @@ export function RangePicker({ selection, now, onChange }: RangePickerProps) {
         title={t("dashboard.range.title")}
         options={options}
         value={selectedOption}
-        onSelect={(option) => (option === "custom" ? setIsCustomDrawerOpen(true) : onChange(option))}
+        onSelect={(option) =>
+          option === "custom" ? setIsCustomDrawerOpen(true) : onChange(option)
+        }
       />
       <Drawer
         isOpen={isCustomDrawerOpen}

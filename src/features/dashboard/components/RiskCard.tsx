@@ -21,7 +21,9 @@ export function RiskCard({ dashboard }: { dashboard: Dashboard }) {
     return (
       <Touchable
         key={riskLevel}
-        onPress={() => openRisks({ title: t(`dashboard.lists.riskLevels.${riskLevel}`), riskLevel })}
+        onPress={() =>
+          openRisks({ title: t(`dashboard.lists.riskLevels.${riskLevel}`), riskLevel })
+        }
       >
         <Badge
           label={t(`dashboard.matrix.levelCounts.${riskLevel}`, { count })}

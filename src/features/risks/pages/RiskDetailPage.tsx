@@ -29,7 +29,10 @@ export function RiskDetailPage({ navigation, route }: PageProps<"RiskDetail">) {
               <Text role="heading" variant="pageTitle" selectable>
                 {risk.title}
               </Text>
-              <ScoreCard risk={risk} onPress={() => navigation.navigate("RiskEditor", { riskId })} />
+              <ScoreCard
+                risk={risk}
+                onPress={() => navigation.navigate("RiskEditor", { riskId })}
+              />
               <RiskProperties risk={risk} />
             </View>
             {PLAN_NAMES.map((name) => (

@@ -20,7 +20,9 @@ export function TaskProperties({ task }: { task: TaskSummary }) {
   return (
     <View>
       <MemberDetailRow label={t("tasks.fields.assignee")} member={task.assignee} />
-      {task.reviewer && <MemberDetailRow label={t("tasks.fields.reviewer")} member={task.reviewer} />}
+      {task.reviewer && (
+        <MemberDetailRow label={t("tasks.fields.reviewer")} member={task.reviewer} />
+      )}
       <DetailRow label={t("tasks.fields.due")} value={formatDate(task.dueDate, now)}>
         {overdueDayCount > 0 && (
           <Text variant="bodySmall" color="error">

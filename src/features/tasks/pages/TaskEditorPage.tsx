@@ -19,12 +19,7 @@ import {
 } from "../../../shared/components";
 import { getChangedFields } from "../../../shared/utils/forms";
 import { TaskFields } from "../components/TaskFields";
-import {
-  buildTaskSchema,
-  getDefaultValues,
-  getStoredValues,
-  toRequestBody,
-} from "../formValues";
+import { buildTaskSchema, getDefaultValues, getStoredValues, toRequestBody } from "../formValues";
 
 export function TaskEditorPage(pageProps: PageProps<"TaskEditor">) {
   const { t } = useTranslation();
