@@ -65,6 +65,14 @@ export type SignedInParams = {
     title?: string;
   };
 
+  FilteredRisks: {
+    title: string;
+    probability?: number;
+    severity?: number;
+    riskLevel?: "low" | "medium" | "high" | "critical";
+    from?: string;
+    to?: string;
+  };
   RiskDetail: { riskId: string };
   RiskEditor: { riskId?: string; meetingId?: string };
 
