@@ -3,6 +3,7 @@ import type { MeetingDetail } from "../../../shared/api/generated";
 import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
 import { MinutesSection } from "../../minutes/components/MinutesSection";
 import { RecordingsSection } from "../../recordings/components/RecordingsSection";
+import { MeetingRisksSection } from "../../risks/components/MeetingRisksSection";
 import { MeetingTasksSection } from "../../tasks/components/MeetingTasksSection";
 import { AgendaSection } from "./AgendaSection";
 import { OutcomeSection } from "./OutcomeSection";
@@ -36,6 +37,7 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
             isEditable={allowedActions.includes("edit_discussion_points")}
           />
           <MeetingTasksSection meetingId={id} />
+          <MeetingRisksSection meetingId={id} />
         </>
       );
     case "files":
