@@ -350,6 +350,7 @@ const injectedRtkApi = api.injectEndpoints({
           severity: queryArg.severity,
           riskLevel: queryArg.riskLevel,
           meetingId: queryArg.meetingId,
+          includeClosed: queryArg.includeClosed,
         },
       }),
     }),
@@ -735,6 +736,7 @@ const injectedRtkApi = api.injectEndpoints({
           severity: queryArg.severity,
           riskLevel: queryArg.riskLevel,
           meetingId: queryArg.meetingId,
+          includeClosed: queryArg.includeClosed,
         },
       }),
     }),
@@ -1053,6 +1055,7 @@ export type ExportRisksApiArg = {
   severity?: number | null;
   riskLevel?: RiskLevel | null;
   meetingId?: string | null;
+  includeClosed?: boolean;
 };
 export type ExportAuditEventsApiResponse = unknown;
 export type ExportAuditEventsApiArg = {
@@ -1315,6 +1318,7 @@ export type ListRisksApiArg = {
   severity?: number | null;
   riskLevel?: RiskLevel | null;
   meetingId?: string | null;
+  includeClosed?: boolean;
 };
 export type CreateRiskApiResponse =
   /** status 201 Successful Response */ RiskDetail;

@@ -127,11 +127,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.xs,
     marginTop: spacing.sm,
     marginBottom: spacing.xs,
   },
   legendItem: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  legendSwatch: { width: 26, height: 14 },
+  legendSwatch: { width: 24, height: 14 },
 });
