@@ -78,8 +78,12 @@ async function openConflict() {
 }
 
 describe("editor", () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+  });
 
   test("saves at the autosave interval, not at each change", async () => {
     const { api } = await openEditor();
