@@ -94,6 +94,22 @@ test("typing after a lost response is saved without a conflict", async ({ organi
   await expect.poll(() => loadHtml(organiser, id)).toBe("First, second");
 });
 
+test("the draft of a deleted meeting opens from Home", async ({ organiser, openApp }) => {
+  const { id } = await createMeeting(organiser);
+  const page = await openApp(organiser, { path: `/meetings/${id}/minutes` });
+  await getEditor(page).click();
+  await goOffline(page);
+  await page.keyboard.type("Mine");
+  await clickButton(page, "Done");
+  await organiser.api.deleteMeeting({ id });
+
+  await goOnline(page);
+  await clickButton(page, "Open");
+
+  await expect(page.getByText("This meeting is no longer available")).toBeVisible();
+  await expect(getEditor(page)).toHaveText("Mine");
+});
+
 test("a file is listed and downloaded under its non-ASCII name", async ({
   organiser,
   member,

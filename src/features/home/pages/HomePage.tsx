@@ -5,6 +5,7 @@ import type { TabPageProps } from "../../../core/navigation/routes";
 import { spacing } from "../../../core/theme";
 import { QueryView, Screen, SearchButton } from "../../../shared/components";
 import { useNow } from "../../../shared/utils/useNow";
+import { UnsavedMinutesBanners } from "../../minutes/components/UnsavedMinutesBanners";
 import { HomeContent } from "../components/HomeContent";
 import { HomeSkeleton } from "../components/HomeSkeleton";
 import { useHomeQuery } from "../hooks/useHomeQuery";
@@ -22,12 +23,18 @@ export function HomePage({ navigation }: TabPageProps<"Home">) {
         style={styles.search}
       />
       <QueryView query={query} skeleton={<HomeSkeleton />} isPadded={false}>
-        {(home) => <HomeContent home={home} now={now} />}
+        {(home) => (
+          <>
+            <UnsavedMinutesBanners style={styles.banner} />
+            <HomeContent home={home} now={now} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
   search: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 });

@@ -95,23 +95,19 @@ export function MinutesEditor({ meetingId, minutes, loadError }: MinutesEditorPr
     return autosave.isSaving ? "saving" : "unsaved";
   }
 
-  const menuItems: MenuItem[] = [
-    { label: t("minutes.draft.copy"), icon: "copy", onPress: copyText },
-  ];
-  if (draft) {
-    menuItems.push({
-      label: t("minutes.draft.discard"),
-      icon: "trash",
-      tone: "error",
-      onPress: discardDraft,
-    });
-  }
+  const copyItem: MenuItem = { label: t("minutes.draft.copy"), icon: "copy", onPress: copyText };
+  const discardItem: MenuItem = {
+    label: t("minutes.draft.discard"),
+    icon: "trash",
+    tone: "error",
+    onPress: discardDraft,
+  };
 
   return (
     <Screen
       title={t("minutes.title")}
       action={{ label: t("common.done"), onPress: navigation.goBack }}
-      menuItems={menuItems}
+      menuItems={draft ? [copyItem, discardItem] : [copyItem]}
     >
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         <SaveStatusBar meetingTitle={meetingTitle} status={getSaveStatus()} />
@@ -121,7 +117,7 @@ export function MinutesEditor({ meetingId, minutes, loadError }: MinutesEditorPr
             action={
               problem === "conflict"
                 ? { label: t("minutes.conflict.compare"), onPress: compareVersions }
-                : { label: t("minutes.draft.copy"), onPress: copyText }
+                : copyItem
             }
           />
         )}

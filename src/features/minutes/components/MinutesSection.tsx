@@ -14,7 +14,6 @@ import { UnsavedMinutesBanners } from "./UnsavedMinutesBanners";
 
 /** A meeting's minutes for reading, for a padded scrolling page. */
 export function MinutesSection({ meetingId }: { meetingId: string }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useGetMinutesQuery({ id: meetingId });
   const openEditor = () => navigation.navigate("MinutesEditor", { meetingId });

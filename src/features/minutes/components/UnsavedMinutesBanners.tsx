@@ -1,15 +1,21 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { Banner } from "../../../shared/components";
 import { useAppSelector } from "../../../store";
 import { selectMinutesDrafts } from "../../../store/minutesDraftsSlice";
 
+interface UnsavedMinutesBannersProps {
+  meetingId?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
 /**
  * Links to the member's draft for `meetingId` or, without it, to each of their drafts. The latter
  * is the only way to the draft of a deleted meeting.
  */
-export function UnsavedMinutesBanners({ meetingId }: { meetingId?: string }) {
+export function UnsavedMinutesBanners({ meetingId, style }: UnsavedMinutesBannersProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drafts = useAppSelector(selectMinutesDrafts);
@@ -20,6 +26,7 @@ export function UnsavedMinutesBanners({ meetingId }: { meetingId?: string }) {
     .map((draft) => (
       <Banner
         key={draft.meetingId}
+        style={style}
         isRounded
         icon="smartphone"
         message={
