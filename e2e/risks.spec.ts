@@ -62,3 +62,17 @@ test("the risk pages have no accessibility violation", async ({ organiser, openA
   await expect(page.getByRole("heading", { name: "Mitigation" })).toBeVisible();
   await expectAccessible(page);
 });
+
+test("a meeting lists its risks, and each links back to it", async ({ organiser, openApp }) => {
+  const meeting = await organiser.api.createMeeting({
+    meetingCreate: { title: "Steering", start: "2020-01-06T09:00Z", end: "2020-01-06T10:00Z" },
+  });
+  await organiser.api.createRisk({
+    riskCreate: { ...RISK, ownerId: organiser.id, meetingId: meeting.id },
+  });
+  const page = await openApp(organiser, { path: `/meetings/${meeting.id}?tab=outcomes` });
+
+  await page.getByRole("button", { name: RISK.title }).click();
+
+  await expect(page.getByRole("button", { name: "Meeting Steering" })).toBeVisible();
+});
