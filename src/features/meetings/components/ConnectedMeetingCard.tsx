@@ -5,11 +5,26 @@ import { StyleSheet, View } from "react-native";
 
 import type { MeetingTab } from "../../../core/navigation/routes";
 import { spacing } from "../../../core/theme";
-import type { ConnectedMeeting } from "../../../shared/api/generated";
-import { Avatar, Badge, Card, Icon, Text, Touchable } from "../../../shared/components";
+import type { ConnectedMeeting, RiskLevel } from "../../../shared/api/generated";
+import {
+  Avatar,
+  Badge,
+  type BadgeTone,
+  Card,
+  Icon,
+  Text,
+  Touchable,
+} from "../../../shared/components";
 import { formatRelativeDay, formatTime } from "../../../shared/utils/dates";
 import { TaskStatusIcon } from "../../tasks/components/TaskStatusIcon";
 import { MeetingPhaseBadge } from "./MeetingPhaseBadge";
+
+const RISK_TONES: Record<RiskLevel, BadgeTone> = {
+  low: "success",
+  medium: "warning",
+  high: "error",
+  critical: "critical",
+};
 
 interface ConnectedMeetingCardProps {
   meeting: ConnectedMeeting;
@@ -73,10 +88,20 @@ export function ConnectedMeetingCard({ meeting, isOpened }: ConnectedMeetingCard
             <Icon
               name={risk.status === "closed" ? "shield-check" : "shield-alert"}
               color={risk.status === "closed" ? "textMuted" : "error"}
+              label={
+                risk.status === "closed"
+                  ? t("meetings.connected.closedRisk")
+                  : t("meetings.connected.openRisk")
+              }
             />
           }
           text={risk.title}
-          trailing={<Badge label={risk.score} />}
+          trailing={
+            <Badge
+              label={risk.score}
+              tone={risk.status === "closed" ? "neutral" : RISK_TONES[risk.riskLevel]}
+            />
+          }
           onPress={() => navigation.navigate("RiskDetail", { riskId: risk.id })}
         />
       ))}
