@@ -12,7 +12,7 @@ import { JoinButton } from "./JoinButton";
 import { MeetingPhaseBadge } from "./MeetingPhaseBadge";
 import { ParticipantAvatars } from "./ParticipantAvatars";
 
-const TIME_COLUMN_WIDTHS = { withDayPeriod: 68, withoutDayPeriod: 58 };
+const TIME_COLUMN_WIDTHS = { withDayPeriod: 68, withoutDayPeriod: 62 };
 const MAX_TIME_SCALE = 1.3;
 
 /** Returns the most useful single fact for the row's second line. */
