@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 
 import { expect, expectAccessible, extractCode, test } from "./harness";
@@ -144,4 +146,33 @@ test("requiring 2FA returns an admin without it to sign-in", async ({ admin, ope
 
   await expect(page.getByText("Your session has ended. Sign in again.").first()).toBeVisible();
   await expect(getField(page, "Password")).toBeVisible();
+});
+
+test("the first admin joins with the operator's code and turns AI on", async ({
+  openApp,
+  runOperatorCommand,
+}) => {
+  const orgCode = `northwind-${randomUUID()}`;
+  const output = await runOperatorCommand(
+    "create-organisation",
+    ...["--name", "Northwind", "--org-code", orgCode],
+    ...["--admin-name", "Asha Rao", "--admin-email", "asha@example.com"],
+  );
+  const page = await openApp();
+  await pressButton(page, "Enter your code");
+  await getField(page, "Organisation code").fill(orgCode);
+  await getField(page, "E-mail").fill("asha@example.com");
+  await getField(page, "Invitation code").fill(extractCode(output));
+  await getField(page, "New password").fill(NEW_PASSWORD);
+  await pressButton(page, "Join");
+
+  await pressButton(page, "Settings");
+  await pressButton(page, /^Admin/);
+  await page.getByRole("tab", { name: "Organisation" }).click();
+  const aiSwitch = page.getByRole("switch", { name: "AI transcripts and summaries" });
+  await aiSwitch.click();
+
+  // The switch is disabled until the saved value has been loaded.
+  await expect(aiSwitch).toBeEnabled();
+  await expect(aiSwitch).toBeChecked();
 });

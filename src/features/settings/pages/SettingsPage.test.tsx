@@ -5,6 +5,7 @@ import { useLanguageReport } from "../../../hooks/useLanguageReport";
 import { minutesDraftsSlice } from "../../../store/minutesDraftsSlice";
 import { languageSelected, selectLanguage } from "../../../store/preferencesSlice";
 import { selectSessionStatus } from "../../../store/sessionSlice";
+import { uploadsSlice } from "../../../store/uploadsSlice";
 import { PasswordEditorPage } from "./PasswordEditorPage";
 import { SettingsPage } from "./SettingsPage";
 import { TwoFactorSettingsPage } from "./TwoFactorSettingsPage";
@@ -53,6 +54,14 @@ test("sign-out warns about the member's own minutes drafts", async () => {
   }
   await pressButton("Sign out");
   expect(await screen.findByText(/The minutes of 1 meeting aren't saved/)).toBeOnTheScreen();
+});
+
+test("sign-out warns about an unsent recording", async () => {
+  const { store } = await renderPage(SettingsPage);
+  const recording = { id: "recording-1", memberId: "member-1", status: "failed" };
+  await act(async () => store.dispatch(uploadsSlice.actions.localRecordingAdded(recording)));
+  await pressButton("Sign out");
+  expect(await screen.findByText(/1 recording hasn't been uploaded/)).toBeOnTheScreen();
 });
 
 test("a wrong current password is shown under its field and sent once", async () => {
