@@ -9,6 +9,7 @@ import { createStore } from "../../store";
 import { endSession, restoreSession, startSession } from "../../store/sessionThunks";
 import { INACTIVITY_TIMEOUT_MS } from "../../store/transferThunks";
 import { RecordingsHost } from "./components/RecordingsHost";
+import { joinSegments } from "./model/localRecordings";
 import {
   pauseRecording,
   resumeRecording,
@@ -304,17 +305,30 @@ describe("above the navigators", () => {
     expect(signal.aborted).toBe(true);
   });
 
-  test("a join that is cut short keeps the segments", async () => {
-    const { run, services } = await startApp();
-    services.files.concatenateFiles.mockImplementation(async (_uris, uri) =>
-      services.files.contents.set(uri, "a"),
-    );
+  async function recordTwoSegments({ run, services }) {
     await run(startRecording(TARGET));
     await capture(services, 2, "a");
     await run(pauseRecording("user"));
     await run(resumeRecording());
     await capture(services, 1, "b");
-    await run(stopRecording());
-    expect([...services.files.contents.values()]).toEqual(["aa", "b"]);
+    await run(pauseRecording("user"));
+  }
+
+  test("a join that is cut short keeps the segments", async () => {
+    const app = await startApp();
+    const { files } = app.services;
+    files.concatenateFiles.mockImplementation(async (_uris, uri) => files.contents.set(uri, "a"));
+    await recordTwoSegments(app);
+    await app.run(stopRecording());
+    expect([...files.contents.values()]).toEqual(["aa", "b"]);
+  });
+
+  test("two concurrent joins leave one complete file", async () => {
+    const app = await startApp();
+    await recordTwoSegments(app);
+    const join = () => app.store.dispatch(joinSegments(app.getQueue()[0].id));
+    const [firstUri, secondUri] = await act(() => Promise.all([join(), join()]));
+    expect(secondUri).toBe(firstUri);
+    expect([...app.services.files.contents]).toEqual([[firstUri, "aab"]]);
   });
 });

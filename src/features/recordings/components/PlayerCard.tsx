@@ -34,11 +34,19 @@ export function PlayerCard({ playback, durationSec, peaks, disabled }: PlayerCar
   const { colors } = useTheme();
   const state = usePlaybackValue(playback, (current) => current.state);
   const rate = usePlaybackValue(playback, (current) => current.rate);
-  const playedSec = usePlaybackValue(playback, (current) => Math.floor(current.positionSec));
+  const playedSec = usePlaybackValue(playback, (current) =>
+    Math.min(durationSec, Math.floor(current.positionSec)),
+  );
   const [dragSec, setDragSec] = useState<number | null>(null);
   const levels = useMemo(() => resamplePeaks(peaks), [peaks]);
   const positionSec = dragSec ?? playedSec;
   const isPaused = state === "paused";
+
+  function changePosition(seconds: number) {
+    if (dragSec !== null) setDragSec(seconds);
+    // A screen reader changes the value without a drag; an echo of `value` is no change.
+    else if (seconds !== playedSec) playback.seekTo(seconds);
+  }
 
   return (
     <Card variant="filled" style={styles.card}>
@@ -83,8 +91,7 @@ export function PlayerCard({ playback, durationSec, peaks, disabled }: PlayerCar
           maximumTrackTintColor="transparent"
           thumbTintColor="transparent"
           onSlidingStart={setDragSec}
-          // A screen reader changes the value without starting a drag.
-          onValueChange={dragSec === null ? playback.seekTo : setDragSec}
+          onValueChange={changePosition}
           onSlidingComplete={(seconds) => {
             playback.seekTo(seconds);
             setDragSec(null);

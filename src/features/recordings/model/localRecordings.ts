@@ -60,13 +60,15 @@ export function importRecording(
 /** Returns the URI of the whole recording. Segments are deleted once their join is in the queue. */
 export function joinSegments(id: string): AppThunk<Promise<string>> {
   return async (dispatch, getState, { services: { files } }) => {
-    const [firstPath, ...otherPaths] = selectLocalRecording(getState(), id)?.paths ?? [];
+    const getPaths = () => selectLocalRecording(getState(), id)?.paths;
+    const paths = getPaths();
+    const [firstPath, ...otherPaths] = paths ?? [];
     if (!firstPath) throw new Error(`Local recording ${id} has no paths.`);
     if (otherPaths.length === 0) return files.getPersistentUri(firstPath);
 
     const segmentUris = [firstPath, ...otherPaths].map(files.getPersistentUri);
     const sizes = await Promise.all(segmentUris.map(files.getFileSize));
-    const joinedPath = `recording-${id}${getFileExtension(firstPath)}`;
+    const joinedPath = `recording-${randomUUID()}${getFileExtension(firstPath)}`;
     const joinedUri = files.getPersistentUri(joinedPath);
     try {
       await files.concatenateFiles(
@@ -81,6 +83,11 @@ export function joinSegments(id: string): AppThunk<Promise<string>> {
     } catch (error) {
       await files.deleteFile(joinedUri);
       throw error;
+    }
+    // A share and an upload can join at once; the first may have deleted the second's input.
+    if (getPaths() !== paths) {
+      await files.deleteFile(joinedUri);
+      return dispatch(joinSegments(id));
     }
     dispatch(localRecordingChanged({ id, paths: [joinedPath] }));
     await dispatch(flushQueue());
