@@ -9,6 +9,8 @@ import { createStore } from "../../store";
 import { endSession, restoreSession, startSession } from "../../store/sessionThunks";
 import { INACTIVITY_TIMEOUT_MS } from "../../store/transferThunks";
 import { RecordingsHost } from "./components/RecordingsHost";
+import { useRecorderMonitor } from "./hooks/useRecorderMonitor";
+import { useUploadQueue } from "./hooks/useUploadQueue";
 import { joinSegments } from "./model/localRecordings";
 import {
   pauseRecording,
@@ -26,6 +28,8 @@ const TARGET = {
 };
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+const rehydrateStore = (store) => new Promise((resolve) => persistStore(store, null, resolve));
 
 async function pressButton(name: string) {
   fireEvent.press(screen.getByRole("button", { name }));
@@ -45,11 +49,9 @@ afterEach(() => jest.useRealTimers());
 
 describe("Recorder page", () => {
   function HostedRecorderPage(props) {
-    return (
-      <RecordingsHost>
-        <RecorderPage {...props} />
-      </RecordingsHost>
-    );
+    useRecorderMonitor();
+    useUploadQueue();
+    return <RecorderPage {...props} />;
   }
 
   async function openRecorder(services = {}) {
@@ -58,6 +60,7 @@ describe("Recorder page", () => {
       routes: { "GET /meetings/meeting-1": { id: "meeting-1", title: "Budget review" } },
       services,
     });
+    await act(() => rehydrateStore(page.store));
     await advanceTime(0);
     return { ...page, uploads: acceptUploads(page.services.files) };
   }
@@ -120,6 +123,7 @@ describe("Recorder page", () => {
     await pressButton("Resume");
     expect(services.recorder.startSegment).toHaveBeenLastCalledWith(7200);
     await capture(services, 7200);
+    await advanceTime(1_000);
     expect(uploads[0]).toHaveLength(10_800);
   });
 
@@ -152,7 +156,7 @@ describe("above the navigators", () => {
   async function startApp(environment = createEnvironment()) {
     const { services } = environment;
     const store = createStore(services);
-    await new Promise((resolve) => persistStore(store, null, resolve));
+    await rehydrateStore(store);
     await store.dispatch(restoreSession());
     await store.dispatch(meApi.endpoints.getMe.initiate());
     render(
