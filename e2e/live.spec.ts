@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { expect, test } from "./harness";
+import { expect, goOffline, goOnline, test } from "./harness";
 
 const TASK = { title: "Send the audit pack", dueDate: "2020-01-06", priority: "high" } as const;
+
+const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 /** Restarts the app, waits until its socket is ready, and returns the events that follow. */
 async function recordEvents(page: Page) {
@@ -59,14 +61,32 @@ test("a reassigned task leaves its former assignee's screen and storage", async 
 }) => {
   const { id } = await organiser.api.createTask({ taskCreate: { ...TASK, assigneeId: member.id } });
   const page = await openApp(member);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await page.getByRole("button", { name: /days overdue/ }).click();
-  await expect.poll(readStorage).toContain("getTask");
+  await expect.poll(() => readStorage(page)).toContain("getTask");
 
   await organiser.api.updateTask({ id, taskUpdate: { assigneeId: otherMember.id } });
 
   await expect(page.getByRole("heading", { name: "No longer available" }).first()).toBeVisible();
-  await expect.poll(readStorage).not.toContain(TASK.title);
+  await expect.poll(() => readStorage(page)).not.toContain(TASK.title);
+});
+
+test("a task lost while offline leaves storage on reconnection, without being opened", async ({
+  organiser,
+  member,
+  openApp,
+}) => {
+  const { id } = await organiser.api.createTask({ taskCreate: { ...TASK, assigneeId: member.id } });
+  const page = await openApp(member);
+  await page.getByRole("button", { name: /days overdue/ }).click();
+  await expect.poll(() => readStorage(page)).toContain("getTask");
+  await page.getByRole("button", { name: "Back" }).click();
+  await goOffline(page);
+  await expect(page.getByText("You're offline")).toBeVisible();
+
+  await organiser.api.updateTask({ id, taskUpdate: { assigneeId: organiser.id } });
+  await goOnline(page);
+
+  await expect.poll(() => readStorage(page)).not.toContain(TASK.title);
 });
 
 test("a lower role reaches a signed-in phone at once", async ({ admin, organiser, openApp }) => {

@@ -18,6 +18,9 @@ const { searchRecordPages } = searchApi.endpoints;
 const { getMeeting } = meetingsApi.endpoints;
 
 const task = {
+  status: "open",
+  priority: "low",
+  dueDate: "2100-01-15",
   id: "task-1",
   title: "Send the budget",
   assigneeId: "member-1",
@@ -204,6 +207,17 @@ describe("live updates", () => {
     const { store, getSocket } = await connectStore();
     getSocket().emitEvent({ type: "task", id: "task-1", evicted: true });
     expect(listTaskPages.select({})(store.getState()).data.pages[0].items).toEqual([otherTask]);
+  });
+
+  test("a connection evicts the records that were lost before it", async () => {
+    const { api, services, store, readMemory } = await createLoadedStore();
+    api.routes["POST /events/evictions"] = ({ body }) => ({
+      ids: body.ids.filter((id) => id === "task-1"),
+    });
+    store.dispatch(startLiveUpdates());
+    services.openSocket.mock.results[0].value.accept();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(readMemory()).not.toContain("Send the budget");
   });
 
   test("a reconnection refetches what is on screen", async () => {

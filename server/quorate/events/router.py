@@ -10,12 +10,18 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
-from quorate.auth.access import authenticate_session, decode_session_id, select_signed_in_members
+from quorate.auth.access import (
+    CurrentMember,
+    authenticate_session,
+    decode_session_id,
+    select_signed_in_members,
+)
 from quorate.auth.models import AuthSession
-from quorate.core.dependencies import run_in_app_transaction, run_in_transaction
+from quorate.core.dependencies import DatabaseSession, run_in_app_transaction, run_in_transaction
 from quorate.core.errors import ApiError, UnauthorisedError, UnavailableError
+from quorate.events.evictions import find_evicted_ids
 from quorate.events.hub import CLOSE_TRY_AGAIN, CLOSE_UNAUTHORISED, EventHub, Subscriber
-from quorate.events.schemas import EventCredentials, EventType, LiveEvent
+from quorate.events.schemas import EventCredentials, EventType, EvictionCheck, Evictions, LiveEvent
 from quorate.members.models import Member
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
@@ -81,6 +87,14 @@ async def _serve_subscriber(socket: WebSocket, hub: EventHub, subscriber: Subscr
             tasks.cancel_scope.cancel()
     finally:
         hub.remove_subscriber(subscriber)
+
+
+@router.post("/events/evictions", tags=["events"])
+def find_evictions(
+    session: DatabaseSession, member: CurrentMember, body: EvictionCheck
+) -> Evictions:
+    """Those of `ids` that are deleted, hidden from the caller or unknown. Call it after `ready`."""
+    return Evictions(ids=find_evicted_ids(session, member, body.ids))
 
 
 # OpenAPI has no WebSocket operations, so this route puts `LiveEvent` in the document.

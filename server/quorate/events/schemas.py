@@ -1,6 +1,11 @@
 from enum import StrEnum
+from typing import Annotated
 
-from quorate.core.schemas import Schema
+from pydantic import Field
+
+from quorate.core.schemas import RecordId, RequestBody, Schema
+
+MAX_EVICTION_CHECK_SIZE = 1000
 
 
 class EventType(StrEnum):
@@ -26,6 +31,15 @@ class LiveEvent(Schema):
     id: str
     evicted: bool
     """The record was deleted or is no longer visible: remove it from the cache."""
+
+
+class EvictionCheck(RequestBody):
+    ids: Annotated[list[RecordId], Field(max_length=MAX_EVICTION_CHECK_SIZE)]
+    """The meetings, tasks and risks in the client's cache."""
+
+
+class Evictions(Schema):
+    ids: list[str]
 
 
 class Broadcast(Schema):

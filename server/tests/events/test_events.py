@@ -9,7 +9,9 @@ from quorate.core.database import open_transaction
 from quorate.events.service import publish_session_check
 from quorate.members.models import Member, Role
 from tests.support.events import open_socket
+from tests.support.meetings import create_meeting
 from tests.support.risks import create_risk
+from tests.support.tasks import create_task
 
 
 def execute_with_session_check(statement, member):
@@ -95,3 +97,28 @@ def test_request_without_upgrade_gets_426(member):
     response = member.client.get("/events")
 
     assert (response.status_code, response.json()["code"]) == (426, "upgrade_required")
+
+
+def find_evictions(member, ids):
+    return member.post("/events/evictions", json={"ids": ids})
+
+
+@pytest.mark.parametrize("create_record", [create_meeting, create_task, create_risk])
+def test_eviction_check_returns_hidden_and_unknown_ids_alike(organiser, member, create_record):
+    visible_id = create_record(organiser, member)["id"]
+    hidden_id = create_record(organiser, organiser)["id"]
+    unknown_id = "f" * 32
+
+    response = find_evictions(member, [visible_id, hidden_id, unknown_id])
+
+    assert response.json() == {"ids": [hidden_id, unknown_id]}
+
+
+def test_eviction_check_is_scoped_to_organisation(organiser, external_admin):
+    risk_id = create_risk(organiser, organiser)["id"]
+
+    assert find_evictions(external_admin, [risk_id]).json() == {"ids": [risk_id]}
+
+
+def test_eviction_check_refuses_over_1000_ids(member):
+    assert find_evictions(member, ["f" * 32] * 1001).status_code == 422

@@ -18,6 +18,8 @@ function renderFeed(...items) {
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
+beforeEach(() => jest.useFakeTimers());
+
 test.each([
   ["invite", null, /^Vikram invited you to this meeting on .*Mar/],
   ["rescheduled", null, /^Vikram moved this meeting to .*Mar/],

@@ -1,15 +1,6 @@
 import type { ApiState } from "../../../shared/api/baseApi";
-import type {
-  DecisionHit,
-  GetMinutesApiArg,
-  MeetingDetail,
-  MinutesDetail,
-  RiskDetail,
-  SearchGroup,
-  SearchSource,
-  TaskDetail,
-} from "../../../shared/api/generated";
-import { getPersistableEntries } from "../../../store/cachePersistence";
+import type { GetMinutesApiArg, MinutesDetail, SearchSource } from "../../../shared/api/generated";
+import { type CachedRecord, collectCachedRecords } from "../../../store/cachedRecords";
 import type { Hit } from "./rows";
 
 export interface CachedDocument {
@@ -18,20 +9,6 @@ export interface CachedDocument {
   /** The searchable text besides the title. */
   texts: { source: SearchSource; text: string }[];
 }
-
-/** The fields by which a record of each group is recognised, in whichever response embeds it. */
-const IDENTIFYING_FIELDS = {
-  meetings: ["id", "title", "status", "start", "end"] satisfies (keyof MeetingDetail)[],
-  decisions: ["id", "text", "decidedAt", "meetingId"] satisfies (keyof DecisionHit)[],
-  tasks: ["id", "title", "status", "priority", "dueDate"] satisfies (keyof TaskDetail)[],
-  risks: ["id", "title", "status", "score", "riskLevel"] satisfies (keyof RiskDetail)[],
-};
-
-/** A list row merged with the record's detail, where that was opened. */
-type CachedRecord = Hit &
-  Partial<Pick<MeetingDetail, "agenda">> &
-  Partial<Pick<TaskDetail, "description">> &
-  Partial<Pick<RiskDetail, "mitigation" | "contingency">>;
 
 const HTML_ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"', nbsp: " " };
 
@@ -43,28 +20,14 @@ function convertHtmlToText(html: string): string {
     .replace(/&(\w+);/g, (entity, name: string) => HTML_ENTITIES[name] ?? entity);
 }
 
-function collectRecords(value: unknown, recordsById: Map<string, CachedRecord>): void {
-  if (typeof value !== "object" || value === null) return;
-  for (const [group, fieldNames] of Object.entries(IDENTIFYING_FIELDS)) {
-    if (!fieldNames.every((fieldName) => fieldName in value)) continue;
-    const record = { ...value, group: group as SearchGroup } as CachedRecord;
-    recordsById.set(record.id, { ...recordsById.get(record.id), ...record });
-  }
-  for (const child of Object.values(value)) collectRecords(child, recordsById);
-}
-
 /** Returns each cached meeting, decision, task and risk once, newest first. */
 export function collectCachedDocuments(queries: ApiState["queries"]): CachedDocument[] {
-  const recordsById = new Map<string, CachedRecord>();
+  const recordsById = collectCachedRecords(queries);
   const minutesByMeetingId = new Map<string, string>();
-  // Oldest response first, so that the fields of a newer one replace its fields.
-  for (const [, entry] of getPersistableEntries(queries).reverse()) {
-    if (entry?.endpointName === "getMinutes") {
-      const { id } = entry.originalArgs as GetMinutesApiArg;
-      minutesByMeetingId.set(id, convertHtmlToText((entry.data as MinutesDetail).html));
-    } else {
-      collectRecords(entry?.data, recordsById);
-    }
+  for (const entry of Object.values(queries)) {
+    if (entry?.endpointName !== "getMinutes" || !entry.data) continue;
+    const { id } = entry.originalArgs as GetMinutesApiArg;
+    minutesByMeetingId.set(id, convertHtmlToText((entry.data as MinutesDetail).html));
   }
 
   function buildDocument(hit: CachedRecord): CachedDocument {
