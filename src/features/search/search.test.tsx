@@ -7,7 +7,7 @@ import { tasksApi } from "../../shared/api/tasks";
 import { SearchPage } from "./pages/SearchPage";
 import { collectCachedDocuments } from "./utils/cachedDocuments";
 import { createOfflineSearch } from "./utils/offlineSearch";
-import { splitByMatches, splitWords } from "./utils/text";
+import { splitByMatches, splitWords } from "../../shared/utils/textSearch";
 
 function buildResults({ nextCursors = {}, ...groups } = {}) {
   return { meetings: [], decisions: [], tasks: [], risks: [], nextCursors, ...groups };

@@ -314,6 +314,16 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    findEvictions: build.mutation<
+      FindEvictionsApiResponse,
+      FindEvictionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/events/evictions`,
+        method: "POST",
+        body: queryArg.evictionCheck,
+      }),
+    }),
     upgradeToEventSocket: build.query<
       UpgradeToEventSocketApiResponse,
       UpgradeToEventSocketApiArg
@@ -1025,6 +1035,11 @@ export type DeleteDiscussionPointApiResponse = unknown;
 export type DeleteDiscussionPointApiArg = {
   id: string;
 };
+export type FindEvictionsApiResponse =
+  /** status 200 Successful Response */ Evictions;
+export type FindEvictionsApiArg = {
+  evictionCheck: EvictionCheck;
+};
 export type UpgradeToEventSocketApiResponse = unknown;
 export type UpgradeToEventSocketApiArg = void;
 export type ExportTasksApiResponse = unknown;
@@ -1722,6 +1737,13 @@ export type OutcomeDetail = {
 export type DiscussionPointPage = {
   items: OutcomeDetail[];
   nextCursor: string | null;
+};
+export type Evictions = {
+  ids: string[];
+};
+export type EvictionCheck = {
+  /** The meetings, tasks and risks in the client's cache. */
+  ids: string[];
 };
 export type EventType =
   | "meeting"

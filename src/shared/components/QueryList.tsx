@@ -115,6 +115,8 @@ export function QueryList<Item extends { id: string }>({
           // By default FlashList keeps the first visible row in view, which hides new rows above it.
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           keyboardShouldPersistTaps="handled"
+          // Under a search bar, the keyboard would otherwise cover the last rows.
+          keyboardDismissMode="on-drag"
         />
       )}
     </>

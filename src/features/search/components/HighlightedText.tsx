@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 
 import { useTheme } from "../../../core/theme";
-import { splitByMatches } from "../utils/text";
+import { splitByMatches } from "../../../shared/utils/textSearch";
 
 /** Inline content for a `Text`, whose style it inherits. `words` are normalised. */
 export function HighlightedText({ text, words }: { text: string; words: string[] }) {

@@ -14,7 +14,7 @@ import {
 } from "../../../shared/components";
 import { useSearchResults } from "../hooks/useSearchResults";
 import { SEARCH_GROUPS, type SearchRow } from "../utils/rows";
-import { splitWords } from "../utils/text";
+import { splitWords } from "../../../shared/utils/textSearch";
 import { SearchResultRow } from "./SearchResultRow";
 
 export function SearchResultList({ text }: { text: string }) {

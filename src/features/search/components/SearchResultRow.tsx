@@ -5,9 +5,10 @@ import { StyleSheet } from "react-native";
 import type { Excerpt, SearchGroup } from "../../../shared/api/generated";
 import { Badge, IconCircle, type IconName, ListRow, Text } from "../../../shared/components";
 import { formatDate, formatDateTime } from "../../../shared/utils/dates";
+import { RiskStatusBadge } from "../../risks/components/RiskStatusBadge";
 import { PriorityBadge } from "../../tasks/components/PriorityBadge";
 import type { Hit } from "../utils/rows";
-import { buildExcerptText } from "../utils/text";
+import { buildExcerptText } from "../../../shared/utils/textSearch";
 import { HighlightedText } from "./HighlightedText";
 
 const GROUP_ICONS: Record<SearchGroup, IconName> = {
@@ -89,7 +90,12 @@ function HitMetadata({ hit }: { hit: Hit }) {
         </>
       );
     case "risks":
-      return <MetadataText>{t("search.riskScore", { score: hit.score })}</MetadataText>;
+      return (
+        <>
+          <MetadataText>{`${t(`risks.levels.${hit.riskLevel}`)} · ${t("risks.score", { score: hit.score })}`}</MetadataText>
+          <RiskStatusBadge status={hit.status} />
+        </>
+      );
   }
 }
 

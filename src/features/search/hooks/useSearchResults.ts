@@ -9,7 +9,7 @@ import { useAppSelector } from "../../../store";
 import { collectCachedDocuments } from "../utils/cachedDocuments";
 import { createOfflineSearch } from "../utils/offlineSearch";
 import { getPreviewRows, getResponseRows, PREVIEW_SIZE, type SearchRow } from "../utils/rows";
-import { splitWords } from "../utils/text";
+import { splitWords } from "../../../shared/utils/textSearch";
 
 const PAGE_SIZE = 30;
 

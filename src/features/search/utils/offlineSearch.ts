@@ -2,7 +2,7 @@ import Fuse from "fuse.js";
 
 import type { CachedDocument } from "./cachedDocuments";
 import type { Hit } from "./rows";
-import { buildExcerptText, normaliseText, splitWords } from "./text";
+import { buildExcerptText, normaliseText, splitWords } from "../../../shared/utils/textSearch";
 
 /** Fuse splits a pattern above 32 characters, and accepts a text that has any one of the parts. */
 const PATTERN_PARTS = /[^]{1,32}/g;
