@@ -1,0 +1,19 @@
+import { useServices } from "../../../core/services";
+import type { RecordingDetail, Transcript } from "../../../shared/api/generated";
+import { buildTranscriptText } from "../buildTranscriptText";
+import { buildFileName } from "../fileName";
+import { useFileExport } from "../useFileExport";
+
+/** Returns a function that shares a transcript as a text file. */
+export function useTranscriptExport() {
+  const { files } = useServices();
+  const { exportFile } = useFileExport("text/plain");
+
+  return (recording: RecordingDetail, transcript: Transcript): Promise<void> =>
+    exportFile(() =>
+      files.writeTextFile(
+        buildFileName(recording.meetingTitle, recording.createdAt, "txt"),
+        buildTranscriptText(recording, transcript),
+      ),
+    );
+}
