@@ -56,6 +56,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     notifier: new FakeNotifier(),
     openSocket: jest.fn(createFakeSocket),
+    printer: { printToFile: jest.fn((fileName, html) => files.writeTextFile(fileName, html)) },
     RichTextEditor: FakeRichTextEditor,
     recorder: createFakeRecorder(files),
     screenCapture: {

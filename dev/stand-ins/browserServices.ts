@@ -8,6 +8,7 @@ import { browserFiles } from "./files";
 import { browserLinks } from "./links";
 import { browserScreenCapture } from "./screenCapture";
 import { startBrowserPlayer } from "./player";
+import { browserPrinter } from "./printer";
 import { createBrowserRecorder } from "./recorder";
 import { browserTokenStorage } from "./tokens";
 
@@ -23,6 +24,7 @@ export function createBrowserServices(apiUrl: string): Services {
     links: browserLinks,
     notifier: disabledNotifier,
     openSocket: (url) => new WebSocket(url),
+    printer: browserPrinter,
     RichTextEditor: BrowserRichTextEditor,
     recorder: createBrowserRecorder(),
     screenCapture: browserScreenCapture,

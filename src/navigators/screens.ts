@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { FeatureScreens } from "../core/navigation/routes";
 import { adminScreens } from "../features/admin/screens";
+import { approvalsScreens } from "../features/approvals/screens";
 import { authScreens } from "../features/auth/screens";
 import { dashboardScreens } from "../features/dashboard/screens";
 import { historyScreens } from "../features/history/screens";
@@ -17,6 +18,7 @@ import { tasksScreens } from "../features/tasks/screens";
 
 const FEATURES = [
   adminScreens,
+  approvalsScreens,
   authScreens,
   dashboardScreens,
   historyScreens,

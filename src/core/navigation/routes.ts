@@ -8,7 +8,7 @@ export type MeetingTab = "overview" | "minutes" | "outcomes" | "files";
 export type TabParams = {
   Home: undefined;
 
-  Meetings: { view?: "upcoming" | "past" | "completed" } | undefined;
+  Meetings: { view?: "upcoming" | "past" | "completed" | "decisions" } | undefined;
 
   Tasks: { filter?: "mine" | "review" | "overdue" | "upcoming" | "all" } | undefined;
 
@@ -38,10 +38,12 @@ export type SignedInParams = {
     to?: string;
   };
   MeetingDetail: { meetingId: string; tab?: MeetingTab };
-  MeetingEditor: { meetingId?: string; parentId?: string };
+  /** `previousId` prefills a new meeting as the next one after that meeting. */
+  MeetingEditor: { meetingId?: string; parentId?: string; previousId?: string };
   ConnectedView: { meetingId: string };
 
   MinutesEditor: { meetingId: string };
+  ApprovedVersion: { approvalId: string };
 
   Recorder: { meetingId: string };
   /** With AI off, only `meetingId` lets the page find the recording. */
@@ -75,6 +77,9 @@ export type SignedInParams = {
   };
   RiskDetail: { riskId: string };
   RiskEditor: { riskId?: string; meetingId?: string };
+
+  History: { subjectType: "meeting" | "task" | "risk"; subjectId: string };
+  AuditLog: undefined;
 
   Notifications: undefined;
   Search: undefined;

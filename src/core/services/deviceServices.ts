@@ -8,6 +8,7 @@ import { deviceLinks } from "./links";
 import { disabledNotifier } from "./notifier";
 import { DeviceRichTextEditor } from "./RichTextEditor";
 import { startDevicePlayer } from "./player";
+import { devicePrinter } from "./printer";
 import { createDeviceRecorder } from "./recorder";
 import { deviceScreenCapture } from "./screenCapture";
 import { deviceTokenStorage } from "./tokens";
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     links: deviceLinks,
     notifier: disabledNotifier,
     openSocket: (url) => new WebSocket(url),
+    printer: devicePrinter,
     RichTextEditor: DeviceRichTextEditor,
     recorder: createDeviceRecorder(),
     screenCapture: deviceScreenCapture,

@@ -72,7 +72,7 @@ function sanitiseFileName(fileName: string): string {
 }
 
 /** Each file gets its own directory, so that the share sheet shows `fileName` unchanged. */
-function createTemporaryFile(fileName: string): File {
+export function createTemporaryFile(fileName: string): File {
   const directory = new Directory(getTemporaryDirectory(), randomUUID());
   directory.create({ intermediates: true });
   return new File(directory, sanitiseFileName(fileName));

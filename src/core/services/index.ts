@@ -9,6 +9,7 @@ import type { Links } from "./links";
 import type { Notifier } from "./notifier";
 import type { RichTextEditorProps } from "./richText";
 import type { StartPlayer } from "./player";
+import type { Printer } from "./printer";
 import type { Recorder } from "./recorder";
 import type { ScreenCaptureControl } from "./screenCapture";
 import type { TokenStorage } from "./tokens";
@@ -26,6 +27,7 @@ export interface Services {
   links: Links;
   notifier: Notifier;
   openSocket: (url: string) => WebSocket;
+  printer: Printer;
   RichTextEditor: ComponentType<RichTextEditorProps>;
   recorder: Recorder;
   screenCapture: ScreenCaptureControl;

@@ -31,19 +31,36 @@ function buildSection(title: string, content: HtmlContent): Html {
 
 function buildList(texts: string[]): HtmlContent {
   const items = texts.map((text) => html`<li class="text">${text}</li>`);
-  return items.length > 0 && html`<ol>${items}</ol>`;
+  return (
+    items.length > 0 &&
+    html`<ol>
+      ${items}
+    </ol>`
+  );
 }
 
 function buildTable(headings: string[], rows: HtmlContent[][]): HtmlContent {
   if (rows.length === 0) return null;
   return html`<table>
-    <thead><tr>${headings.map((heading) => html`<th>${heading}</th>`)}</tr></thead>
-    <tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody>
+    <thead>
+      <tr>
+        ${headings.map((heading) => html`<th>${heading}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(
+        (cells) =>
+          html`<tr>
+            ${cells.map((cell) => html`<td>${cell}</td>`)}
+          </tr>`,
+      )}
+    </tbody>
   </table>`;
 }
 
 function buildCell(text: HtmlContent, detail: HtmlContent): Html {
-  return html`${text}<div class="muted">${detail}</div>`;
+  return html`${text}
+    <div class="muted">${detail}</div>`;
 }
 
 function buildTaskTable(tasks: TaskSummary[]): HtmlContent {
@@ -51,10 +68,16 @@ function buildTaskTable(tasks: TaskSummary[]): HtmlContent {
   return buildTable(
     fields.map((field) => t(`tasks.fields.${field}`)),
     tasks.map((task) => [
-      buildCell(task.title, task.parentTaskTitle && t("tasks.editor.parent", { title: task.parentTaskTitle })),
+      buildCell(
+        task.title,
+        task.parentTaskTitle && t("tasks.editor.parent", { title: task.parentTaskTitle }),
+      ),
       task.assignee.name,
       task.reviewer?.name ?? "–",
-      buildCell(parseDateTime(task.dueDate).toLocaleString(DateTime.DATE_MED), t(`tasks.priorities.${task.priority}`)),
+      buildCell(
+        parseDateTime(task.dueDate).toLocaleString(DateTime.DATE_MED),
+        t(`tasks.priorities.${task.priority}`),
+      ),
       t(`tasks.statuses.${task.status}`),
     ]),
   );
@@ -76,7 +99,10 @@ function buildRiskTable(risks: RiskRow[]): HtmlContent {
 function buildAttendance({ participants }: MeetingRecord["meeting"]): Html {
   const rows = participants.map(
     ({ member, attendance }) =>
-      html`<p><span>${member.name}</span><span class="muted">${t(`history.attendance.${attendance}`)}</span></p>`,
+      html`<p>
+        <span>${member.name}</span
+        ><span class="muted">${t(`history.attendance.${attendance}`)}</span>
+      </p>`,
   );
   return html`<div class="attendance">${rows}</div>`;
 }
@@ -88,8 +114,13 @@ function buildApprovalLine({ approvedBy, approvedAt }: ApprovalSummary): Html {
 
 function buildApprovalNotice({ meeting, currentApproval }: MeetingRecord): Html {
   if (!currentApproval) {
-    const text = meeting.status === "cancelled" ? t("exports.record.cancelled") : t("exports.record.notApproved");
-    return html`<div class="notice"><p><strong>${text}</strong></p></div>`;
+    const text =
+      meeting.status === "cancelled"
+        ? t("exports.record.cancelled")
+        : t("exports.record.notApproved");
+    return html`<div class="notice">
+      <p><strong>${text}</strong></p>
+    </div>`;
   }
   return html`<div class="notice ${currentApproval.changedFields.length === 0 && "approved"}">
     <p>${buildApprovalLine(currentApproval)}<br />${describeChangedFields(t, currentApproval)}</p>
@@ -118,10 +149,14 @@ export function buildRecordHtml(record: MeetingRecord, exporter: Me, now: DateTi
     ),
     buildSection(t("approvals.fields.decisions"), buildList(decisions.map(({ text }) => text))),
     discussionPoints.length > 0 &&
-      buildSection(t("approvals.fields.discussionPoints"), buildList(discussionPoints.map(({ text }) => text))),
+      buildSection(
+        t("approvals.fields.discussionPoints"),
+        buildList(discussionPoints.map(({ text }) => text)),
+      ),
     buildSection(t("tasks.tasks"), buildTaskTable(record.tasks)),
     buildSection(t("risks.risks"), buildRiskTable(record.risks)),
-    reopenedApprovals.length > 0 && buildSection(t("approvals.earlier"), reopenedApprovals.map(buildReopenedApproval)),
+    reopenedApprovals.length > 0 &&
+      buildSection(t("approvals.earlier"), reopenedApprovals.map(buildReopenedApproval)),
   ];
 
   return html`<!doctype html>
@@ -129,9 +164,14 @@ export function buildRecordHtml(record: MeetingRecord, exporter: Me, now: DateTi
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'"
+        />
         <title>${meeting.title}</title>
-        <style>${{ markup: RECORD_STYLES }}</style>
+        <style>
+          ${{ markup: RECORD_STYLES }}
+        </style>
       </head>
       <body>
         <header>

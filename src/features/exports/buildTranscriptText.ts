@@ -1,14 +1,24 @@
 import { DateTime } from "luxon";
 
 import { i18n } from "../../core/i18n";
-import type { RecordingDetail, Transcript } from "../../shared/api/generated";
+import type { Transcript } from "../../shared/api/generated";
 import { formatTimecode, parseDateTime } from "../../shared/utils/dates";
 
+export interface TranscribedRecording {
+  meetingTitle: string;
+  createdAt: string;
+  transcript: Transcript;
+}
+
 /** Returns a heading and one line for each segment, which starts with its position in the audio. */
-export function buildTranscriptText(recording: RecordingDetail, transcript: Transcript): string {
-  const time = parseDateTime(recording.createdAt).toLocaleString(DateTime.DATETIME_FULL);
+export function buildTranscriptText({
+  meetingTitle,
+  createdAt,
+  transcript,
+}: TranscribedRecording): string {
+  const time = parseDateTime(createdAt).toLocaleString(DateTime.DATETIME_FULL);
   const lines = [
-    recording.meetingTitle,
+    meetingTitle,
     `${i18n.t("exports.transcriptTitle")} · ${time}`,
     ...(transcript.isComplete ? [] : [i18n.t("exports.incompleteTranscript")]),
     "",

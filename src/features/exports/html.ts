@@ -14,5 +14,7 @@ function serialiseContent(content: HtmlContent): string {
 
 /** A template tag that escapes every interpolated value except `Html`. */
 export function html(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
-  return { markup: literals.map((literal, index) => literal + serialiseContent(values[index])).join("") };
+  return {
+    markup: literals.map((literal, index) => literal + serialiseContent(values[index])).join(""),
+  };
 }

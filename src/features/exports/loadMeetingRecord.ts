@@ -45,15 +45,26 @@ async function loadAllPages<Item>(requestPage: PageRequest<Item>): Promise<Item[
 export function loadMeetingRecord(id: string): AppThunk<Promise<MeetingRecord>> {
   const { endpoints } = generatedApi;
   return async (dispatch) => {
-    const [meeting, minutes, decisions, discussionPoints, tasks, risks, approvals] = await Promise.all([
-      dispatch(endpoints.getMeeting.initiate({ id }, UNCACHED)).unwrap(),
-      dispatch(endpoints.getMinutes.initiate({ id }, UNCACHED)).unwrap(),
-      loadAllPages((page) => dispatch(endpoints.listDecisions.initiate({ id, ...page }, UNCACHED))),
-      loadAllPages((page) => dispatch(endpoints.listDiscussionPoints.initiate({ id, ...page }, UNCACHED))),
-      loadAllPages((page) => dispatch(endpoints.listTasks.initiate({ meetingId: id, ...page }, UNCACHED))),
-      loadAllPages((page) => dispatch(endpoints.listRisks.initiate({ meetingId: id, ...page }, UNCACHED))),
-      loadAllPages((page) => dispatch(endpoints.listApprovals.initiate({ id, ...page }, UNCACHED))),
-    ]);
+    const [meeting, minutes, decisions, discussionPoints, tasks, risks, approvals] =
+      await Promise.all([
+        dispatch(endpoints.getMeeting.initiate({ id }, UNCACHED)).unwrap(),
+        dispatch(endpoints.getMinutes.initiate({ id }, UNCACHED)).unwrap(),
+        loadAllPages((page) =>
+          dispatch(endpoints.listDecisions.initiate({ id, ...page }, UNCACHED)),
+        ),
+        loadAllPages((page) =>
+          dispatch(endpoints.listDiscussionPoints.initiate({ id, ...page }, UNCACHED)),
+        ),
+        loadAllPages((page) =>
+          dispatch(endpoints.listTasks.initiate({ meetingId: id, ...page }, UNCACHED)),
+        ),
+        loadAllPages((page) =>
+          dispatch(endpoints.listRisks.initiate({ meetingId: id, ...page }, UNCACHED)),
+        ),
+        loadAllPages((page) =>
+          dispatch(endpoints.listApprovals.initiate({ id, ...page }, UNCACHED)),
+        ),
+      ]);
     const approvalId = approvals.find(({ reopenedAt }) => !reopenedAt)?.id;
     const currentApproval = approvalId
       ? await dispatch(endpoints.getApproval.initiate({ id: approvalId }, UNCACHED)).unwrap()

@@ -1,6 +1,6 @@
 import type { ParseKeys } from "i18next";
 
-import { i18n, LANGUAGE_NAMES, type Language } from "../../core/i18n";
+import { i18n } from "../../core/i18n";
 import type { HistoryChange, HistoryEntry, SubjectType } from "../../shared/api/generated";
 import { formatDate, formatDateTime, formatTimecode } from "../../shared/utils/dates";
 
@@ -39,8 +39,6 @@ function formatValue(subjectType: SubjectType, field: string, value: Value): str
       return translateEnum("admin.roles", value);
     case "attendance":
       return translateEnum("history.attendance", value);
-    case "locale":
-      return LANGUAGE_NAMES[text as Language];
     case "active":
       return value ? i18n.t("history.values.active") : i18n.t("admin.status.inactive");
     case "start":
@@ -53,7 +51,9 @@ function formatValue(subjectType: SubjectType, field: string, value: Value): str
   }
   if (typeof value === "boolean") return i18n.t(value ? "history.values.on" : "history.values.off");
   if (typeof value === "number" || UNQUOTED_FIELDS.includes(field)) return text;
-  return text === "" ? i18n.t("history.values.restricted") : i18n.t("history.values.quoted", { text });
+  return text === ""
+    ? i18n.t("history.values.restricted")
+    : i18n.t("history.values.quoted", { text });
 }
 
 /** An empty reference is a record that the reader may not see; any other empty value is absent. */
@@ -89,7 +89,8 @@ function describeChange({ subjectType, action }: HistoryEntry, change: HistoryCh
   const [oldValue, newValue] = [change.old, change.new].map((value) =>
     hasValue(change.field, value) ? formatValue(subjectType, change.field, value) : undefined,
   );
-  if (oldValue && newValue) return [i18n.t("history.changes.changed", { field, oldValue, newValue })];
+  if (oldValue && newValue)
+    return [i18n.t("history.changes.changed", { field, oldValue, newValue })];
   if (action !== "updated") {
     return [i18n.t("common.labelledValue", { label: field, value: newValue ?? oldValue })];
   }

@@ -17,7 +17,10 @@ export function AdminPage({ navigation }: PageProps<"Admin">) {
   const [tab, setTab] = useState<(typeof TABS)[number]>("members");
 
   return (
-    <AdminScreen title={t("admin.title")}>
+    <AdminScreen
+      title={t("admin.title")}
+      action={{ label: t("history.audit.title"), onPress: () => navigation.navigate("AuditLog") }}
+    >
       <PillTabs
         tabs={TABS.map((value) => ({ value, label: t(`admin.tabs.${value}`) }))}
         value={tab}

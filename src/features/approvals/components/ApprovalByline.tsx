@@ -12,7 +12,11 @@ export function ApprovalByline({ approval }: { approval: ApprovalSummary }) {
   const { approvedBy, approvedAt, reopenedBy, reopenedAt, reopenReason } = approval;
   return (
     <View style={styles.byline}>
-      <IconCircle icon={reopenedAt ? "lock-open" : "lock"} tone={reopenedAt ? "neutral" : "accent"} size={40} />
+      <IconCircle
+        icon={reopenedAt ? "lock-open" : "lock"}
+        tone={reopenedAt ? "neutral" : "accent"}
+        size={40}
+      />
       <View style={styles.text}>
         <Text variant="rowTitle">{t("approvals.approvedBy", { name: approvedBy.name })}</Text>
         <Text variant="bodySmall" color="textSecondary">
@@ -21,7 +25,10 @@ export function ApprovalByline({ approval }: { approval: ApprovalSummary }) {
         {!!reopenedAt && (
           <View style={styles.reopening}>
             <Text variant="label">
-              {t("approvals.reopenedBy", { name: reopenedBy?.name, time: formatDateTime(reopenedAt) })}
+              {t("approvals.reopenedBy", {
+                name: reopenedBy?.name,
+                time: formatDateTime(reopenedAt),
+              })}
             </Text>
             <Text variant="bodySmall" color="textSecondary">
               {t("approvals.reason", { reason: reopenReason })}

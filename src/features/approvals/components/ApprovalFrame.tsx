@@ -4,13 +4,23 @@ import { useTranslation } from "react-i18next";
 
 import { useListApprovalPagesInfiniteQuery } from "../../../shared/api/approvals";
 import type { MeetingDetail } from "../../../shared/api/generated";
-import { Button, Card, getListItems, getVisibleData, QuerySection, SectionHeader } from "../../../shared/components";
+import {
+  Button,
+  Card,
+  getListItems,
+  getVisibleData,
+  QuerySection,
+  SectionHeader,
+} from "../../../shared/components";
 import { ApprovalByline } from "./ApprovalByline";
 import { ApproveButton } from "./ApproveButton";
 import { CurrentApprovalCard } from "./CurrentApprovalCard";
 
 /** Shows the approval in force above `children`, and Approve and the reopened approvals below. */
-export function ApprovalFrame({ meeting, children }: PropsWithChildren<{ meeting: MeetingDetail }>) {
+export function ApprovalFrame({
+  meeting,
+  children,
+}: PropsWithChildren<{ meeting: MeetingDetail }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, allowedActions, minutesApprovedAt } = meeting;
@@ -25,7 +35,10 @@ export function ApprovalFrame({ meeting, children }: PropsWithChildren<{ meeting
         <QuerySection query={query}>
           {() =>
             currentApproval && (
-              <CurrentApprovalCard approval={currentApproval} canReopen={allowedActions.includes("reopen_minutes")} />
+              <CurrentApprovalCard
+                approval={currentApproval}
+                canReopen={allowedActions.includes("reopen_minutes")}
+              />
             )
           }
         </QuerySection>
@@ -34,7 +47,10 @@ export function ApprovalFrame({ meeting, children }: PropsWithChildren<{ meeting
       {allowedActions.includes("approve_minutes") && <ApproveButton meetingId={id} />}
       {reopenedApprovals.length > 0 && <SectionHeader title={t("approvals.earlier")} />}
       {reopenedApprovals.map((approval) => (
-        <Card key={approval.id} onPress={() => navigation.navigate("ApprovedVersion", { approvalId: approval.id })}>
+        <Card
+          key={approval.id}
+          onPress={() => navigation.navigate("ApprovedVersion", { approvalId: approval.id })}
+        >
           <ApprovalByline approval={approval} />
         </Card>
       ))}

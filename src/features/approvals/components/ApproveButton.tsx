@@ -5,7 +5,14 @@ import { useServices } from "../../../core/services";
 import { spacing } from "../../../core/theme";
 import { useApproveMinutesMutation } from "../../../shared/api/approvals";
 import { useGetMinutesQuery } from "../../../shared/api/minutes";
-import { Button, getVisibleData, showErrorToast, showToast, Text, useConfirm } from "../../../shared/components";
+import {
+  Button,
+  getVisibleData,
+  showErrorToast,
+  showToast,
+  Text,
+  useConfirm,
+} from "../../../shared/components";
 import { useAppSelector } from "../../../store";
 import { selectMinutesDrafts } from "../../../store/minutesDraftsSlice";
 
@@ -15,7 +22,9 @@ export function ApproveButton({ meetingId }: { meetingId: string }) {
   const confirm = useConfirm();
   const minutes = getVisibleData(useGetMinutesQuery({ id: meetingId }));
   const [approveMinutes, { isLoading }] = useApproveMinutesMutation();
-  const hasDraft = useAppSelector(selectMinutesDrafts).some((draft) => draft.meetingId === meetingId);
+  const hasDraft = useAppSelector(selectMinutesDrafts).some(
+    (draft) => draft.meetingId === meetingId,
+  );
 
   /** `version` is read before the dialog opens, so that an edit that arrives later is refused. */
   async function confirmApproval(version: number) {

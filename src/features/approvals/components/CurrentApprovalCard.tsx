@@ -6,7 +6,13 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../core/theme";
 import { useGetApprovalQuery, useReopenMinutesMutation } from "../../../shared/api/approvals";
 import type { ApprovalSummary } from "../../../shared/api/generated";
-import { Button, Card, getVisibleData, showToast, TextEditDrawer } from "../../../shared/components";
+import {
+  Button,
+  Card,
+  getVisibleData,
+  showToast,
+  TextEditDrawer,
+} from "../../../shared/components";
 import { ApprovalByline } from "./ApprovalByline";
 import { ChangeNotice } from "./ChangeNotice";
 

@@ -45,7 +45,10 @@ function ApprovedVersion({ approval }: { approval: ApprovalDetail }) {
         {participants.map(({ name, attendance }, index) => (
           <View key={index} accessible style={styles.row}>
             <Text style={styles.text}>{name}</Text>
-            <Badge label={t(`history.attendance.${attendance}`)} tone={attendance === "present" ? "success" : "neutral"} />
+            <Badge
+              label={t(`history.attendance.${attendance}`)}
+              tone={attendance === "present" ? "success" : "neutral"}
+            />
           </View>
         ))}
       </Section>
@@ -71,7 +74,9 @@ function Section({ approval, field, children }: SectionProps) {
         <Text role="heading" variant="sectionTitle" style={styles.text}>
           {t(`approvals.fields.${field}`)}
         </Text>
-        {approval.changedFields.includes(field) && <Badge tone="warning" label={t("approvals.changedMark")} />}
+        {approval.changedFields.includes(field) && (
+          <Badge tone="warning" label={t("approvals.changedMark")} />
+        )}
       </View>
       {approval.content[field].length > 0 ? (
         children

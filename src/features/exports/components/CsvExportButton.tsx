@@ -39,9 +39,9 @@ export function CsvExportButton({ resource, name, criteria }: CsvExportButtonPro
   return (
     <IconButton
       icon="share"
-      size={18}
+      iconSize={18}
       color="textSecondary"
-      aria-label={t("exports.csv")}
+      label={t("exports.csv")}
       disabled={isExporting}
       onPress={() => void exportFile(downloadCsv)}
       style={styles.button}

@@ -1,6 +1,5 @@
 import { useServices } from "../../../core/services";
-import type { RecordingDetail, Transcript } from "../../../shared/api/generated";
-import { buildTranscriptText } from "../buildTranscriptText";
+import { buildTranscriptText, type TranscribedRecording } from "../buildTranscriptText";
 import { buildFileName } from "../fileName";
 import { useFileExport } from "../useFileExport";
 
@@ -9,11 +8,11 @@ export function useTranscriptExport() {
   const { files } = useServices();
   const { exportFile } = useFileExport("text/plain");
 
-  return (recording: RecordingDetail, transcript: Transcript): Promise<void> =>
+  return (recording: TranscribedRecording): Promise<void> =>
     exportFile(() =>
       files.writeTextFile(
         buildFileName(recording.meetingTitle, recording.createdAt, "txt"),
-        buildTranscriptText(recording, transcript),
+        buildTranscriptText(recording),
       ),
     );
 }

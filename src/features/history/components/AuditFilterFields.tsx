@@ -49,7 +49,11 @@ export function AuditFilterFields() {
         </View>
       </View>
       {dirty && (
-        <Button variant="secondary" label={t("history.audit.clearFilters")} onPress={() => resetForm()} />
+        <Button
+          variant="secondary"
+          label={t("history.audit.clearFilters")}
+          onPress={() => resetForm()}
+        />
       )}
     </View>
   );

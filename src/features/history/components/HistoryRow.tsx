@@ -71,7 +71,12 @@ export function HistoryRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   gutter: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   content: { flex: 1 },
   summary: { flexDirection: "row", alignItems: "baseline", gap: spacing.md },

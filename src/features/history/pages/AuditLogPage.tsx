@@ -6,7 +6,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing, useTheme } from "../../../core/theme";
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useTimeZone } from "../../../hooks/useTimeZone";
-import { type AuditCriteria, useListAuditEventPagesInfiniteQuery } from "../../../shared/api/history";
+import {
+  type AuditCriteria,
+  useListAuditEventPagesInfiniteQuery,
+} from "../../../shared/api/history";
 import { Button, EmptyState, PillTabs } from "../../../shared/components";
 import { AdminScreen } from "../../admin/components/AdminScreen";
 import { CsvExportButton } from "../../exports/components/CsvExportButton";
@@ -50,10 +53,16 @@ export function AuditLogPage() {
           label={areFiltersOpen ? t("history.audit.hideFilters") : closedLabel}
           onPress={() => setAreFiltersOpen(!areFiltersOpen)}
         />
-        <CsvExportButton resource="audit-events" name={t("history.audit.title")} criteria={criteria} />
+        <CsvExportButton
+          resource="audit-events"
+          name={t("history.audit.title")}
+          criteria={criteria}
+        />
       </View>
       {/* The fields stay mounted while hidden, because the member field holds the selected name. */}
-      <ScrollView style={[styles.filters, { borderColor: colors.divider }, !areFiltersOpen && styles.hidden]}>
+      <ScrollView
+        style={[styles.filters, { borderColor: colors.divider }, !areFiltersOpen && styles.hidden]}
+      >
         <FormikProvider value={form}>
           <AuditFilterFields />
         </FormikProvider>
@@ -64,7 +73,11 @@ export function AuditLogPage() {
         query={query}
         showsSubjects
         empty={
-          <EmptyState icon="search-x" title={t("history.audit.empty")} description={t("history.audit.emptyHint")} />
+          <EmptyState
+            icon="search-x"
+            title={t("history.audit.empty")}
+            description={t("history.audit.emptyHint")}
+          />
         }
       />
     </AdminScreen>

@@ -26,7 +26,11 @@ export function HistoryPage({ route }: PageProps<"History">) {
           ) : null
         }
         empty={
-          <EmptyState icon="rotate-ccw-clock" title={t("history.empty")} description={t("history.emptyHint")} />
+          <EmptyState
+            icon="rotate-ccw-clock"
+            title={t("history.empty")}
+            description={t("history.emptyHint")}
+          />
         }
       />
     </Screen>

@@ -32,7 +32,11 @@ export function DecisionLog() {
         />
       )}
       empty={
-        <EmptyState icon="gavel" title={t("meetings.empty.decisions")} description={t("meetings.empty.decisionsHint")} />
+        <EmptyState
+          icon="gavel"
+          title={t("meetings.empty.decisions")}
+          description={t("meetings.empty.decisionsHint")}
+        />
       }
     />
   );

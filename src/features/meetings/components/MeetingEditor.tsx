@@ -19,17 +19,26 @@ import { MeetingField } from "./MeetingField";
 interface MeetingEditorProps {
   /** The meeting to edit; omitted for a new one. */
   meeting?: MeetingDetail;
+  /** The meeting that a new one is prefilled from. */
+  previousMeeting?: MeetingDetail;
   /** Called once, so that a refetch does not change the values that edits are compared with. */
   getInitialValues: () => MeetingValues;
   onSaved: (meeting: MeetingDetail) => void;
 }
 
-export function MeetingEditor({ meeting, getInitialValues, onSaved }: MeetingEditorProps) {
+export function MeetingEditor({
+  meeting,
+  previousMeeting,
+  getInitialValues,
+  onSaved,
+}: MeetingEditorProps) {
   const { t } = useTranslation();
   const currentMember = useCurrentMember();
   const [createMeeting] = useCreateMeetingMutation();
   const [updateMeeting] = useUpdateMeetingMutation();
   const [initialValues] = useState(getInitialValues);
+  const sourceMeeting = meeting ?? previousMeeting;
+  const newTitle = previousMeeting ? t("meetings.editor.nextTitle") : t("meetings.newMeeting");
   const form = useForm({
     initialValues,
     validationSchema: buildMeetingSchema(t),
@@ -47,10 +56,7 @@ export function MeetingEditor({ meeting, getInitialValues, onSaved }: MeetingEdi
   });
 
   return (
-    <EditorScreen
-      title={meeting ? t("meetings.editor.editTitle") : t("meetings.newMeeting")}
-      form={form}
-    >
+    <EditorScreen title={meeting ? t("meetings.editor.editTitle") : newTitle} form={form}>
       <TextField name="title" label={t("meetings.editor.title")} />
       <DateField
         name="start"
@@ -63,7 +69,7 @@ export function MeetingEditor({ meeting, getInitialValues, onSaved }: MeetingEdi
         name="participantIds"
         label={t("meetings.participants.title")}
         hint={t("meetings.editor.participantsHint")}
-        knownMembers={meeting?.participants.map((participant) => participant.member)}
+        knownMembers={sourceMeeting?.participants.map((participant) => participant.member)}
         excludedIds={[meeting?.createdBy ?? currentMember.id]}
       />
       <AgendaField name="agenda" />
@@ -82,7 +88,7 @@ export function MeetingEditor({ meeting, getInitialValues, onSaved }: MeetingEdi
         label={t("meetings.editor.parent")}
         isOptional
         hint={t("meetings.editor.parentHint")}
-        knownMeeting={meeting?.parent}
+        knownMeeting={sourceMeeting?.parent ?? previousMeeting}
         excludedId={meeting?.id}
       />
     </EditorScreen>

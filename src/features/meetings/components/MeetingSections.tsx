@@ -1,11 +1,13 @@
 import type { MeetingTab } from "../../../core/navigation/routes";
 import type { MeetingDetail } from "../../../shared/api/generated";
+import { ApprovalFrame } from "../../approvals/components/ApprovalFrame";
 import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
 import { MinutesSection } from "../../minutes/components/MinutesSection";
 import { RecordingsSection } from "../../recordings/components/RecordingsSection";
 import { MeetingRisksSection } from "../../risks/components/MeetingRisksSection";
 import { MeetingTasksSection } from "../../tasks/components/MeetingTasksSection";
 import { AgendaSection } from "./AgendaSection";
+import { CarriedOverSections } from "./CarriedOverSections";
 import { OutcomeSection } from "./OutcomeSection";
 import { ParticipantsSection } from "./ParticipantsSection";
 
@@ -18,11 +20,16 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
       return (
         <>
           <AgendaSection agenda={meeting.agenda} />
+          <CarriedOverSections meeting={meeting} />
           <ParticipantsSection meeting={meeting} />
         </>
       );
     case "minutes":
-      return <MinutesSection meetingId={id} />;
+      return (
+        <ApprovalFrame meeting={meeting}>
+          <MinutesSection meetingId={id} />
+        </ApprovalFrame>
+      );
     case "outcomes":
       return (
         <>

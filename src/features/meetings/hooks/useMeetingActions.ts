@@ -14,10 +14,11 @@ import {
   showToast,
   useConfirm,
 } from "../../../shared/components";
+import { useRecordExport } from "../../exports/components/useRecordExport";
 
 interface MeetingActions {
   menuItems: MenuItem[];
-  completeButton?: ButtonProps;
+  footerButton?: ButtonProps;
 }
 
 /** Returns the controls of the detail page that the member may use. */
@@ -28,6 +29,7 @@ export function useMeetingActions(meeting: MeetingDetail | undefined): MeetingAc
   const [completeMeeting, { isLoading: isCompleting }] = useCompleteMeetingMutation();
   const [cancelMeeting] = useCancelMeetingMutation();
   const [deleteMeeting] = useDeleteMeetingMutation();
+  const exportRecord = useRecordExport();
 
   if (!meeting) return { menuItems: [] };
   const { id, title, allowedActions } = meeting;
@@ -48,6 +50,12 @@ export function useMeetingActions(meeting: MeetingDetail | undefined): MeetingAc
     if (action === "delete" && navigation.isFocused()) navigation.goBack();
   }
 
+  const scheduleNextItem: MenuItem = {
+    label: t("meetings.scheduleNext"),
+    icon: "calendar-clock",
+    onPress: () => navigation.navigate("MeetingEditor", { previousId: id }),
+  };
+
   const menuItems: (MenuItem & { action?: MeetingAction })[] = [
     {
       action: "edit",
@@ -55,6 +63,7 @@ export function useMeetingActions(meeting: MeetingDetail | undefined): MeetingAc
       icon: "pencil",
       onPress: () => navigation.navigate("MeetingEditor", { meetingId: id }),
     },
+    { action: "add_related", ...scheduleNextItem },
     {
       action: "add_related",
       label: t("meetings.addRelated"),
@@ -65,6 +74,12 @@ export function useMeetingActions(meeting: MeetingDetail | undefined): MeetingAc
       label: t("meetings.connected.title"),
       icon: "git-fork",
       onPress: () => navigation.navigate("ConnectedView", { meetingId: id }),
+    },
+    { label: t("exports.pdf"), icon: "share", onPress: () => exportRecord(id) },
+    {
+      label: t("history.title"),
+      icon: "rotate-ccw-clock",
+      onPress: () => navigation.navigate("History", { subjectType: "meeting", subjectId: id }),
     },
     {
       action: "cancel",
@@ -89,8 +104,11 @@ export function useMeetingActions(meeting: MeetingDetail | undefined): MeetingAc
     onPress: () => confirmAction("complete"),
   };
 
+  const isNextDue = meeting.status === "completed" && allowedActions.includes("add_related");
+  const nextButton = isNextDue ? scheduleNextItem : undefined;
+
   return {
     menuItems: menuItems.filter(({ action }) => !action || allowedActions.includes(action)),
-    completeButton: allowedActions.includes("complete") ? completeButton : undefined,
+    footerButton: allowedActions.includes("complete") ? completeButton : nextButton,
   };
 }

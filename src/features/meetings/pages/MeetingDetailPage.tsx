@@ -15,7 +15,7 @@ const TABS: MeetingTab[] = ["overview", "minutes", "outcomes", "files"];
 export function MeetingDetailPage({ navigation, route }: PageProps<"MeetingDetail">) {
   const { t } = useTranslation();
   const query = useMeeting(route.params.meetingId);
-  const { menuItems, completeButton } = useMeetingActions(getVisibleData(query));
+  const { menuItems, footerButton } = useMeetingActions(getVisibleData(query));
   // A link can carry any value.
   const tab = TABS.find((value) => value === route.params.tab) ?? "overview";
   useScreenMasking();
@@ -24,7 +24,7 @@ export function MeetingDetailPage({ navigation, route }: PageProps<"MeetingDetai
     <Screen
       title={t("meetings.detail.title")}
       menuItems={menuItems}
-      footer={completeButton && <Button variant="secondary" {...completeButton} />}
+      footer={footerButton && <Button variant="secondary" {...footerButton} />}
     >
       <QueryView query={query} isPadded={false}>
         {(meeting) => (

@@ -3,32 +3,51 @@ import { DateTime } from "luxon";
 import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../../core/navigation/routes";
+import { useCurrentMember } from "../../../hooks/useCurrentMember";
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useGetMeetingQuery } from "../../../shared/api/meetings";
 import { QueryView, Screen } from "../../../shared/components";
 import { MeetingEditor } from "../components/MeetingEditor";
-import { buildEditValues, buildNewValues } from "../utils/meetingForm";
+import { buildEditValues, buildNewValues, buildNextValues } from "../utils/meetingForm";
 
 export function MeetingEditorPage({ navigation, route }: PageProps<"MeetingEditor">) {
   const { t } = useTranslation();
-  const { meetingId, parentId } = route.params;
-  const query = useGetMeetingQuery(meetingId ? { id: meetingId } : skipToken);
+  const { meetingId, parentId, previousId } = route.params;
+  const currentMember = useCurrentMember();
+  const sourceId = meetingId ?? previousId;
+  const query = useGetMeetingQuery(sourceId ? { id: sourceId } : skipToken);
   const meeting = query.currentData;
   useScreenMasking();
 
-  if (!meetingId) {
+  function openCreatedMeeting({ id }: { id: string }) {
+    navigation.replace("MeetingDetail", { meetingId: id });
+  }
+
+  if (!sourceId) {
     return (
       <MeetingEditor
         getInitialValues={() => buildNewValues(DateTime.now(), parentId)}
-        onSaved={({ id }) => navigation.replace("MeetingDetail", { meetingId: id })}
+        onSaved={openCreatedMeeting}
       />
     );
   }
   if (!meeting) {
     return (
-      <Screen title={t("meetings.editor.editTitle")} backButton="close">
+      <Screen
+        title={meetingId ? t("meetings.editor.editTitle") : t("meetings.editor.nextTitle")}
+        backButton="close"
+      >
         <QueryView query={query}>{() => null}</QueryView>
       </Screen>
+    );
+  }
+  if (!meetingId) {
+    return (
+      <MeetingEditor
+        previousMeeting={meeting}
+        getInitialValues={() => buildNextValues(meeting, currentMember.id)}
+        onSaved={openCreatedMeeting}
+      />
     );
   }
   return (

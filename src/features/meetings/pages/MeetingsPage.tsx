@@ -18,12 +18,13 @@ import {
   Screen,
 } from "../../../shared/components";
 import { useNow } from "../../../shared/utils/useNow";
+import { DecisionLog } from "../components/DecisionLog";
 import { MeetingList } from "../components/MeetingList";
 import { useUpcomingMeetings } from "../hooks/useUpcomingMeetings";
 
-const VIEWS = ["upcoming", "past", "completed"] as const;
+const TABS = ["upcoming", "past", "completed", "decisions"] as const;
 
-type View = (typeof VIEWS)[number];
+type View = Exclude<(typeof TABS)[number], "decisions">;
 
 export function MeetingsPage({ navigation, route }: TabPageProps<"Meetings">) {
   const { t } = useTranslation();
@@ -32,11 +33,13 @@ export function MeetingsPage({ navigation, route }: TabPageProps<"Meetings">) {
   return (
     <Screen>
       <PillTabs
-        tabs={VIEWS.map((value) => ({ value, label: t(`meetings.views.${value}`) }))}
+        tabs={TABS.map((value) => ({ value, label: t(`meetings.views.${value}`) }))}
         value={view}
         onChange={(value) => navigation.setParams({ view: value })}
       />
-      {view === "upcoming" ? <UpcomingMeetings /> : <EarlierMeetings key={view} view={view} />}
+      {view === "upcoming" && <UpcomingMeetings />}
+      {(view === "past" || view === "completed") && <EarlierMeetings key={view} view={view} />}
+      {view === "decisions" && <DecisionLog />}
     </Screen>
   );
 }

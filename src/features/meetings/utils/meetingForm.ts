@@ -57,6 +57,19 @@ export function buildEditValues(meeting: MeetingDetail): MeetingValues {
   };
 }
 
+/** Returns the values of the meeting that follows `previous`, at the same local time a week later. */
+export function buildNextValues(previous: MeetingDetail, creatorId: string): MeetingValues {
+  const start = parseDateTime(previous.start).plus({ weeks: 1 }).toJSDate().toISOString();
+  return {
+    ...moveStart(buildEditValues(previous), start),
+    participantIds: previous.participants
+      .filter(({ member }) => member.active && member.id !== creatorId)
+      .map(({ memberId }) => memberId),
+    // Siblings under the first meeting keep a long series two levels deep.
+    parentId: previous.parentId ?? previous.id,
+  };
+}
+
 /** Moves the meeting to `start` and keeps its duration, unless that duration is invalid. */
 export function moveStart(values: MeetingValues, start: string): MeetingValues {
   const durationSeconds = getDurationSeconds(values);

@@ -2,22 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../core/services";
-import type { RecordingListItem } from "../../../shared/api/generated";
 import { useDeleteRecordingMutation } from "../../../shared/api/recordings";
 import { type MenuItem, showErrorToast, showToast, useConfirm } from "../../../shared/components";
 import { formatDateTime, parseDateTime } from "../../../shared/utils/dates";
 import { useAppDispatch } from "../../../store";
 import { downloadFile } from "../../../store/transferThunks";
+import { useTranscriptExport } from "../../exports/components/useTranscriptExport";
+import type { Recording } from "./useRecordingQueries";
 
-export function useRecordingMenu(recording: RecordingListItem | undefined): MenuItem[] {
+export function useRecordingMenu(recording: Recording | undefined): MenuItem[] {
   const { t } = useTranslation();
   const { files } = useServices();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [deleteRecording] = useDeleteRecordingMutation();
+  const exportTranscript = useTranscriptExport();
   if (!recording) return [];
-  const { id: recordingId, meetingId, createdAt } = recording;
+  const { id: recordingId, meetingId, meetingTitle, createdAt, transcript } = recording;
 
   async function shareAudio() {
     showToast(t("recordings.menu.downloading"), "neutral");
@@ -53,6 +55,13 @@ export function useRecordingMenu(recording: RecordingListItem | undefined): Menu
       label: t("recordings.menu.share"),
       icon: "share",
       onPress: () => shareAudio().catch(showErrorToast),
+    });
+  }
+  if (transcript && meetingTitle) {
+    items.push({
+      label: t("exports.transcript"),
+      icon: "file-text",
+      onPress: () => exportTranscript({ meetingTitle, createdAt, transcript }),
     });
   }
   if (recording.allowedActions.includes("delete")) {

@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { sizes, spacing, useTheme } from "../../../core/theme";
+import { spacing, useTheme } from "../../../core/theme";
 import { type RiskCriteria, useListRiskPagesInfiniteQuery } from "../../../shared/api/risks";
 import { ListSkeleton, QueryList, Text } from "../../../shared/components";
+import { CsvExportButton } from "../../exports/components/CsvExportButton";
 import { RiskRow } from "./RiskRow";
 
 interface RiskListProps {
@@ -22,12 +23,13 @@ export function RiskList({ criteria, ...listProps }: RiskListProps) {
   return (
     <>
       <View style={[styles.toolbar, { borderColor: colors.divider }]}>
-        <Text variant="bodySmall" color="textSecondary">
+        <Text variant="bodySmall" color="textSecondary" style={styles.count}>
           {totalCount !== undefined && t("risks.count", { count: totalCount })}
         </Text>
         <Text variant="bodySmall" color="textMuted">
           {t("risks.sortOrder")}
         </Text>
+        <CsvExportButton resource="risks" name={t("risks.risks")} criteria={criteria} />
       </View>
       <QueryList
         query={query}
@@ -41,13 +43,12 @@ export function RiskList({ criteria, ...listProps }: RiskListProps) {
 
 const styles = StyleSheet.create({
   toolbar: {
-    minHeight: sizes.control + 1,
     flexDirection: "row",
     flexWrap: "wrap",
-    alignContent: "center",
-    justifyContent: "space-between",
+    alignItems: "center",
     columnGap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
   },
+  count: { flexGrow: 1 },
 });

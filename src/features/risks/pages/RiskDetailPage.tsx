@@ -6,6 +6,7 @@ import { spacing } from "../../../core/theme";
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useGetRiskQuery } from "../../../shared/api/risks";
 import { getVisibleData, QueryView, Screen, Text } from "../../../shared/components";
+import { HistorySection } from "../../history/components/HistorySection";
 import { PlanSection } from "../components/PlanSection";
 import { RiskProperties } from "../components/RiskProperties";
 import { ScoreCard } from "../components/ScoreCard";
@@ -38,6 +39,7 @@ export function RiskDetailPage({ navigation, route }: PageProps<"RiskDetail">) {
             {PLAN_NAMES.map((name) => (
               <PlanSection key={name} risk={risk} name={name} />
             ))}
+            <HistorySection subjectType="risk" subjectId={riskId} />
           </>
         )}
       </QueryView>

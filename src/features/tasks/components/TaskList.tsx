@@ -7,6 +7,7 @@ import { useTimeZone } from "../../../hooks/useTimeZone";
 import type { TaskSort } from "../../../shared/api/generated";
 import { type TaskCriteria, useListTaskPagesInfiniteQuery } from "../../../shared/api/tasks";
 import { Button, QueryList, SelectDrawer, Text } from "../../../shared/components";
+import { CsvExportButton } from "../../exports/components/CsvExportButton";
 import { TaskRow } from "./TaskRow";
 
 const SORTS: TaskSort[] = ["dueDate", "priority"];
@@ -26,7 +27,8 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
   const timeZone = useTimeZone();
   const [sort, setSort] = useState<TaskSort>("dueDate");
   const [isSortDrawerOpen, setIsSortDrawerOpen] = useState(false);
-  const query = useListTaskPagesInfiniteQuery({ ...criteria, sort, timeZone });
+  const listCriteria = { ...criteria, sort, timeZone };
+  const query = useListTaskPagesInfiniteQuery(listCriteria);
   const totalCount = query.currentData?.pages[0]?.totalCount;
   const sortLabel = t(`tasks.sorts.${sort}`);
 
@@ -45,6 +47,7 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
           aria-label={t("common.labelledValue", { label: t("tasks.sortBy"), value: sortLabel })}
           onPress={() => setIsSortDrawerOpen(true)}
         />
+        <CsvExportButton resource="tasks" name={t("tasks.tasks")} criteria={listCriteria} />
       </View>
       <QueryList
         // A new key starts another filter or sort at its first row.

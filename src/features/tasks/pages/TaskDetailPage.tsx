@@ -14,6 +14,7 @@ import {
   Text,
 } from "../../../shared/components";
 import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
+import { HistorySection } from "../../history/components/HistorySection";
 import { CommentsSection } from "../components/CommentsSection";
 import { StatusSteps } from "../components/StatusSteps";
 import { SubtasksSection } from "../components/SubtasksSection";
@@ -99,6 +100,7 @@ function TaskContent({ task }: { task: TaskDetail }) {
       <SubtasksSection task={task} />
       <CommentsSection taskId={task.id} />
       <AttachmentsSection parentType="task" parentId={task.id} />
+      <HistorySection subjectType="task" subjectId={task.id} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import admin from "./admin.json";
+import approvals from "./approvals.json";
 import attachments from "./attachments.json";
 import auth from "./auth.json";
 import common from "./common.json";
@@ -19,6 +20,7 @@ import tasks from "./tasks.json";
 
 export const en = {
   admin,
+  approvals,
   attachments,
   auth,
   common,
