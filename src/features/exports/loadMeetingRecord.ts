@@ -7,7 +7,7 @@ import {
   type TaskSummary,
 } from "../../shared/api/generated";
 import type { Cursor } from "../../shared/api/pagination";
-import type { AppThunk } from "../../store";
+import type { AppThunk } from "../../store/sessionThunks";
 
 export interface MeetingRecord {
   meeting: MeetingDetail;
