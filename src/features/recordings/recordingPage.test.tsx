@@ -5,8 +5,11 @@ import { buildRecording } from "../../../test/recordings";
 import * as textSearch from "../../shared/utils/textSearch";
 import { segmentStarted } from "../../store/recorderSlice";
 import { startSession } from "../../store/sessionThunks";
+import { localRecordingAdded } from "../../store/uploadsSlice";
 import { RecordingsSection } from "./components/RecordingsSection";
+import { buildLocalRecording } from "./model/localRecordings";
 import { RecordingPage } from "./pages/RecordingPage";
+import { UnsentRecordingsPage } from "./pages/UnsentRecordingsPage";
 
 const ITEM = { recordingId: "recording-1", state: "proposed", recordId: null };
 const DECISION = {
@@ -229,5 +232,34 @@ describe("import", () => {
     const { store } = await pickFile(500 * 1024 * 1024 + 1);
     expect(await screen.findByText("This file is larger than 500 MB.")).toBeOnTheScreen();
     expect(store.getState().uploads.recordings).toEqual([]);
+  });
+});
+
+describe("a recording whose meeting is gone", () => {
+  async function openUnsentRecordings() {
+    const meeting = { id: "meeting-2", title: "Follow-up", start: "2020-01-06T09:00:00Z" };
+    const page = await renderPage(UnsentRecordingsPage, {
+      routes: { "GET /meetings": { items: [meeting] } },
+    });
+    const recording = buildLocalRecording({ memberId: "member-1", meetingId: "meeting-1" });
+    const refusal = { status: "refused", problem: "meetingGone", paths: ["audio.aac"] };
+    act(() => void page.store.dispatch(localRecordingAdded({ ...recording, ...refusal })));
+    return page;
+  }
+
+  test("can be queued for another meeting", async () => {
+    const { store } = await openUnsentRecordings();
+    await pressButton("Choose another meeting");
+    await userEvent.press(await screen.findByText("Follow-up"));
+    expect(store.getState().uploads.recordings).toMatchObject([
+      { status: "queued", meetingId: "meeting-2" },
+    ]);
+  });
+
+  test("can be shared", async () => {
+    const { services } = await openUnsentRecordings();
+    await pressButton("More actions");
+    await pressButton("Share or save the audio");
+    expect(services.files.shareFile).toHaveBeenCalledWith("persistent/audio.aac");
   });
 });

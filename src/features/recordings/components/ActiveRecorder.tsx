@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Banner, IconText } from "../../../shared/components";
+import { IconText } from "../../../shared/components";
 import { useAppSelector } from "../../../store";
 import {
   LEVEL_COUNT,
@@ -16,7 +16,7 @@ import { RoundButton } from "./RoundButton";
 import { Waveform } from "./Waveform";
 
 const METER_RANGE_DB = 60;
-const METER_HEIGHT = 108;
+const METER_HEIGHT_FRACTION = 0.125;
 
 /** Squaring spreads the range of speech over most of the height. */
 function scaleLevel(levelDb = -METER_RANGE_DB): number {
@@ -27,6 +27,7 @@ export function ActiveRecorder({ title }: { title: string }) {
   const { t } = useTranslation();
   const active = useAppSelector(selectActiveRecording);
   const isBusy = useAppSelector(selectIsRecorderBusy);
+  const { height: windowHeight } = useWindowDimensions();
   const runCommand = useRecorderCommand();
   if (!active) return null;
 
@@ -38,6 +39,7 @@ export function ActiveRecorder({ title }: { title: string }) {
     <RecorderLayout
       title={title}
       phase={phase}
+      warning={warning && t(`recordings.warnings.${warning}`)}
       durationSec={active.durationSec}
       controls={
         <>
@@ -62,30 +64,23 @@ export function ActiveRecorder({ title }: { title: string }) {
           levels={Array.from({ length: LEVEL_COUNT }, (_, index) => scaleLevel(levelsDb[index]))}
           activeCount={isRecording ? levelsDb.length : 0}
           color="text"
-          height={METER_HEIGHT}
+          height={windowHeight * METER_HEIGHT_FRACTION}
         />
       </View>
-      <View style={styles.notice}>
-        {warning ? (
-          <Banner isRounded message={t(`recordings.warnings.${warning}`)} />
-        ) : (
-          <View style={styles.hint}>
-            <IconText
-              icon={canRecordInBackground ? "lock" : "smartphone"}
-              text={t(
-                canRecordInBackground
-                  ? "recordings.recorder.background"
-                  : "recordings.recorder.foregroundOnly",
-              )}
-            />
-          </View>
-        )}
+      <View style={styles.hint}>
+        <IconText
+          icon={canRecordInBackground ? "lock" : "smartphone"}
+          text={t(
+            canRecordInBackground
+              ? "recordings.recorder.background"
+              : "recordings.recorder.foregroundOnly",
+          )}
+        />
       </View>
     </RecorderLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: 80, justifyContent: "center" },
   hint: { flexDirection: "row", justifyContent: "center" },
 });

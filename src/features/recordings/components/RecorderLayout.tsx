@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../core/theme";
-import { Badge, ScrollContent, Text } from "../../../shared/components";
+import { Badge, Banner, ScrollContent, Text } from "../../../shared/components";
 import { formatTimecode } from "../../../shared/utils/dates";
 import type { ActiveRecording } from "../../../store/recorderSlice";
 import { MAX_DURATION_SEC } from "../model/limits";
@@ -19,7 +19,8 @@ interface RecorderLayoutProps extends PropsWithChildren {
   title: string;
   phase: ActiveRecording["phase"] | "ready";
   durationSec: number;
-  /** They stay visible while the rest scrolls. */
+  /** It and `controls` stay visible while the rest scrolls. */
+  warning?: string | null;
   controls: ReactNode;
 }
 
@@ -27,12 +28,14 @@ export function RecorderLayout({
   title,
   phase,
   durationSec,
+  warning,
   controls,
   children,
 }: RecorderLayoutProps) {
   const { t } = useTranslation();
   return (
     <>
+      {!!warning && <Banner message={warning} />}
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <Text variant="cardTitle" align="center" numberOfLines={3}>
@@ -70,6 +73,6 @@ const styles = StyleSheet.create({
     gap: 48,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xxxl,
+    paddingBottom: spacing.xl,
   },
 });
