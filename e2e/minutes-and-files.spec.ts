@@ -60,7 +60,7 @@ test("a draft typed offline survives a restart and a conflict", async ({
   await page.keyboard.type("Mine");
   await expect(page.getByText("Kept on this phone")).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => localStorage.getItem("persist:minutesDrafts")))
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
     .toContain("Mine");
   await admin.api.saveMinutes({ id, minutesUpdate: { html: "<p>Theirs</p>", version: 0 } });
 

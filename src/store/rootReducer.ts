@@ -5,6 +5,7 @@ import { persistReducer } from "redux-persist";
 import { attachmentUploadsSlice } from "./attachmentUploadsSlice";
 import { cachePersistConfig } from "./cachePersistence";
 import { cacheReducer } from "./cacheReducer";
+import { minutesDraftsPersistConfig } from "./minutesDraftsPersistence";
 import { minutesDraftsSlice } from "./minutesDraftsSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { recorderSlice } from "./recorderSlice";
@@ -24,7 +25,7 @@ function persistSlice<State>(
 const combinedReducer = combineReducers({
   api: cacheReducer,
   attachmentUploads: attachmentUploadsSlice.reducer,
-  minutesDrafts: persistSlice(minutesDraftsSlice, ["drafts"]),
+  minutesDrafts: persistReducer(minutesDraftsPersistConfig, minutesDraftsSlice.reducer),
   preferences: persistSlice(preferencesSlice),
   recorder: recorderSlice.reducer,
   session: persistSlice(sessionSlice, ["member"]),

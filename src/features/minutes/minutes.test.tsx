@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { AppState } from "react-native";
@@ -6,7 +7,7 @@ import { persistStore } from "redux-persist";
 import { buildMember, createErrorResponse, createTestStore, renderPage } from "../../../test";
 import { meApi } from "../../shared/api/me";
 import { minutesApi } from "../../shared/api/minutes";
-import { draftEdited, selectMinutesDrafts } from "../../store/minutesDraftsSlice";
+import { draftDiscarded, draftEdited, selectMinutesDrafts } from "../../store/minutesDraftsSlice";
 import { saveDraft } from "../../store/minutesDraftsThunks";
 import { endSession, startSession } from "../../store/sessionThunks";
 import { MinutesSection } from "./components/MinutesSection";
@@ -296,6 +297,32 @@ describe("draft", () => {
     await restarted.persistor.flush();
 
     expect(selectMinutesDrafts(restarted.store.getState())).toMatchObject([edit.payload]);
+  });
+
+  test("stays discarded after a restart", async () => {
+    const { store, persistor } = await launchStore();
+    store.dispatch(edit);
+    await persistor.flush();
+    const restarted = await launchStore();
+
+    restarted.store.dispatch(draftDiscarded(DRAFT_ID));
+    await restarted.persistor.flush();
+
+    expect(selectMinutesDrafts((await launchStore()).store.getState())).toEqual([]);
+  });
+
+  test("fits Android's 2 MB per entry beside other drafts of the maximum length", async () => {
+    const { store, persistor } = await launchStore();
+    const html = "ನ".repeat(MAX_MINUTES_LENGTH);
+
+    for (const meetingId of ["m1", "m2", "m3", "m4"]) {
+      store.dispatch(draftEdited({ ...edit.payload, meetingId, html }));
+    }
+    await persistor.flush();
+
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const byteCounts = entries.map(([, json]) => Buffer.byteLength(json));
+    expect(Math.max(...byteCounts)).toBeLessThan(2 * 1024 * 1024);
   });
 
   test("survives sign-out", async () => {
