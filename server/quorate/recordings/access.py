@@ -55,8 +55,8 @@ def list_summary_item_actions(
     if not member.is_organiser or item.state == SummaryItemState.CONFIRMED:
         return []
     is_allowed = {
-        SummaryItemAction.CONFIRM: meeting.minutes_approved_at is None
-        and item.kind in (SummaryItemKind.DECISION, SummaryItemKind.DISCUSSION_POINT),
+        SummaryItemAction.CONFIRM: item.kind == SummaryItemKind.DISCUSSION_POINT
+        or (item.kind == SummaryItemKind.DECISION and meeting.minutes_approved_at is None),
         SummaryItemAction.CREATE_TASK: item.kind == SummaryItemKind.TASK,
         SummaryItemAction.DISMISS: item.state == SummaryItemState.PROPOSED,
     }

@@ -8,11 +8,7 @@ from quorate.decisions.models import Decision, DiscussionPoint
 from quorate.decisions.schemas import OutcomeCreate
 from quorate.decisions.service import create_outcome
 from quorate.events.service import publish_subject_change
-from quorate.meetings.access import (
-    build_meeting_subject,
-    require_minutes_unapproved,
-    select_visible_meetings,
-)
+from quorate.meetings.access import build_meeting_subject, select_visible_meetings
 from quorate.meetings.models import Meeting
 from quorate.members.access import require_organiser
 from quorate.members.models import Member
@@ -51,7 +47,6 @@ def confirm_summary_item(
             f"kind={item.kind} cannot be confirmed here; POST /tasks takes a task's summaryItemId.",
         )
     if item.state != SummaryItemState.CONFIRMED:
-        require_minutes_unapproved(meeting)
         item.text = text or item.text
         _create_record(session, member, item)
         item.state = SummaryItemState.CONFIRMED

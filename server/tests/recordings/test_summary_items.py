@@ -52,15 +52,33 @@ def test_invalid_text_is_refused(organiser, item, text):
     assert post_action(organiser, item, "confirm", json={"text": text}).status_code == 422
 
 
-@pytest.mark.parametrize(("kind", "model"), RECORD_KINDS)
-def test_approved_minutes_block_confirmation(organiser, meeting_id, kind, model):
-    item = insert_summary_item(meeting_id, organiser, kind)
+def test_approved_minutes_block_a_proposed_decision(organiser, meeting_id, item):
     lock_minutes({"id": meeting_id})
 
     response = post_action(organiser, item, "confirm")
 
     assert (response.status_code, response.json()["code"]) == (409, "minutes_approved")
-    assert load_rows(model, meeting_id=meeting_id) == []
+    assert load_rows(Decision, meeting_id=meeting_id) == []
+
+
+def test_approved_minutes_allow_a_proposed_discussion_point(organiser, meeting_id):
+    item = insert_summary_item(meeting_id, organiser, "discussion_point")
+    lock_minutes({"id": meeting_id})
+
+    post_action(organiser, item, "confirm")
+
+    assert len(load_rows(DiscussionPoint, meeting_id=meeting_id)) == 1
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected_actions"),
+    [("decision", ["dismiss"]), ("discussion_point", ["confirm", "dismiss"])],
+)
+def test_allowed_actions_under_approved_minutes(organiser, meeting_id, kind, expected_actions):
+    item = insert_summary_item(meeting_id, organiser, kind)
+    lock_minutes({"id": meeting_id})
+
+    assert get_summary(organiser, item)["items"][0]["allowedActions"] == expected_actions
 
 
 @pytest.mark.parametrize("kind", ["summary", "task"])
