@@ -4,12 +4,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from quorate.audit.service import DELETED, UPDATED, apply_changes, record_change
-from quorate.calendar_mail.service import queue_cancellations
+from quorate.core.clock import get_now
 from quorate.jobs.media import remove_meeting_files
 from quorate.jobs.service import enqueue_job
 from quorate.meetings.access import build_meeting_subject
 from quorate.meetings.actions import MeetingAction, lock_meeting
 from quorate.meetings.models import Meeting, MeetingStatus
+from quorate.meetings.service import announce_cancellation
 from quorate.members.models import Member
 from quorate.organisations.access import lock_organisation
 from quorate.risks.access import build_risk_subject
@@ -33,7 +34,7 @@ def delete_meeting(session: Session, actor: Member, meeting_id: str) -> None:
     for risk in session.scalars(select(Risk).filter_by(meeting_id=meeting.id)).all():
         record_change(session, actor, build_risk_subject(risk), MEETING_DELETED)
     record_change(session, actor, build_meeting_subject(meeting), DELETED)
-    if meeting.status != MeetingStatus.CANCELLED:
-        queue_cancellations(session, meeting)
+    if meeting.status != MeetingStatus.CANCELLED and meeting.end > get_now():
+        announce_cancellation(session, actor, meeting)
     session.delete(meeting)
     enqueue_job(session, remove_meeting_files, meeting.id)

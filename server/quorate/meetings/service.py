@@ -186,10 +186,14 @@ def complete_meeting(session: Session, actor: Member, meeting_id: str) -> Meetin
     return meeting
 
 
-def cancel_meeting(session: Session, actor: Member, meeting_id: str) -> Meeting:
-    meeting = lock_meeting(session, actor, meeting_id, MeetingAction.CANCEL)
-    _change_status(session, actor, meeting, MeetingStatus.CANCELLED)
+def announce_cancellation(session: Session, actor: Member, meeting: Meeting) -> None:
     participant_ids = load_participant_ids(session, meeting)
     _notify_participants(session, actor, meeting, NotificationKind.CANCELLED, participant_ids)
     queue_cancellations(session, meeting)
+
+
+def cancel_meeting(session: Session, actor: Member, meeting_id: str) -> Meeting:
+    meeting = lock_meeting(session, actor, meeting_id, MeetingAction.CANCEL)
+    _change_status(session, actor, meeting, MeetingStatus.CANCELLED)
+    announce_cancellation(session, actor, meeting)
     return meeting

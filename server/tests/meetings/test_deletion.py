@@ -1,5 +1,7 @@
 from io import BytesIO
 
+import pytest
+
 from quorate.audit.models import AuditEvent
 from quorate.core.storage import get_file_path, store_file
 from quorate.decisions.models import Decision
@@ -76,3 +78,29 @@ def test_meeting_with_once_approved_minutes_is_kept(organiser):
     response = delete_meeting(organiser, meeting)
 
     assert (response.status_code, response.json()["code"]) == (409, "meeting_was_approved")
+
+
+def list_notification_kinds(member):
+    return [item["kind"] for item in member.get("/notifications").json()["items"]]
+
+
+@pytest.mark.parametrize(
+    ("start_hours", "expected_kinds"), [(24, ["cancelled", "invite"]), (-24, ["invite"])]
+)
+def test_participants_are_notified_unless_it_has_ended(
+    organiser, member, start_hours, expected_kinds
+):
+    meeting = create_meeting(organiser, member, start_hours=start_hours)
+
+    delete_meeting(organiser, meeting)
+
+    assert list_notification_kinds(member) == expected_kinds
+
+
+def test_cancelled_meeting_is_not_announced_twice(organiser, member):
+    meeting = create_meeting(organiser, member)
+    organiser.post(f"/meetings/{meeting['id']}/cancel")
+
+    delete_meeting(organiser, meeting)
+
+    assert list_notification_kinds(member) == ["cancelled", "invite"]
