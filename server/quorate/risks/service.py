@@ -97,7 +97,10 @@ def change_risk(session: Session, actor: Member, risk: Risk, values: dict[str, A
     if changes.keys() & {"probability", "severity"}:
         changes["score"] = FieldChange(former_score, risk.score)
     subject = build_risk_subject(risk)
-    notified_ids = {risk.owner_id, risk.created_by_id}
+    notified_ids = {risk.owner_id}
+    # A creator who was demoted no longer sees the risk.
+    if session.get_one(Member, risk.created_by_id).is_organiser:
+        notified_ids.add(risk.created_by_id)
     if changes.pop("owner_id", None):
         changes["owner"] = FieldChange(
             session.get_one(Member, former_owner_id).name,

@@ -124,6 +124,16 @@ def test_owner_update_notifies_creator(organiser, member):
     assert organiser.get("/notifications").json()["items"][0]["kind"] == "risk_update"
 
 
+def test_demoted_creator_does_not_learn_a_later_title(admin, organiser, member):
+    path = f"/risks/{create_risk(organiser, member)['id']}"
+    admin.patch(f"/members/{organiser.id}", json={"role": "member"})
+
+    admin.patch(path, json={"title": "Planned redundancies"})
+    admin.delete(path)
+
+    assert organiser.get("/notifications").json()["items"] == []
+
+
 def test_unchanged_values_notify_nobody(organiser, member):
     risk = create_risk(organiser, member)
 
