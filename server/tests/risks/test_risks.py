@@ -4,6 +4,7 @@ import pytest
 
 from quorate.audit.models import AuditEvent
 from tests.support.database import count_queries, load_rows, run_concurrently
+from tests.support.meetings import create_meeting
 from tests.support.risks import create_risk
 
 
@@ -96,6 +97,13 @@ def test_member_lists_only_owned_risks(organiser, member):
     owned_risk = create_risk(organiser, member)
 
     assert [item["id"] for item in member.get("/risks").json()["items"]] == [owned_risk["id"]]
+
+
+def test_filter_by_hidden_meeting_matches_nothing(organiser, member):
+    meeting_id = create_meeting(organiser)["id"]
+    create_risk(organiser, member, meetingId=meeting_id)
+
+    assert member.get("/risks", params={"meetingId": meeting_id}).json()["items"] == []
 
 
 def test_owner_update_changes_score(organiser, member):
