@@ -12,6 +12,7 @@ from quorate.core.lookup import get_referenced_record
 from quorate.core.pagination import count_rows, load_page
 from quorate.events.service import publish_subject_change
 from quorate.meetings.access import build_meeting_subject, select_visible_meetings
+from quorate.meetings.models import Meeting
 from quorate.members.access import get_assignable_member, require_organiser
 from quorate.members.models import Member
 from quorate.organisations.access import lock_organisation, require_ai_enabled
@@ -40,7 +41,7 @@ def list_tasks(session: Session, member: Member, query: TaskListQuery) -> TaskPa
 
 
 def _check_references(session: Session, actor: Member, values: Mapping[str, Any]) -> None:
-    """Check each id in `values`, and lock the meeting and parent against a concurrent change."""
+    """Check each id in `values`, and lock the meeting and then the parent."""
     for name, field_name in (("assignee_id", "assigneeId"), ("reviewer_id", "reviewerId")):
         if values.get(name) is not None:
             get_assignable_member(session, actor, values[name], field_name)
@@ -105,6 +106,10 @@ def update_task(session: Session, actor: Member, task_id: str, body: TaskUpdate)
     if body.parent_task_id is not None:
         # A move locks two top-level tasks; two opposite moves would deadlock.
         lock_organisation(session, actor.org_id)
+    if body.meeting_id is not None:
+        # Meetings are locked before tasks, as when a task is created or a meeting is deleted.
+        meetings = select_visible_meetings(actor).where(Meeting.id == body.meeting_id)
+        session.execute(meetings.with_for_update(of=Meeting))
     task, parent = lock_task(session, actor, task_id)
     if not can_edit_task(actor, task, parent):
         raise ForbiddenError(

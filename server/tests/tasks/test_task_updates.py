@@ -1,10 +1,19 @@
+from functools import partial
+
 import pytest
 
 from quorate.audit.models import AuditEvent
 from quorate.events import service as event_service
 from quorate.search.models import SearchExcerptText
-from tests.support.database import load_rows
-from tests.support.tasks import create_task, get_task, insert_task, load_notification_kinds
+from tests.support.database import load_rows, run_concurrently
+from tests.support.tasks import (
+    create_task,
+    get_task,
+    insert_task,
+    insert_task_meeting,
+    load_notification_kinds,
+    post_task,
+)
 
 
 @pytest.fixture
@@ -116,3 +125,16 @@ def test_former_parents_assignee_is_evicted_from_a_detached_subtask(organiser, m
     patch_task(organiser, subtask_id, parentTaskId=None)
     [message] = [message for message in broadcasts if message.event.id == subtask_id]
     assert message.former_viewer_ids - message.member_ids == {member.id}
+
+
+def test_linking_a_meeting_does_not_deadlock_with_a_new_subtask(organiser):
+    meeting_id = insert_task_meeting(organiser)
+
+    for _ in range(10):
+        task_id = insert_task(organiser)
+        responses = run_concurrently(
+            partial(patch_task, organiser, task_id, meetingId=meeting_id),
+            partial(post_task, organiser, organiser, meetingId=meeting_id, parentTaskId=task_id),
+        )
+
+        assert [response.status_code for response in responses] == [200, 201]
