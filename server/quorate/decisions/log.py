@@ -6,7 +6,7 @@ from quorate.core.pagination import PageQuery, SortKey, load_page
 from quorate.decisions.models import Decision
 from quorate.decisions.schemas import DecisionDetail, DecisionLogEntry, DecisionLogPage
 from quorate.decisions.service import select_visible_outcomes
-from quorate.meetings.responses import load_meeting_references
+from quorate.meetings.references import load_meeting_titles
 from quorate.members.models import Member
 
 NEWEST_FIRST = [
@@ -18,14 +18,14 @@ NEWEST_FIRST = [
 def load_decision_log(session: Session, viewer: Member, query: PageQuery) -> DecisionLogPage:
     statement = select_visible_outcomes(viewer, Decision).where(Decision.org_id == viewer.org_id)
     decisions, next_cursor = load_page(session, statement, NEWEST_FIRST, query)
-    meetings = load_meeting_references(session, viewer, (each.meeting_id for each in decisions))
+    titles = load_meeting_titles(session, viewer, (each.meeting_id for each in decisions))
     items = [
         DecisionLogEntry(
             **dict(DecisionDetail.model_validate(decision)),
-            meeting_title=meetings[decision.meeting_id].title,
+            meeting_title=titles[decision.meeting_id],
         )
         for decision in decisions
         # A meeting can be deleted between the two queries.
-        if decision.meeting_id in meetings
+        if decision.meeting_id in titles
     ]
     return DecisionLogPage(items=items, next_cursor=next_cursor)

@@ -14,9 +14,9 @@ from quorate.meetings.access import select_visible_meetings
 from quorate.meetings.models import Meeting
 from quorate.members.access import require_admin
 from quorate.members.models import Member
+from quorate.members.references import load_member_references
 from quorate.tasks.access import select_visible_tasks
 from quorate.tasks.models import Task
-from quorate.tasks.responses import load_member_references
 
 NEWEST_FIRST = [SortKey(AuditEvent.id, descending=True)]
 

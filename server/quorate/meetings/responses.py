@@ -1,17 +1,18 @@
 """Construction of meeting responses, with a constant number of queries."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from quorate.core.pagination import count_rows
-from quorate.meetings.access import select_visible_meeting_ids, select_visible_meetings
+from quorate.meetings.access import select_visible_meeting_ids
 from quorate.meetings.actions import list_allowed_actions
 from quorate.meetings.hierarchy import select_connected_meetings
 from quorate.meetings.links import VENDOR_BY_HOST, parse_host
 from quorate.meetings.models import AgendaItem, Meeting, Participant
+from quorate.meetings.references import load_meeting_titles
 from quorate.meetings.schemas import (
     MeetingBase,
     MeetingDetail,
@@ -26,22 +27,12 @@ from quorate.members.schemas import MemberReference
 PARTICIPANT_PREVIEW_SIZE = 3
 
 
-def load_meeting_references(
-    session: Session, viewer: Member, meeting_ids: Iterable[str | None]
-) -> dict[str, MeetingReference]:
-    """Return those of `meeting_ids` that `viewer` may see, by id."""
-    rows = session.execute(
-        select_visible_meetings(viewer)
-        .with_only_columns(Meeting.id, Meeting.title)
-        .where(Meeting.id.in_({meeting_id for meeting_id in meeting_ids if meeting_id}))
-    )
-    return {row.id: MeetingReference.model_validate(row) for row in rows}
-
-
 def _build_base(
-    viewer: Member, meeting: Meeting, parents: dict[str, MeetingReference]
+    viewer: Member, meeting: Meeting, parent_titles: dict[str | None, str]
 ) -> MeetingBase:
-    parent = parents.get(meeting.parent_id) if meeting.parent_id else None
+    parent = None
+    if meeting.parent_id and meeting.parent_id in parent_titles:
+        parent = MeetingReference(id=meeting.parent_id, title=parent_titles[meeting.parent_id])
     host = parse_host(meeting.link) if meeting.link else None
     return MeetingBase(
         **dict(MeetingHeader.model_validate(meeting)),
@@ -98,13 +89,15 @@ def build_meeting_rows(
     if not meetings:
         return []
     meeting_ids = [meeting.id for meeting in meetings]
-    parents = load_meeting_references(session, viewer, (meeting.parent_id for meeting in meetings))
+    parent_titles = load_meeting_titles(
+        session, viewer, (meeting.parent_id for meeting in meetings)
+    )
     previews = _load_participant_previews(session, viewer, meeting_ids)
     participant_counts = _count_by_meeting(session, Participant, meeting_ids)
     agenda_counts = _count_by_meeting(session, AgendaItem, meeting_ids)
     return [
         MeetingListItem(
-            **dict(_build_base(viewer, meeting, parents)),
+            **dict(_build_base(viewer, meeting, parent_titles)),
             participant_preview=previews.get(meeting.id, []),
             participant_count=participant_counts.get(meeting.id, 0),
             agenda_count=agenda_counts.get(meeting.id, 0),
@@ -131,12 +124,12 @@ def load_participants(session: Session, meeting: Meeting) -> list[Participant]:
 
 
 def build_meeting_detail(session: Session, viewer: Member, meeting: Meeting) -> MeetingDetail:
-    parents = load_meeting_references(session, viewer, [meeting.parent_id])
+    parent_titles = load_meeting_titles(session, viewer, [meeting.parent_id])
     connected_meetings = select_connected_meetings(meeting.id).where(
         Meeting.id != meeting.id, Meeting.id.in_(select_visible_meeting_ids(viewer))
     )
     return MeetingDetail(
-        **dict(_build_base(viewer, meeting, parents)),
+        **dict(_build_base(viewer, meeting, parent_titles)),
         created_by=meeting.created_by_id,
         agenda=load_agenda(session, meeting),
         participants=[

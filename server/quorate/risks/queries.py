@@ -5,8 +5,7 @@ from sqlalchemy.orm import Session, defer, joinedload
 
 from quorate.core.lookup import get_record
 from quorate.core.pagination import PageQuery, SortKey, count_rows, load_page
-from quorate.meetings.access import select_visible_meetings
-from quorate.meetings.models import Meeting
+from quorate.meetings.references import load_meeting_titles
 from quorate.members.models import Member
 from quorate.risks.access import select_visible_risks
 from quorate.risks.filters import select_filtered_risks
@@ -35,13 +34,9 @@ def list_risks(session: Session, member: Member, query: RiskQuery) -> RiskPage:
 def load_risk_detail(session: Session, member: Member, risk_id: str) -> RiskDetail:
     statement = select_visible_risks(member).options(joinedload(Risk.owner))
     risk = get_record(session, statement.execution_options(populate_existing=True), risk_id)
-    meeting_title = risk.meeting_id and session.scalar(
-        select_visible_meetings(member)
-        .where(Meeting.id == risk.meeting_id)
-        .with_only_columns(Meeting.title)
-    )
+    meeting_titles = load_meeting_titles(session, member, [risk.meeting_id])
     return RiskDetail(
         **dict(RiskRecord.model_validate(risk)),
-        meeting_title=meeting_title,
+        meeting_title=meeting_titles.get(risk.meeting_id),
         allowed_actions=list(RiskAction) if member.is_organiser else [RiskAction.UPDATE],
     )

@@ -11,11 +11,11 @@ from quorate.core.idempotency import create_once
 from quorate.core.lookup import get_record
 from quorate.core.pagination import PageQuery, SortKey, load_page
 from quorate.members.models import Member, Role
+from quorate.members.references import load_member_references
 from quorate.notifications.models import NotificationKind
 from quorate.notifications.service import send_notifications
 from quorate.tasks.access import build_task_subject, select_task_viewer_ids, select_visible_tasks
 from quorate.tasks.models import Comment, Task
-from quorate.tasks.responses import load_member_references
 from quorate.tasks.schemas import CommentCreate, CommentDetail, CommentPage
 
 

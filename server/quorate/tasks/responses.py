@@ -1,15 +1,14 @@
 """Conversion of tasks to responses, with a number of queries that does not depend on the rows."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.orm import Session, aliased
 
 from quorate.attachments.models import Attachment
-from quorate.meetings.access import select_visible_meetings
-from quorate.meetings.models import Meeting
+from quorate.meetings.references import load_meeting_titles
 from quorate.members.models import Member
-from quorate.members.schemas import MemberReference
+from quorate.members.references import load_member_references
 from quorate.tasks.access import can_add_subtask, can_edit_task, select_visible_tasks
 from quorate.tasks.models import Comment, Task, TaskStatus
 from quorate.tasks.schemas import TaskDetail, TaskSummary
@@ -34,24 +33,6 @@ _COUNTS = select(
 )
 
 
-def load_member_references(
-    session: Session, member_ids: Iterable[str | None]
-) -> dict[str, MemberReference]:
-    statement = select(Member.id, Member.name, Member.active).where(
-        Member.id.in_(set(member_ids) - {None})
-    )
-    return {row.id: MemberReference.model_validate(row) for row in session.execute(statement)}
-
-
-def _load_meeting_titles(session: Session, member: Member, tasks: Sequence[Task]) -> dict[str, str]:
-    statement = (
-        select_visible_meetings(member)
-        .with_only_columns(Meeting.id, Meeting.title)
-        .where(Meeting.id.in_({task.meeting_id for task in tasks if task.meeting_id}))
-    )
-    return {row.id: row.title for row in session.execute(statement)}
-
-
 def _load_parent_titles(session: Session, member: Member, tasks: Sequence[Task]) -> dict[str, str]:
     statement = (
         select_visible_tasks(member)
@@ -70,7 +51,7 @@ def build_task_summaries(
     members = load_member_references(
         session, (member_id for task in tasks for member_id in (task.assignee_id, task.reviewer_id))
     )
-    meeting_titles = _load_meeting_titles(session, member, tasks)
+    meeting_titles = load_meeting_titles(session, member, (task.meeting_id for task in tasks))
     parent_titles = _load_parent_titles(session, member, tasks)
     return [
         TaskSummary(
@@ -85,7 +66,7 @@ def build_task_summaries(
             reviewer_id=task.reviewer_id,
             reviewer=members[task.reviewer_id] if task.reviewer_id else None,
             meeting_id=task.meeting_id,
-            meeting_title=meeting_titles.get(task.meeting_id or ""),
+            meeting_title=meeting_titles.get(task.meeting_id),
             parent_task_id=task.parent_task_id,
             parent_task_title=parent_titles.get(task.parent_task_id or ""),
             subtask_count=counts[task.id].subtask_count,
