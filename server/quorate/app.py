@@ -15,9 +15,9 @@ from quorate.carry_over.router import router as carry_over_router
 from quorate.connected.router import router as connected_router
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
-from quorate.core.logs import configure_logging
 from quorate.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
-from quorate.core.settings import get_settings
+from quorate.core.response_timeout import ResponseTimeoutMiddleware
+from quorate.core.startup import prepare_process
 from quorate.dashboard.router import router as dashboard_router
 from quorate.decisions.router import router as decisions_router
 from quorate.events.router import router as events_router
@@ -64,8 +64,6 @@ ROUTERS = [
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    configure_logging()
-    get_settings().media_directory.mkdir(parents=True, exist_ok=True)
     app.state.database_semaphore = anyio.Semaphore(POOL_SIZE)
     yield
 
@@ -74,7 +72,8 @@ def _get_operation_id(route: APIRoute) -> str:
     return route.name
 
 
-def create_app() -> FastAPI:
+def build_app() -> FastAPI:
+    """Assemble the routes. It reads no setting, so `export-openapi` needs none."""
     app = FastAPI(
         title="Quorate",
         version="1.0.0",
@@ -85,8 +84,14 @@ def create_app() -> FastAPI:
         docs=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponseTimeoutMiddleware)
     app.add_middleware(RequestContextMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     return app
+
+
+def create_app() -> FastAPI:
+    prepare_process()
+    return build_app()

@@ -8,12 +8,13 @@ from pathlib import Path
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from quorate.app import create_app
+from quorate.app import build_app
 from quorate.auth.accounts import find_active_account, lock_account
 from quorate.auth.schemas import AccountIdentifier
 from quorate.auth.two_factor import reset_two_factor
 from quorate.core.database import open_transaction
 from quorate.core.errors import ApiError
+from quorate.core.startup import describe_validation_error
 from quorate.migrations.runner import apply_migrations
 from quorate.organisations.service import NewOrganisation, create_organisation
 
@@ -41,7 +42,7 @@ def _run_reset_two_factor(arguments: argparse.Namespace) -> None:
 
 
 def _run_export_openapi(arguments: argparse.Namespace) -> None:
-    document = json.dumps(create_app().openapi(), indent=2, ensure_ascii=False)
+    document = json.dumps(build_app().openapi(), indent=2, ensure_ascii=False)
     arguments.output_path.write_text(f"{document}\n", encoding="utf-8")
 
 
@@ -72,21 +73,12 @@ def _build_parser() -> argparse.ArgumentParser:
     return parser
 
 
-def _describe_validation_error(error: ValidationError) -> str:
-    lines = []
-    for detail in error.errors():
-        name = str(detail["loc"][0])
-        label = f"QUORATE_{name.upper()}" if error.title.endswith("Settings") else name
-        lines.append(f"{label}: {detail['msg']}")
-    return "\n".join(lines)
-
-
 def main() -> None:
     arguments = _build_parser().parse_args()
     try:
         arguments.run_command(arguments)
     except ValidationError as error:
-        sys.exit(_describe_validation_error(error))
+        sys.exit(describe_validation_error(error))
     except OperationalError as error:
         sys.exit(f"MySQL at QUORATE_DATABASE_URL failed: {error.orig}")
     except ApiError as error:

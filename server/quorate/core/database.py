@@ -1,13 +1,18 @@
 """The MySQL engine and transactions."""
 
+import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from functools import cache
 
+from kombu.exceptions import OperationalError as BrokerError
+from redis import RedisError
 from sqlalchemy import Engine, create_engine
 from sqlalchemy.orm import Session
 
 from quorate.core.settings import get_settings
+
+logger = logging.getLogger(__name__)
 
 POOL_SIZE = 16
 CONNECT_TIMEOUT_SECONDS = 3
@@ -47,8 +52,13 @@ def commit_transaction(session: Session) -> None:
     Services call this only for writes that must outlive an error response, such as a failure count.
     """
     session.commit()
-    for callback in session.info.pop(_AFTER_COMMIT_KEY, []):
-        callback()
+    try:
+        for callback in session.info.pop(_AFTER_COMMIT_KEY, []):
+            callback()
+    except (BrokerError, RedisError) as error:
+        # Each further callback would wait for its own timeout. Jobs are dispatched again later,
+        # and the outage closes the sockets, whose clients refetch when they reconnect.
+        logger.warning("Sending jobs and live events to Redis failed: %s", error)
 
 
 @contextmanager

@@ -5,6 +5,7 @@ from contextvars import ContextVar
 
 from pythonjsonlogger.json import JsonFormatter
 
+# In a worker it holds the id of the job.
 request_id_variable: ContextVar[str | None] = ContextVar("request_id", default=None)
 
 
@@ -18,6 +19,10 @@ def configure_logging() -> None:
     handler.addFilter(_add_request_id)
     handler.setFormatter(JsonFormatter("{levelname}{name}{message}", style="{", timestamp=True))
     logging.basicConfig(level=logging.INFO, handlers=[handler])
+    logging.captureWarnings(True)
+    # At INFO, Celery logs two lines for each task, and a periodic one runs every 5 s.
+    for logger_name in ("celery.app.trace", "celery.worker.strategy"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
     uvicorn_logger = logging.getLogger("uvicorn")
     uvicorn_logger.handlers.clear()
     uvicorn_logger.propagate = True

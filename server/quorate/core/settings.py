@@ -1,12 +1,15 @@
 """Settings, read from QUORATE_* environment variables."""
 
+from contextlib import suppress
+from email.utils import parseaddr
 from functools import cache
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AnyUrl, SecretStr, UrlConstraints, field_validator
+from pydantic import AnyUrl, RedisDsn, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
@@ -26,9 +29,12 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def check_database_url(cls, database_url: str) -> str:
-        if not database_url.startswith("mysql+pymysql://") or not make_url(database_url).database:
-            raise ValueError("expected mysql+pymysql://USER:PASSWORD@HOST:PORT/DATABASE")
-        return database_url
+        # The errors of make_url can quote the password.
+        with suppress(ArgumentError, ValueError):
+            url = make_url(database_url)
+            if url.drivername == "mysql+pymysql" and url.database:
+                return database_url
+        raise ValueError("expected mysql+pymysql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
 class Settings(DatabaseSettings):
@@ -39,6 +45,26 @@ class Settings(DatabaseSettings):
     mail_from: str
     transcriber: Literal["whisper", "pocketsphinx"] = "whisper"
     whisper_model: str = "turbo"
+
+    @field_validator("redis_url")
+    @classmethod
+    def check_redis_url(cls, redis_url: str) -> str:
+        RedisDsn(redis_url)
+        return redis_url
+
+    @field_validator("media_directory", mode="before")
+    @classmethod
+    def check_media_directory(cls, media_directory: str) -> str:
+        if not media_directory:
+            raise ValueError("expected the path of a directory")
+        return media_directory
+
+    @field_validator("mail_from")
+    @classmethod
+    def check_mail_from(cls, mail_from: str) -> str:
+        if "@" not in parseaddr(mail_from)[1]:
+            raise ValueError("expected an address, such as Quorate <quorate@example.com>")
+        return mail_from
 
     @field_validator("secret_key")
     @classmethod

@@ -25,7 +25,7 @@ CLOSE_UNAUTHORISED = 4401
 CLOSE_TRY_AGAIN = 1013
 MAX_QUEUED_EVENTS = 1000
 RECONNECT_DELAY_SECONDS = 1
-REDIS_PING_INTERVAL_SECONDS = 10
+REDIS_PING_INTERVAL_SECONDS = 1
 SESSION_CHECK_INTERVAL_SECONDS = 60
 
 # Maps the open sessions among the given ids to whether their member is an organiser.
@@ -98,7 +98,6 @@ class EventHub:
         client = Redis.from_url(
             get_settings().redis_url,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-            health_check_interval=REDIS_PING_INTERVAL_SECONDS,
             # A silent reconnection would hide the events missed meanwhile.
             retry=Retry(NoBackoff(), retries=0),
         )
@@ -106,9 +105,15 @@ class EventHub:
             await pubsub.subscribe(get_event_channel())
             while True:
                 message = await pubsub.get_message(timeout=REDIS_PING_INTERVAL_SECONDS)
-                if message and message["type"] == "subscribe":
+                if message is None:
+                    # Publishers give up on a stalled Redis, although this connection stays open.
+                    await pubsub.ping()
+                    message = await pubsub.get_message(timeout=REDIS_TIMEOUT_SECONDS)
+                if message is None:
+                    raise RedisError(f"No reply to PING within {REDIS_TIMEOUT_SECONDS} s.")
+                if message["type"] == "subscribe":
                     self.subscribed.set()
-                elif message and message["type"] == "message":
+                elif message["type"] == "message":
                     await self._handle_message(_message_adapter.validate_json(message["data"]))
 
     async def _handle_message(self, message: Broadcast | SessionCheck) -> None:

@@ -1,10 +1,8 @@
 """Publication of live events, after the commit."""
 
-import logging
 from collections.abc import Collection
 from functools import partial
 
-from redis import RedisError
 from sqlalchemy.orm import Session
 
 from quorate.audit.subject import Subject
@@ -14,19 +12,13 @@ from quorate.core.settings import get_settings
 from quorate.events.schemas import Broadcast, EventType, LiveEvent, SessionCheck
 from quorate.members.models import Member
 
-logger = logging.getLogger(__name__)
-
 
 def get_event_channel() -> str:
     return f"{get_settings().redis_prefix}events"
 
 
 def _publish_message(message: Broadcast | SessionCheck) -> None:
-    try:
-        get_redis().publish(get_event_channel(), message.model_dump_json())
-    except RedisError as error:
-        # The outage also closes the sockets, and clients refetch when they reconnect.
-        logger.warning("Publishing a live event failed: %s", error)
+    get_redis().publish(get_event_channel(), message.model_dump_json())
 
 
 def publish_subject_change(

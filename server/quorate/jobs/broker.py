@@ -1,18 +1,13 @@
 """The Celery application that carries job ids through Redis."""
 
-import logging
 from functools import cache
 
 from celery import Celery
 from kombu import Queue
-from kombu.exceptions import OperationalError
-from redis import RedisError
 
 from quorate.core.redis import REDIS_TIMEOUT_SECONDS
 from quorate.core.settings import get_settings
 from quorate.jobs.registry import DEFAULT_QUEUE, TRANSCRIPTION_QUEUE
-
-logger = logging.getLogger(__name__)
 
 RUN_JOB_TASK = "run_job"
 
@@ -36,7 +31,6 @@ def get_celery() -> Celery:
         task_acks_late=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
     )
     return celery
 
@@ -45,10 +39,7 @@ def dispatch_job(job_id: str, queue: str) -> None:
     """Send `job_id` to a worker. After a failure, `requeue_stalled_jobs` sends it again."""
     celery = get_celery()
     publisher_options = {"max_retries": 0, "socket_timeout": REDIS_TIMEOUT_SECONDS}
-    try:
-        with celery.connection_for_write(transport_options=publisher_options) as connection:
-            celery.send_task(
-                RUN_JOB_TASK, args=[job_id], queue=queue, connection=connection, retry=False
-            )
-    except (OperationalError, RedisError) as error:
-        logger.warning("Dispatching job %s failed: %s", job_id, error)
+    with celery.connection_for_write(transport_options=publisher_options) as connection:
+        celery.send_task(
+            RUN_JOB_TASK, args=[job_id], queue=queue, connection=connection, retry=False
+        )

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from quorate.core.clock import get_now
 from quorate.core.database import open_transaction, run_after_commit
+from quorate.core.logs import request_id_variable
 from quorate.core.models import generate_id
 from quorate.jobs.broker import dispatch_job
 from quorate.jobs.models import Job
@@ -58,6 +59,7 @@ def _start_attempt(job_id: str) -> bool:
 
 def run_job(job_id: str) -> None:
     """Make one attempt. A repeated delivery of a running or finished job does nothing."""
+    request_id_variable.set(job_id)
     if not _start_attempt(job_id):
         return
     with open_transaction() as session:
@@ -65,6 +67,7 @@ def run_job(job_id: str) -> None:
         job = session.get(Job, job_id, with_for_update=True)
         if job is None:
             return
+        logger.info("job", extra={"job_name": job.name, "attempt": job.attempt_count})
         definition = job_definitions[job.name]
         if job.attempt_count <= definition.max_attempts:
             definition.handler(session, *job.arguments)
