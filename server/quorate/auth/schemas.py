@@ -1,9 +1,9 @@
 from typing import Annotated, Literal
 
-from pydantic import StringConstraints
+from pydantic import BeforeValidator, StringConstraints
 
 from quorate.core.schemas import RequestBody, Schema
-from quorate.members.schemas import Email
+from quorate.members.schemas import Email, remove_invisible_characters
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 128
@@ -17,7 +17,9 @@ Token = Annotated[str, StringConstraints(max_length=2000)]
 
 
 class AccountIdentifier(RequestBody):
-    org_code: Annotated[Code, StringConstraints(to_lower=True)]
+    org_code: Annotated[
+        Code, StringConstraints(to_lower=True), BeforeValidator(remove_invisible_characters)
+    ]
     email: Email
 
 

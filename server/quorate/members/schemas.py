@@ -1,7 +1,8 @@
+import re
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, StringConstraints
 
 from quorate.core.idempotency import CreateBody
 from quorate.core.pagination import Page, PageQuery
@@ -16,6 +17,13 @@ from quorate.core.schemas import (
 from quorate.members.models import Locale, Role
 from quorate.organisations.schemas import OrganisationDetail
 
+# Zero-width spaces and text direction marks, which mail and chat apps add to copied text.
+_INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]")
+
+
+def remove_invisible_characters(value: object) -> object:
+    return _INVISIBLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+
 
 def _normalise_email(email: str) -> str:
     try:
@@ -29,6 +37,7 @@ def _normalise_email(email: str) -> str:
 Email = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=254),
+    BeforeValidator(remove_invisible_characters),
     AfterValidator(_normalise_email),
 ]
 

@@ -33,6 +33,13 @@ def test_org_code_and_email_ignore_case_and_surrounding_spaces(account):
     assert account.sign_in(**typed_identifier).json()["status"] == "signed_in"
 
 
+@pytest.mark.parametrize("template", ["\u200b{}", "{} \u200e", "\u202a{}\u202c", "\ufeff{}"])
+def test_pasted_org_code_and_email_ignore_invisible_characters(account, template):
+    pasted_identifier = {name: template.format(value) for name, value in account.identifier.items()}
+
+    assert account.sign_in(**pasted_identifier).json()["status"] == "signed_in"
+
+
 @pytest.mark.parametrize("overrides", [{"orgCode": "unknown"}, {"email": "nobody@example.com"}])
 def test_unknown_account_gets_the_answer_of_a_wrong_password(account, overrides):
     response = account.sign_in(**overrides)
