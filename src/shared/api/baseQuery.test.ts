@@ -91,6 +91,25 @@ describe("token refresh", () => {
     expect(await services.tokens.loadTokens()).toBeNull();
   });
 
+  test("a 401 that arrives after the refresh is repeated with the new token", async () => {
+    const { store } = await createRefreshingStore(NEXT_TOKENS, async (request) => {
+      if (request.query.index === "1") await store.dispatch(getItem.initiate(2));
+      return requireNextToken(request);
+    });
+    expect(await store.dispatch(getItem.initiate(1)).unwrap()).toEqual({ isValid: true });
+  });
+
+  test("a write of an ended session is not repeated in the next session", async () => {
+    const { store, api } = await createTestStore();
+    api.routes["POST /items"] = async () => {
+      await store.dispatch(endSession("signedOut"));
+      await store.dispatch(startSession(NEXT_TOKENS));
+      return createErrorResponse(401, "session_ended");
+    };
+    await store.dispatch(createItem.initiate());
+    expect(api.getRequests("POST /items")).toHaveLength(1);
+  });
+
   test("a 401 for wrong credentials is not repeated", async () => {
     const { store, api } = await createRefreshingStore(NEXT_TOKENS, () =>
       createErrorResponse(401, "invalid_credentials"),

@@ -42,6 +42,8 @@ async function requestTokens(services: Services, refreshToken: string): Promise<
  */
 export class TokenManager {
   private tokens: Tokens | null = null;
+  /** The access tokens that refreshes have replaced since the session began. */
+  private readonly replacedAccessTokens = new Set<string>();
   private pendingRefresh: Promise<string> | null = null;
 
   constructor(
@@ -63,6 +65,7 @@ export class TokenManager {
 
   async clearTokens(): Promise<void> {
     this.tokens = null;
+    this.replacedAccessTokens.clear();
     await this.services.tokens.clearTokens();
   }
 
@@ -80,7 +83,11 @@ export class TokenManager {
   /** Returns the successor of `rejectedToken`. Concurrent callers share one refresh request. */
   async replaceAccessToken(rejectedToken: string): Promise<string> {
     if (!this.tokens) throw SIGNED_OUT_ERROR;
-    if (this.tokens.accessToken !== rejectedToken) return this.tokens.accessToken;
+    if (this.tokens.accessToken !== rejectedToken) {
+      // A request of an earlier session must not be repeated as the member who signed in since.
+      if (!this.replacedAccessTokens.has(rejectedToken)) throw SIGNED_OUT_ERROR;
+      return this.tokens.accessToken;
+    }
     this.pendingRefresh ??= this.rotateTokens(this.tokens).finally(() => {
       this.pendingRefresh = null;
     });
@@ -93,6 +100,7 @@ export class TokenManager {
     try {
       const nextTokens = await requestTokens(this.services, previousTokens.refreshToken);
       if (isObsolete()) throw SIGNED_OUT_ERROR;
+      this.replacedAccessTokens.add(previousTokens.accessToken);
       await this.saveTokens(nextTokens);
       return nextTokens.accessToken;
     } catch (error) {
