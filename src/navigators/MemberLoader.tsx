@@ -7,7 +7,7 @@ import { useGetMeQuery } from "../shared/api/me";
 import { Button, EmptyState, Spinner } from "../shared/components";
 import { useAppDispatch, useAppSelector } from "../store";
 import { selectMember } from "../store/sessionSlice";
-import { endSession } from "../store/sessionThunks";
+import { signOut } from "../store/sessionThunks";
 
 /** Keeps GET /me current, and renders `children` once a stored or loaded member exists. */
 export function MemberLoader({ children }: PropsWithChildren) {
@@ -34,7 +34,7 @@ export function MemberLoader({ children }: PropsWithChildren) {
       <Button
         variant="secondary"
         label={t("navigation.backToSignIn")}
-        onPress={() => dispatch(endSession("signedOut"))}
+        onPress={() => dispatch(signOut())}
       />
     </EmptyState>
   );

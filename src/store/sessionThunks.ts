@@ -36,6 +36,15 @@ export function endSession(reason: SessionEndReason | null): AppThunk<Promise<vo
   };
 }
 
+/** Ends the session on the device at once, and on the server as far as the network allows. */
+export function signOut(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { tokenManager }) => {
+    // A failure is ignored: without its tokens this device cannot use the session again.
+    tokenManager.revokeSession().catch(() => {});
+    return dispatch(endSession("signedOut"));
+  };
+}
+
 /**
  * Returns a bearer token for a request outside RTK Query: an upload, audio or the WebSocket.
  * Rejects with an error that `getErrorMessage` understands.

@@ -18,6 +18,5 @@ export const {
   useResetPasswordMutation,
   useSetUpTwoFactorMutation,
   useSignInMutation,
-  useSignOutMutation,
   useVerifyTwoFactorMutation,
 } = authApi;

@@ -36,6 +36,16 @@ async function requestTokens(services: Services, refreshToken: string): Promise<
   throw { status: response.status, data: undefined } satisfies FetchBaseQueryError;
 }
 
+async function requestSignOut(services: Services, tokens: Tokens): Promise<void> {
+  // The server's clock decides expiry, and a refresh succeeds whatever the device's clock says.
+  const { accessToken } = await requestTokens(services, tokens.refreshToken);
+  await services.fetch(`${services.apiUrl}/auth/sign-out`, {
+    method: "POST",
+    headers: { Authorization: `Bearer ${accessToken}` },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+}
+
 /**
  * Holds the session's tokens, outside Redux so that they are never persisted with it.
  * Methods that need the network reject with a `FetchBaseQueryError`, as `unwrap()` does.
@@ -67,6 +77,11 @@ export class TokenManager {
     this.tokens = null;
     this.replacedAccessTokens.clear();
     await this.services.tokens.clearTokens();
+  }
+
+  /** Ends the current session on the server. `clearTokens` need not wait for it. */
+  async revokeSession(): Promise<void> {
+    if (this.tokens) await requestSignOut(this.services, this.tokens);
   }
 
   getCurrentAccessToken(): string | undefined {

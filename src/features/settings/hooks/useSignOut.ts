@@ -1,23 +1,22 @@
 import { useTranslation } from "react-i18next";
 
 import { useCurrentMember } from "../../../hooks/useCurrentMember";
-import { useSignOutMutation } from "../../../shared/api/auth";
 import { useConfirm } from "../../../shared/components";
 import { useAppDispatch, useAppSelector } from "../../../store";
 import { selectMinutesDrafts } from "../../../store/minutesDraftsSlice";
-import { endSession } from "../../../store/sessionThunks";
+import { signOut } from "../../../store/sessionThunks";
 import { selectUnsentRecordingCount } from "../../../store/uploadsSlice";
 
-export function useSignOut() {
+/** Returns a function that signs out after a confirmation, which warns about unsent work. */
+export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const member = useCurrentMember();
   const recordingCount = useAppSelector(selectUnsentRecordingCount);
   const draftCount = useAppSelector(selectMinutesDrafts).length;
-  const [requestSignOut, { isLoading: isSigningOut }] = useSignOutMutation();
 
-  async function signOut() {
+  return async function confirmSignOut() {
     const paragraphs = [t("settings.signOut.message")];
     if (recordingCount > 0)
       paragraphs.push(t("recordings.unsent.signOutWarning", { count: recordingCount }));
@@ -28,11 +27,6 @@ export function useSignOut() {
       confirmLabel: t("settings.signOut.label"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    // A failure is ignored: without its tokens this device cannot use the session again.
-    await requestSignOut();
-    await dispatch(endSession("signedOut"));
-  }
-
-  return { signOut, isSigningOut };
+    if (isConfirmed) await dispatch(signOut());
+  };
 }

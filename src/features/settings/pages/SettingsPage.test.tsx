@@ -29,12 +29,25 @@ test("an organiser has no Admin entry", async () => {
 });
 
 test("sign-out ends the session on the server", async () => {
-  const { api, store } = await renderPage(SettingsPage, {
-    routes: { "POST /auth/sign-out": null },
+  const { api } = await renderPage(SettingsPage, {
+    routes: {
+      "POST /auth/refresh": { accessToken: "access-2", refreshToken: "refresh-2" },
+      "POST /auth/sign-out": null,
+    },
+  });
+  await pressAndConfirm("Sign out");
+  await waitFor(() => expect(api.getRequests("POST /auth/sign-out")).toHaveLength(1));
+  const [{ headers }] = api.getRequests("POST /auth/sign-out");
+  expect(headers.get("Authorization")).toBe("Bearer access-2");
+});
+
+test("sign-out does not wait for the server", async () => {
+  const hangRequest = () => new Promise(() => {});
+  const { store } = await renderPage(SettingsPage, {
+    routes: { "POST /auth/refresh": hangRequest, "POST /auth/sign-out": hangRequest },
   });
   await pressAndConfirm("Sign out");
   await waitFor(() => expect(selectSessionStatus(store.getState())).toBe("signedOut"));
-  expect(api.getRequests("POST /auth/sign-out")).toHaveLength(1);
 });
 
 test("sign-out removes the tokens offline too", async () => {

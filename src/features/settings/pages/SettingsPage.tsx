@@ -22,7 +22,7 @@ export function SettingsPage({ navigation }: PageProps<"Settings">) {
   const { t } = useTranslation();
   const member = useCurrentMember();
   const language = useLanguage();
-  const { signOut, isSigningOut } = useSignOut();
+  const signOut = useSignOut();
   const [isLanguageDrawerOpen, setIsLanguageDrawerOpen] = useState(false);
   const version = Constants.expoConfig?.version;
 
@@ -69,7 +69,6 @@ export function SettingsPage({ navigation }: PageProps<"Settings">) {
             isDestructive
             icon="log-out"
             label={t("settings.signOut.label")}
-            disabled={isSigningOut}
             onPress={signOut}
           />
         </SettingGroup>
