@@ -25,6 +25,14 @@ function serializeParams(params: Record<string, unknown>): string {
   return searchParams.toString();
 }
 
+/** Restates `retryAt` on the device's clock, which can differ from the server's. */
+function adjustRetryTime(error: FetchBaseQueryError, response?: Response): FetchBaseQueryError {
+  const retryAfterSeconds = Number(response?.headers.get("Retry-After"));
+  if (typeof error.status !== "number" || !retryAfterSeconds) return error;
+  const retryAt = new Date(Date.now() + retryAfterSeconds * 1000).toISOString();
+  return { status: error.status, data: { ...getErrorBody(error), retryAt } };
+}
+
 async function sendRequest(args: string | FetchArgs, api: BaseQueryApi, accessToken?: string) {
   const { services } = api.extra as ThunkExtra;
   const result = await fetchBaseQuery({
@@ -35,9 +43,13 @@ async function sendRequest(args: string | FetchArgs, api: BaseQueryApi, accessTo
     headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
   })(args, api, {});
 
+  if (!result.error) return result;
+
   // Expo's fetch rejects with a generic error on abort, which RTK Query reports as FETCH_ERROR.
-  const hasTimedOut = result.error && result.meta?.request.signal.aborted && !api.signal.aborted;
-  return hasTimedOut ? { error: TIMEOUT_ERROR } : result;
+  const hasTimedOut = result.meta?.request.signal.aborted && !api.signal.aborted;
+  return {
+    error: hasTimedOut ? TIMEOUT_ERROR : adjustRetryTime(result.error, result.meta?.response),
+  };
 }
 
 /** A wrong password or one-time code is also a 401, and repeating it would count twice. */

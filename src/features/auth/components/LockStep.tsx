@@ -23,7 +23,7 @@ export function LockStep({ lockEnd, onBack }: LockStepProps) {
   const { t } = useTranslation();
   const now = useNow("second");
   useHardwareBack(onBack);
-  // The device's clock can be behind the server's.
+  // `now` is up to a second old, which would show 15:01.
   const remainingSeconds = Math.min(
     Math.ceil(parseDateTime(lockEnd).diff(now).as("seconds")),
     LOCK_DURATION_SECONDS,

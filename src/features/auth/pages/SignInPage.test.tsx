@@ -109,6 +109,14 @@ describe("2FA", () => {
     expect(await screen.findByText("You can try again")).toBeOnTheScreen();
   });
 
+  test("the lock counts down on a device whose clock is ahead of the server's", async () => {
+    const retryAt = new Date(Date.now() - 60 * 60_000).toISOString();
+    const response = createErrorResponse(423, "account_locked", { retryAt });
+    response.headers.set("Retry-After", "630");
+    await submitCredentials({ "POST /auth/sign-in": response });
+    expect(await screen.findByRole("timer")).toHaveTextContent(/10:[23]\d/);
+  });
+
   test("enrolment signs in only after the recovery codes are acknowledged", async () => {
     const { store } = await submitCredentials(ENROLMENT_ROUTES);
     await fillField("6-digit code", "123456");
