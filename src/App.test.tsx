@@ -21,6 +21,12 @@ async function findHomeTab() {
   return tab;
 }
 
+function endServerSession({ api, services }) {
+  api.routes["GET /me"] = createErrorResponse(401, "session_ended");
+  api.routes["POST /auth/refresh"] = createErrorResponse(401, "session_ended");
+  return act(async () => services.connectivity.setOnline(true));
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 test("stored tokens open the Home tab", async () => {
@@ -50,11 +56,19 @@ test("a member has no create button", async () => {
 });
 
 test("a session that ended on the server closes the signed-in screens", async () => {
-  const { api, services } = renderApp();
+  const environment = renderApp();
   await findHomeTab();
-  api.routes["GET /me"] = createErrorResponse(401, "session_ended");
-  api.routes["POST /auth/refresh"] = createErrorResponse(401, "session_ended");
-  await act(async () => services.connectivity.setOnline(true));
+  await endServerSession(environment);
   await waitFor(() => expect(screen.queryByRole("tab", { name: "Home" })).toBeNull());
   expect(screen.queryByText("Something went wrong")).toBeNull();
+});
+
+test("a session that ended on the server closes an open dialog", async () => {
+  const environment = renderApp();
+  await findHomeTab();
+  await userEvent.press(screen.getByRole("button", { name: "Settings" }));
+  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await screen.findByText(/Sign out of Northwind/);
+  await endServerSession(environment);
+  await waitFor(() => expect(screen.queryByText(/Sign out of Northwind/)).toBeNull());
 });

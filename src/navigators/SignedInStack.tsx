@@ -4,12 +4,15 @@ import { useLanguageReport } from "../hooks/useLanguageReport";
 import { useLiveUpdates } from "../hooks/useLiveUpdates";
 import { usePushMessages } from "../hooks/usePushMessages";
 import { useTimeZoneReport } from "../hooks/useTimeZoneReport";
+import { useConfirmCleanup } from "../shared/components";
 import { getScreens } from "./screens";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator();
 
 export function SignedInStack() {
+  // A dialog can name a record, and must not stay open over the sign-in page.
+  useConfirmCleanup();
   useLanguageReport();
   useLiveUpdates();
   usePushMessages();

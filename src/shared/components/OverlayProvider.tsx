@@ -3,6 +3,7 @@ import {
   createContext,
   type PropsWithChildren,
   useContext,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useState,
@@ -14,6 +15,8 @@ import { ConfirmDialog, type ConfirmOptions } from "./ConfirmDialog";
 
 interface Overlays {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Answers the open confirm dialog, if any, with false. */
+  cancelConfirm: () => void;
   /** Counts a drawer as open until the returned function is called. */
   registerDrawer: () => () => void;
 }
@@ -36,6 +39,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
         Keyboard.dismiss();
         return new Promise((resolve) => setConfirmRequest({ options, resolve }));
       },
+      cancelConfirm: () => setConfirmRequest(null),
       registerDrawer() {
         setDrawerCount((count) => count + 1);
         return () => setDrawerCount((count) => count - 1);
@@ -43,6 +47,9 @@ export function OverlayProvider({ children }: PropsWithChildren) {
     }),
     [],
   );
+
+  // A request that is cancelled or replaced resolves to false; an answered one is already settled.
+  useEffect(() => () => confirmRequest?.resolve(false), [confirmRequest]);
 
   function answerRequest(isConfirmed: boolean) {
     confirmRequest?.resolve(isConfirmed);
@@ -75,6 +82,12 @@ function useOverlays(): Overlays {
 /** Returns a function that opens the confirm dialog and resolves to true if the user confirms. */
 export function useConfirm(): Overlays["confirm"] {
   return useOverlays().confirm;
+}
+
+/** Closes the confirm dialog when the calling component unmounts. */
+export function useConfirmCleanup(): void {
+  const { cancelConfirm } = useOverlays();
+  useEffect(() => cancelConfirm, [cancelConfirm]);
 }
 
 /** Hides the screens from screen readers while the calling drawer is mounted. */
