@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildMember, createEnvironment, createErrorResponse } from "../test";
@@ -19,6 +20,12 @@ async function findHomeTab() {
   const tab = await screen.findByRole("tab", { name: "Home", selected: true });
   await act(() => jest.advanceTimersByTimeAsync(1000));
   return tab;
+}
+
+/** redux-persist serialises each field separately. */
+function storeSlice(name, state) {
+  const entries = Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]);
+  return AsyncStorage.setItem(`persist:${name}`, JSON.stringify(Object.fromEntries(entries)));
 }
 
 function endServerSession({ api, services }) {
@@ -71,4 +78,14 @@ test("a session that ended on the server closes an open dialog", async () => {
   await screen.findByText(/Sign out of Northwind/);
   await endServerSession(environment);
   await waitFor(() => expect(screen.queryByText(/Sign out of Northwind/)).toBeNull());
+});
+
+test("a device that fails the integrity check is not offered a recovered recording", async () => {
+  const recording = { id: "1", memberId: "member-1", meetingTitle: "Merger", status: "recovered" };
+  await storeSlice("session", { member: buildMember() });
+  await storeSlice("uploads", { recordings: [recording] });
+  renderApp({ services: { integrity: { checkIntegrity: async () => "rooted" } } });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByText(/Merger/)).toBeNull();
+  expect(screen.getByText(/rooted or jailbroken/)).toBeOnTheScreen();
 });

@@ -32,13 +32,13 @@ export function App({ services }: { services: Services }) {
 
   return (
     <AppProviders services={services} store={store} navigationProps={navigationProps}>
-      <RecordingsHost>
-        <ErrorBoundary FallbackComponent={CrashPage}>
-          <IntegrityGate>
+      <IntegrityGate>
+        <RecordingsHost>
+          <ErrorBoundary FallbackComponent={CrashPage}>
             <RootNavigator />
-          </IntegrityGate>
-        </ErrorBoundary>
-      </RecordingsHost>
+          </ErrorBoundary>
+        </RecordingsHost>
+      </IntegrityGate>
       <TaskSwitcherMask />
     </AppProviders>
   );
