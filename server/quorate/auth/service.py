@@ -146,9 +146,9 @@ def disable_two_factor(session: Session, member: Member, body: TwoFactorDisableR
 
 
 def _store_password(
-    session: Session, member: Member, password: str, action: str, kept_session_id: str = ""
+    session: Session, member: Member, password_hash: str, action: str, kept_session_id: str = ""
 ) -> None:
-    member.password_hash = hash_password(password)
+    member.password_hash = password_hash
     member.pending_totp_secret = None
     revoke_account_codes(session, member)
     end_member_sessions(session, member, kept_session_id)
@@ -158,8 +158,9 @@ def _store_password(
 def change_password(
     session: Session, member: Member, session_id: str, body: PasswordChange
 ) -> None:
+    password_hash = hash_password(body.new_password)
     _reauthenticate_member(session, member, body.current_password, "currentPassword")
-    _store_password(session, member, body.new_password, "password_changed", session_id)
+    _store_password(session, member, password_hash, "password_changed", session_id)
 
 
 def request_password_reset(session: Session, body: AccountIdentifier) -> None:
@@ -172,6 +173,8 @@ def request_password_reset(session: Session, body: AccountIdentifier) -> None:
 
 def reset_password(session: Session, body: PasswordReset, client_address: str) -> None:
     """Set the password with a reset code or an invitation code."""
+    # Hashing first holds no lock, and outweighs the queries that only a known account costs.
+    password_hash = hash_password(body.new_password)
     counter = lock_counter(
         session, PASSWORD_FAILURE_LIMIT, body.org_code, body.email, client_address
     )
@@ -187,4 +190,4 @@ def reset_password(session: Session, body: PasswordReset, client_address: str) -
     # The member who forgot their password has often used up their sign-in attempts.
     counter.attempt_timestamps = []
     action = "invitation_accepted" if member.invitation_pending else "password_reset"
-    _store_password(session, member, body.new_password, action)
+    _store_password(session, member, password_hash, action)

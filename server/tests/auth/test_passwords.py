@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from quorate.auth import service
 from quorate.auth.codes import normalise_code
 from tests.support.accounts import (
     NEW_PASSWORD,
@@ -75,6 +76,15 @@ def test_reset_of_unknown_account_gets_the_answer_of_a_wrong_code(organisation, 
     response = Account(organisation, "nobody@example.com").reset_password("00000-00000")
 
     assert response.json() == account.reset_password("00000-00000").json()
+
+
+def test_reset_of_unknown_account_costs_a_password_hash(organisation, monkeypatch):
+    hashed_passwords = []
+    monkeypatch.setattr(service, "hash_password", hashed_passwords.append)
+
+    Account(organisation, "nobody@example.com").reset_password("7K2QX-M9TBD")
+
+    assert hashed_passwords == [NEW_PASSWORD]
 
 
 def test_typed_code_is_normalised():
