@@ -1,23 +1,21 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
-
-import { expect, expectAccessible, extractCode, test } from "./harness";
+import {
+  confirmDialog,
+  expect,
+  expectAccessible,
+  extractCode,
+  getField,
+  type Page,
+  pressButton,
+  signIn,
+  test,
+} from "./harness";
 import { generateTotp } from "./totp";
 
 const NEW_PASSWORD = "a brand new passphrase";
 
-const getField = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 const expectHome = (page: Page) => expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
-
-async function signIn(page: Page, orgCode: string, member: { email: string; password: string }) {
-  await getField(page, "Organisation code").fill(orgCode);
-  await getField(page, "E-mail").fill(member.email);
-  await getField(page, "Password").fill(member.password);
-  await pressButton(page, "Sign in");
-}
 
 async function enrolAuthenticator(page: Page) {
   const secret = await page.getByText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText();
@@ -69,7 +67,7 @@ test.describe("an organisation that requires 2FA", () => {
     const recoveryCode = await enrolAuthenticator(page);
     await pressButton(page, "Settings");
     await pressButton(page, "Sign out");
-    await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
+    await confirmDialog(page, "Sign out");
     await expect(getField(page, "Organisation code")).toHaveValue(organisation.code);
 
     await signIn(page, organisation.code, member);
