@@ -1,8 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { buildMember, createEnvironment, createErrorResponse } from "../test";
+import { buildMember, createEnvironment, createErrorResponse, renderPage } from "../test";
 import { App } from "./App";
+import { HomePage } from "./features/home/pages/HomePage";
+import { MeetingsPage } from "./features/meetings/pages/MeetingsPage";
+import { NotificationsPage } from "./features/notifications/pages/NotificationsPage";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en", regionCode: "IN" }],
@@ -89,3 +92,12 @@ test("a device that fails the integrity check is not offered a recovered recordi
   expect(screen.queryByText(/Merger/)).toBeNull();
   expect(screen.getByText(/rooted or jailbroken/)).toBeOnTheScreen();
 });
+
+test.each([HomePage, MeetingsPage, NotificationsPage])(
+  "%p blocks screenshots when the organisation masks screens",
+  async (Page) => {
+    const member = buildMember({ organisation: { maskScreens: true } });
+    const { services } = await renderPage(Page, { member, params: {} });
+    expect(services.screenCapture.blockCapture).toHaveBeenCalledTimes(1);
+  },
+);

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import type { TabPageProps } from "../../../core/navigation/routes";
 import { spacing } from "../../../core/theme";
+import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { QueryView, Screen, SearchButton } from "../../../shared/components";
 import { useNow } from "../../../shared/utils/useNow";
 import { UnsavedMinutesBanners } from "../../minutes/components/UnsavedMinutesBanners";
@@ -11,6 +12,7 @@ import { HomeSkeleton } from "../components/HomeSkeleton";
 import { useHomeQuery } from "../hooks/useHomeQuery";
 
 export function HomePage({ navigation }: TabPageProps<"Home">) {
+  useScreenMasking();
   const { t } = useTranslation();
   const now = useNow();
   const query = useHomeQuery(now);

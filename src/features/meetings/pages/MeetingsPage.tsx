@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { TabPageProps } from "../../../core/navigation/routes";
 import { useIsOrganiser } from "../../../hooks/useCurrentMember";
+import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import type { MeetingListItem } from "../../../shared/api/generated";
 import {
   useListMeetingPagesInfiniteQuery,
@@ -27,6 +28,7 @@ const TABS = ["upcoming", "past", "completed", "decisions"] as const;
 type View = Exclude<(typeof TABS)[number], "decisions">;
 
 export function MeetingsPage({ navigation, route }: TabPageProps<"Meetings">) {
+  useScreenMasking();
   const { t } = useTranslation();
   const view = route.params?.view ?? "upcoming";
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import {
   useListNotificationPagesInfiniteQuery,
   useMarkAllNotificationsReadMutation,
@@ -18,6 +19,7 @@ import { useNow } from "../../../shared/utils/useNow";
 import { NotificationRow } from "../components/NotificationRow";
 
 export function NotificationsPage() {
+  useScreenMasking();
   const { t } = useTranslation();
   const now = useNow();
   const query = useListNotificationPagesInfiniteQuery();
