@@ -17,7 +17,7 @@ function createMeeting(organiser) {
 }
 
 async function listRecordings(organiser, meeting) {
-  return (await organiser.api.listRecordings({ meetingId: meeting.id })).items;
+  return (await organiser.api.listRecordings({ id: meeting.id })).items;
 }
 
 function pressButton(page: Page, name: string | RegExp) {

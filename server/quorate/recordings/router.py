@@ -55,38 +55,36 @@ async def upload_recording(
         return await run_in_transaction(request, create_recording)
 
 
-@router.get("/meetings/{meeting_id}/recordings")
+@router.get("/meetings/{id}/recordings")
 def list_recordings(
     session: DatabaseSession,
     member: CurrentMember,
-    meeting_id: str,
+    id: str,
     query: Annotated[PageQuery, Query()],
 ) -> RecordingPage:
     """List a meeting's recordings, oldest first. It works with AI off."""
-    return service.list_recordings(session, member, meeting_id, query)
+    return service.list_recordings(session, member, id, query)
 
 
-@router.get("/recordings/{recording_id}")
-def get_recording(
-    session: DatabaseSession, member: CurrentMember, recording_id: str
-) -> RecordingDetail:
-    return service.get_recording_detail(session, member, recording_id)
+@router.get("/recordings/{id}")
+def get_recording(session: DatabaseSession, member: CurrentMember, id: str) -> RecordingDetail:
+    return service.get_recording_detail(session, member, id)
 
 
-@router.delete("/recordings/{recording_id}", status_code=204)
-def delete_recording(session: DatabaseSession, member: CurrentMember, recording_id: str) -> None:
-    service.delete_recording(session, member, recording_id)
+@router.delete("/recordings/{id}", status_code=204)
+def delete_recording(session: DatabaseSession, member: CurrentMember, id: str) -> None:
+    service.delete_recording(session, member, id)
 
 
-@router.post("/recordings/{recording_id}/retry")
+@router.post("/recordings/{id}/retry")
 def retry_recording(
     session: DatabaseSession,
     member: CurrentMember,
-    recording_id: str,
+    id: str,
     body: RecordingRetry | None = None,
 ) -> RecordingDetail:
     """Perform the action `retry`, or `transcribe` on a recording uploaded while AI was off."""
-    return service.retry_recording(session, member, recording_id, body.language if body else None)
+    return service.retry_recording(session, member, id, body.language if body else None)
 
 
 def _build_original_response(recording: Recording) -> FileResponse:
@@ -95,41 +93,35 @@ def _build_original_response(recording: Recording) -> FileResponse:
     return build_download_response(recording.file_ref, f"recording.{extension}", media_type)
 
 
-@router.get(
-    "/recordings/{recording_id}/audio", response_class=FileResponse, responses=_AUDIO_RESPONSES
-)
-def get_recording_audio(
-    session: DatabaseSession, member: CurrentMember, recording_id: str
-) -> FileResponse:
+@router.get("/recordings/{id}/audio", response_class=FileResponse, responses=_AUDIO_RESPONSES)
+def get_recording_audio(session: DatabaseSession, member: CurrentMember, id: str) -> FileResponse:
     """Send seekable AAC in MP4, or the original until `isAudioReady`. `Range` is supported."""
-    recording = service.load_recording(session, member, recording_id)
+    recording = service.load_recording(session, member, id)
     if not recording.is_audio_ready:
         return _build_original_response(recording)
     return build_download_response(recording.playback_ref, "recording.m4a", PLAYBACK_MEDIA_TYPE)
 
 
-@router.get(
-    "/recordings/{recording_id}/original", response_class=FileResponse, responses=_AUDIO_RESPONSES
-)
+@router.get("/recordings/{id}/original", response_class=FileResponse, responses=_AUDIO_RESPONSES)
 def get_recording_original(
-    session: DatabaseSession, member: CurrentMember, recording_id: str
+    session: DatabaseSession, member: CurrentMember, id: str
 ) -> FileResponse:
     """Send the uploaded file, byte for byte."""
-    return _build_original_response(service.load_recording(session, member, recording_id))
+    return _build_original_response(service.load_recording(session, member, id))
 
 
-@router.post("/summary-items/{item_id}/confirm")
+@router.post("/summary-items/{id}/confirm")
 def confirm_summary_item(
     session: DatabaseSession,
     member: CurrentMember,
-    item_id: str,
+    id: str,
     body: SummaryItemConfirmation | None = None,
 ) -> SummaryItemDetail:
-    return summary_items.confirm_summary_item(session, member, item_id, body.text if body else None)
+    return summary_items.confirm_summary_item(session, member, id, body.text if body else None)
 
 
-@router.post("/summary-items/{item_id}/dismiss")
+@router.post("/summary-items/{id}/dismiss")
 def dismiss_summary_item(
-    session: DatabaseSession, member: CurrentMember, item_id: str
+    session: DatabaseSession, member: CurrentMember, id: str
 ) -> SummaryItemDetail:
-    return summary_items.dismiss_summary_item(session, member, item_id)
+    return summary_items.dismiss_summary_item(session, member, id)

@@ -666,7 +666,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListRecordingsApiArg
     >({
       query: (queryArg) => ({
-        url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}/recordings`,
+        url: `/meetings/${encodeURIComponent(String(queryArg.id))}/recordings`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -675,7 +675,7 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
       query: (queryArg) => ({
-        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+        url: `/recordings/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
     deleteRecording: build.mutation<
@@ -683,7 +683,7 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteRecordingApiArg
     >({
       query: (queryArg) => ({
-        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+        url: `/recordings/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
       }),
     }),
@@ -692,7 +692,7 @@ const injectedRtkApi = api.injectEndpoints({
       RetryRecordingApiArg
     >({
       query: (queryArg) => ({
-        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/retry`,
+        url: `/recordings/${encodeURIComponent(String(queryArg.id))}/retry`,
         method: "POST",
         body: queryArg.body,
       }),
@@ -702,7 +702,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetRecordingAudioApiArg
     >({
       query: (queryArg) => ({
-        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/audio`,
+        url: `/recordings/${encodeURIComponent(String(queryArg.id))}/audio`,
       }),
     }),
     getRecordingOriginal: build.query<
@@ -710,7 +710,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetRecordingOriginalApiArg
     >({
       query: (queryArg) => ({
-        url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/original`,
+        url: `/recordings/${encodeURIComponent(String(queryArg.id))}/original`,
       }),
     }),
     confirmSummaryItem: build.mutation<
@@ -718,7 +718,7 @@ const injectedRtkApi = api.injectEndpoints({
       ConfirmSummaryItemApiArg
     >({
       query: (queryArg) => ({
-        url: `/summary-items/${encodeURIComponent(String(queryArg.itemId))}/confirm`,
+        url: `/summary-items/${encodeURIComponent(String(queryArg.id))}/confirm`,
         method: "POST",
         body: queryArg.body,
       }),
@@ -728,7 +728,7 @@ const injectedRtkApi = api.injectEndpoints({
       DismissSummaryItemApiArg
     >({
       query: (queryArg) => ({
-        url: `/summary-items/${encodeURIComponent(String(queryArg.itemId))}/dismiss`,
+        url: `/summary-items/${encodeURIComponent(String(queryArg.id))}/dismiss`,
         method: "POST",
       }),
     }),
@@ -1277,47 +1277,47 @@ export type UploadRecordingApiArg = {
 export type ListRecordingsApiResponse =
   /** status 200 Successful Response */ RecordingPage;
 export type ListRecordingsApiArg = {
-  meetingId: string;
+  id: string;
   cursor?: string | null;
   limit?: number;
 };
 export type GetRecordingApiResponse =
   /** status 200 Successful Response */ RecordingDetail;
 export type GetRecordingApiArg = {
-  recordingId: string;
+  id: string;
 };
 export type DeleteRecordingApiResponse = unknown;
 export type DeleteRecordingApiArg = {
-  recordingId: string;
+  id: string;
 };
 export type RetryRecordingApiResponse =
   /** status 200 Successful Response */ RecordingDetail;
 export type RetryRecordingApiArg = {
-  recordingId: string;
+  id: string;
   body: RecordingRetry | null;
 };
 export type GetRecordingAudioApiResponse =
   | /** status 200 Successful Response */ Blob
   | /** status 206 Partial Content */ Blob;
 export type GetRecordingAudioApiArg = {
-  recordingId: string;
+  id: string;
 };
 export type GetRecordingOriginalApiResponse =
   | /** status 200 Successful Response */ Blob
   | /** status 206 Partial Content */ Blob;
 export type GetRecordingOriginalApiArg = {
-  recordingId: string;
+  id: string;
 };
 export type ConfirmSummaryItemApiResponse =
   /** status 200 Successful Response */ SummaryItemDetail;
 export type ConfirmSummaryItemApiArg = {
-  itemId: string;
+  id: string;
   body: SummaryItemConfirmation | null;
 };
 export type DismissSummaryItemApiResponse =
   /** status 200 Successful Response */ SummaryItemDetail;
 export type DismissSummaryItemApiArg = {
-  itemId: string;
+  id: string;
 };
 export type ListRisksApiResponse =
   /** status 200 Successful Response */ RiskPage;

@@ -16,9 +16,8 @@ const cacheSummaryItem: TypedMutationOnQueryStarted<
 > = async (_arg, api) => {
   const item = (await api.queryFulfilled.catch(() => null))?.data;
   if (!item) return;
-  const { recordingId } = item;
   api.dispatch(
-    generatedApi.util.updateQueryData("getRecording", { recordingId }, ({ summary }) => {
+    generatedApi.util.updateQueryData("getRecording", { id: item.recordingId }, ({ summary }) => {
       Object.assign(summary?.items.find(({ id }) => id === item.id) ?? {}, item);
     }),
   );
@@ -27,15 +26,12 @@ const cacheSummaryItem: TypedMutationOnQueryStarted<
 export const recordingsApi = generatedApi.enhanceEndpoints({
   endpoints: {
     listRecordings: {
-      providesTags: (_page, _error, { meetingId }) => [
-        { type: "Recording", id: meetingId },
-        RECORDING_LISTS,
-      ],
+      providesTags: (_page, _error, { id }) => [{ type: "Recording", id }, RECORDING_LISTS],
     },
     getRecording: {
       keepUnusedDataFor: TRANSCRIPT_CACHE_LIFETIME_SEC,
-      providesTags: (recording, _error, { recordingId }) => [
-        { type: "Recording", id: recording?.meetingId ?? recordingId },
+      providesTags: (recording, _error, { id }) => [
+        { type: "Recording", id: recording?.meetingId ?? id },
         // Creating a task confirms the item that suggested it.
         { type: "Task", id: LIST },
       ],

@@ -18,7 +18,7 @@ export function ProcessingStatus({ recording }: { recording: RecordingListItem }
   const chooseLanguage = () => setIsChoosingLanguage(true);
 
   function retry(nextLanguage?: Language) {
-    retryRecording({ recordingId, body: { language: nextLanguage } })
+    retryRecording({ id: recordingId, body: { language: nextLanguage } })
       .unwrap()
       .catch(showErrorToast);
   }

@@ -48,7 +48,7 @@ export function SummaryItemCard({ item, meetingId, playback }: SummaryItemCardPr
   });
 
   async function confirm(editedText?: string) {
-    await confirmItem({ itemId, body: { text: editedText } }).unwrap();
+    await confirmItem({ id: itemId, body: { text: editedText } }).unwrap();
     haptics.playSuccess();
   }
 
@@ -94,7 +94,7 @@ export function SummaryItemCard({ item, meetingId, playback }: SummaryItemCardPr
               {...describeAction(t("recordings.summary.dismiss"))}
               variant="subtle"
               isLoading={isDismissing}
-              onPress={() => dismissItem({ itemId }).unwrap().catch(showErrorToast)}
+              onPress={() => dismissItem({ id: itemId }).unwrap().catch(showErrorToast)}
             />
           )}
           {canConfirm && (

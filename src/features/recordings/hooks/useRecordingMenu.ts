@@ -38,7 +38,7 @@ export function useRecordingMenu(recording: Recording | undefined): MenuItem[] {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteRecording({ recordingId }).unwrap();
+    await deleteRecording({ id: recordingId }).unwrap();
     showToast(t("recordings.menu.deleted"));
     navigation.goBack();
   }

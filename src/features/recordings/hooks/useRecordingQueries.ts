@@ -20,7 +20,7 @@ function usePolling(refetch: () => unknown, isEnabled: boolean): void {
 
 /** A meeting's recordings on the server, polled while any of them is processing. */
 export function useMeetingRecordings(meetingId: string, skip = false) {
-  const query = useListRecordingsQuery({ meetingId, limit: MAX_PAGE_SIZE }, { skip });
+  const query = useListRecordingsQuery({ id: meetingId, limit: MAX_PAGE_SIZE }, { skip });
   const recordings = getVisibleData(query)?.items ?? [];
   usePolling(query.refetch, !skip && recordings.some(({ isProcessing }) => isProcessing));
   return query;
@@ -33,7 +33,7 @@ export type Recording = RecordingListItem & Partial<RecordingDetail>;
 export function useRecording(recordingId: string, meetingId: string | undefined) {
   const { aiEnabled } = useCurrentMember().organisation;
   const skipDetail = !aiEnabled && !!meetingId;
-  const detailQuery = useGetRecordingQuery({ recordingId }, { skip: skipDetail });
+  const detailQuery = useGetRecordingQuery({ id: recordingId }, { skip: skipDetail });
   const isAiEnabled = aiEnabled && getErrorBody(detailQuery.error).code !== "ai_disabled";
   const usesList = !isAiEnabled && !!meetingId;
   const listQuery = useMeetingRecordings(meetingId ?? "", !usesList);

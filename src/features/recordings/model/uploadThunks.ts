@@ -61,7 +61,7 @@ function sendRecording(
     if (stored.md5 !== (await files.computeMd5(uri))) {
       // The same key would only return the damaged copy again.
       dispatch(localRecordingChanged({ id, idempotencyKey: randomUUID() }));
-      await dispatch(recordingsApi.endpoints.deleteRecording.initiate({ recordingId: stored.id }));
+      await dispatch(recordingsApi.endpoints.deleteRecording.initiate({ id: stored.id }));
       return "checksum";
     }
 
