@@ -17,7 +17,6 @@ COPY_BUFFER_BYTES = 1024 * 1024
 class StoredFile:
     file_ref: str
     size_bytes: int
-    sha256: str
     md5: str
 
 
@@ -43,12 +42,10 @@ def store_file(parent_id: str, source: BinaryIO) -> StoredFile:
     file_ref = generate_file_ref(parent_id)
     path = get_file_path(file_ref)
     path.parent.mkdir(parents=True, exist_ok=True)
-    sha256 = hashlib.sha256()
     md5 = hashlib.md5(usedforsecurity=False)
     try:
         with path.open("xb") as destination:
             while chunk := source.read(COPY_BUFFER_BYTES):
-                sha256.update(chunk)
                 md5.update(chunk)
                 destination.write(chunk)
         for synced_path in (path, path.parent, path.parent.parent):
@@ -56,7 +53,7 @@ def store_file(parent_id: str, source: BinaryIO) -> StoredFile:
     except OSError:
         path.unlink(missing_ok=True)
         raise
-    return StoredFile(file_ref, path.stat().st_size, sha256.hexdigest(), md5.hexdigest())
+    return StoredFile(file_ref, path.stat().st_size, md5.hexdigest())
 
 
 def remove_file(file_ref: str) -> None:

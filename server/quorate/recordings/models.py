@@ -53,7 +53,6 @@ class Recording(CreatedRecord):
     """The original, as uploaded."""
     file_extension: Mapped[str] = mapped_column(String(8))
     size_bytes: Mapped[int]
-    sha256: Mapped[str] = mapped_column(String(64))
     md5: Mapped[str] = mapped_column(String(32))
     language: Mapped[Locale]
     duration_sec: Mapped[int]

@@ -38,7 +38,7 @@ router = APIRouter(tags=["recordings"])
 async def upload_recording(
     request: Request, session_id: AuthSessionId, query: Annotated[RecordingUploadQuery, Query()]
 ) -> RecordingListItem:
-    """Store a recording. The response follows the sync to disk; compare its `sha256`."""
+    """Store a recording. The response follows the sync to disk; compare its `md5`."""
 
     def authorise_upload(session: Session) -> Meeting:
         member = authenticate_session(session, session_id)

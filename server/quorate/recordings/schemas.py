@@ -34,10 +34,8 @@ class RecordingFields(Schema):
     created_by: MemberReference
     file_ref: str
     size_bytes: int
-    sha256: str
-    """The SHA-256 of the stored original, in lower-case hexadecimal."""
     md5: str
-    """Its MD5, the only digest that a phone computes natively from a file."""
+    """The stored original's MD5 in lower-case hexadecimal: phones compute no other natively."""
     language: Locale
     duration_sec: int
     state: RecordingState

@@ -94,7 +94,6 @@ def create_recording(
             file_ref=file.file_ref,
             file_extension=audio.file_extension,
             size_bytes=file.size_bytes,
-            sha256=file.sha256,
             md5=file.md5,
             language=query.language or member.locale,
             duration_sec=round_duration(audio.duration_sec),

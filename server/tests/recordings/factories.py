@@ -31,7 +31,6 @@ def insert_recording(meeting_id, organiser):
         file_ref=f"{meeting_id}/absent",
         file_extension="aac",
         size_bytes=1,
-        sha256="0" * 64,
         md5="0" * 32,
         language="en",
         duration_sec=60,

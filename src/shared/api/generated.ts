@@ -2039,9 +2039,7 @@ export type RecordingListItem = {
   createdBy: MemberReference;
   fileRef: string;
   sizeBytes: number;
-  /** The SHA-256 of the stored original, in lower-case hexadecimal. */
-  sha256: string;
-  /** Its MD5, the only digest that a phone computes natively from a file. */
+  /** The stored original's MD5 in lower-case hexadecimal: phones compute no other natively. */
   md5: string;
   language: Locale;
   durationSec: number;
@@ -2098,9 +2096,7 @@ export type RecordingDetail = {
   createdBy: MemberReference;
   fileRef: string;
   sizeBytes: number;
-  /** The SHA-256 of the stored original, in lower-case hexadecimal. */
-  sha256: string;
-  /** Its MD5, the only digest that a phone computes natively from a file. */
+  /** The stored original's MD5 in lower-case hexadecimal: phones compute no other natively. */
   md5: string;
   language: Locale;
   durationSec: number;

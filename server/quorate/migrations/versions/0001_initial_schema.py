@@ -593,7 +593,6 @@ def upgrade() -> None:
         sa.Column("file_ref", sa.String(length=100), nullable=False),
         sa.Column("file_extension", sa.String(length=8), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("sha256", sa.String(length=64), nullable=False),
         sa.Column("md5", sa.String(length=32), nullable=False),
         sa.Column(
             "language",
