@@ -1,8 +1,16 @@
 import { readFileSync } from "node:fs";
 
-import type { Page } from "@playwright/test";
-
-import { expect, expectAccessible, goOffline, goOnline, MICROPHONE_CLIP, test } from "./harness";
+import {
+  expect,
+  expectAccessible,
+  goOffline,
+  goOnline,
+  MICROPHONE_CLIP,
+  type Page,
+  pressButton,
+  test,
+  waitUntilRecorded,
+} from "./harness";
 
 const PROCESSING_TIMEOUT_MS = 90_000;
 
@@ -18,19 +26,6 @@ function createMeeting(organiser) {
 
 async function listRecordings(organiser, meeting) {
   return (await organiser.api.listRecordings({ id: meeting.id })).items;
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-async function waitUntilRecorded(page: Page, durationSec: number) {
-  await expect
-    .poll(async () => Number((await page.getByRole("timer").innerText()).split(":")[1]), {
-      intervals: [200],
-      timeout: 60_000,
-    })
-    .toBeGreaterThanOrEqual(durationSec);
 }
 
 async function recordFor(page: Page, durationSec: number) {
