@@ -6,6 +6,8 @@ import { initReactI18next } from "react-i18next";
 
 import { getDeviceLanguage, getFormatLocale, LANGUAGES } from "./languages";
 import { en } from "./locales/en";
+import { es } from "./locales/es";
+import { kn } from "./locales/kn";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -20,7 +22,7 @@ i18n.on("languageChanged", (language) => {
 });
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, kn: { translation: kn }, es: { translation: es } },
   lng: getDeviceLanguage(),
   fallbackLng: "en",
   supportedLngs: LANGUAGES,
