@@ -183,6 +183,16 @@ describe("editor", () => {
     });
   });
 
+  test("an emoji counts as one character of the title's limit", async () => {
+    const { api } = await renderNew();
+    const title = `${"x".repeat(199)}🚀`;
+
+    await enterText("Title", title);
+    await pressControl("Save");
+
+    expect((await waitForRequest(api, "POST /meetings")).body.title).toBe(title);
+  });
+
   test("a link that is not https is refused", async () => {
     await renderNew();
 

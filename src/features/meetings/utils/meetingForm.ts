@@ -4,6 +4,7 @@ import { array, object, string } from "yup";
 
 import type { MeetingCreate, MeetingDetail, MeetingUpdate } from "../../../shared/api/generated";
 import { parseDateTime } from "../../../shared/utils/dates";
+import { buildTextSchema } from "../../../shared/utils/forms";
 import { getDurationSeconds } from "./phase";
 
 export const MAX_AGENDA_ITEM_COUNT = 100;
@@ -107,11 +108,8 @@ export function buildUpdateBody(
 }
 
 export function buildMeetingSchema(t: TFunction) {
-  const buildText = (count: number) =>
-    string().trim().max(count, t("common.validation.maxLength", { count }));
-
   return object({
-    title: buildText(MAX_TITLE_LENGTH).required(t("common.validation.required")),
+    title: buildTextSchema(t, MAX_TITLE_LENGTH).required(t("common.validation.required")),
     end: string().test(
       "isAfterStart",
       t("meetings.fieldErrors.end_before_start"),
@@ -121,8 +119,8 @@ export function buildMeetingSchema(t: TFunction) {
       MAX_PARTICIPANT_COUNT,
       t("meetings.editor.tooManyParticipants", { count: MAX_PARTICIPANT_COUNT }),
     ),
-    agenda: array(object({ text: buildText(MAX_AGENDA_ITEM_LENGTH) })),
-    link: buildText(MAX_LINK_LENGTH).test(
+    agenda: array(object({ text: buildTextSchema(t, MAX_AGENDA_ITEM_LENGTH) })),
+    link: buildTextSchema(t, MAX_LINK_LENGTH).test(
       "isHttps",
       t("meetings.fieldErrors.https_required"),
       (link) => !link || /^https:\/\//i.test(normaliseLink(link)),
