@@ -20,7 +20,9 @@ export function getChangedFields<Body extends object>(
 ): Partial<Body> {
   const changedFields: Partial<Body> = {};
   for (const name in body) {
-    if (body[name] !== initialBody[name]) changedFields[name] = body[name];
+    if (JSON.stringify(body[name]) !== JSON.stringify(initialBody[name])) {
+      changedFields[name] = body[name];
+    }
   }
   return changedFields;
 }

@@ -5,11 +5,11 @@ import { useCurrentMember } from "../../../hooks/useCurrentMember";
 import type { MeetingDetail } from "../../../shared/api/generated";
 import { useCreateMeetingMutation, useUpdateMeetingMutation } from "../../../shared/api/meetings";
 import { DateField, EditorScreen, showToast, TextField, useForm } from "../../../shared/components";
+import { getChangedFields } from "../../../shared/utils/forms";
 import { MembersField } from "../../admin/components/MembersField";
 import {
   buildCreateBody,
   buildMeetingSchema,
-  buildUpdateBody,
   type MeetingValues,
   moveStart,
 } from "../utils/meetingForm";
@@ -46,7 +46,10 @@ export function MeetingEditor({
       meeting
         ? updateMeeting({
             id: meeting.id,
-            meetingUpdate: buildUpdateBody(initialValues, values),
+            meetingUpdate: getChangedFields(
+              buildCreateBody(initialValues),
+              buildCreateBody(values),
+            ),
           }).unwrap()
         : createMeeting({ meetingCreate: { ...buildCreateBody(values), idempotencyKey } }).unwrap(),
     onSuccess(savedMeeting) {

@@ -1,19 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import {
   type OutcomeKind,
   useCreateOutcomeMutation,
   useListOutcomePagesInfiniteQuery,
 } from "../../../shared/api/decisions";
-import {
-  Button,
-  getListItems,
-  QuerySection,
-  SectionHeader,
-  Text,
-} from "../../../shared/components";
+import type { OutcomeDetail } from "../../../shared/api/generated";
+import { getListItems, PagedSection } from "../../../shared/components";
 import { OutcomeEditDrawer } from "./OutcomeEditDrawer";
 import { OutcomeRow } from "./OutcomeRow";
 
@@ -29,47 +23,26 @@ export function OutcomeSection({ kind, meetingId, isEditable }: OutcomeSectionPr
   const query = useListOutcomePagesInfiniteQuery({ kind, meetingId });
   const [createOutcome] = useCreateOutcomeMutation();
   const [isAdding, setIsAdding] = useState(false);
-  const outcomes = getListItems(query.currentData);
+  const outcomeCount = getListItems(query.currentData).length;
   const addLabel = t(`meetings.outcomes.${kind}.add`);
+  const addAction = {
+    label: t("common.add"),
+    "aria-label": addLabel,
+    onPress: () => setIsAdding(true),
+  };
 
   return (
-    <View>
-      <SectionHeader
+    <>
+      <PagedSection
         title={t(`meetings.outcomes.${kind}.title`)}
-        count={outcomes.length > 0 && !query.hasNextPage ? outcomes.length : undefined}
-        action={
-          isEditable
-            ? {
-                label: t("common.add"),
-                "aria-label": addLabel,
-
-                onPress: () => setIsAdding(true),
-              }
-            : undefined
-        }
+        count={outcomeCount > 0 && !query.hasNextPage ? outcomeCount : undefined}
+        action={isEditable ? addAction : undefined}
+        query={query}
+        emptyText={t(`meetings.outcomes.${kind}.empty`)}
+        renderItem={(outcome: OutcomeDetail) => (
+          <OutcomeRow kind={kind} outcome={outcome} isEditable={isEditable} />
+        )}
       />
-      <QuerySection query={query}>
-        {() =>
-          outcomes.length === 0 ? (
-            <Text variant="bodySmall" color="textMuted">
-              {t(`meetings.outcomes.${kind}.empty`)}
-            </Text>
-          ) : (
-            outcomes.map((outcome) => (
-              <OutcomeRow key={outcome.id} kind={kind} outcome={outcome} isEditable={isEditable} />
-            ))
-          )
-        }
-      </QuerySection>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          size="small"
-          label={t("common.showMore")}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
       <OutcomeEditDrawer
         kind={kind}
         title={addLabel}
@@ -79,6 +52,6 @@ export function OutcomeSection({ kind, meetingId, isEditable }: OutcomeSectionPr
           createOutcome({ kind, meetingId, body: { text, idempotencyKey } }).unwrap()
         }
       />
-    </View>
+    </>
   );
 }

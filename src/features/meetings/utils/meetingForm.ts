@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { DateTime } from "luxon";
 import { array, object, string } from "yup";
 
-import type { MeetingCreate, MeetingDetail, MeetingUpdate } from "../../../shared/api/generated";
+import type { MeetingCreate, MeetingDetail } from "../../../shared/api/generated";
 import { parseDateTime } from "../../../shared/utils/dates";
 import { buildTextSchema } from "../../../shared/utils/forms";
 import { getDurationSeconds } from "./phase";
@@ -92,19 +92,6 @@ export function buildCreateBody(values: MeetingValues): MeetingCreate {
     link: normaliseLink(values.link) || null,
     parentId: values.parentId || null,
   };
-}
-
-/** Returns only the changed fields, so that another organiser's edit of the others survives. */
-export function buildUpdateBody(
-  initialValues: MeetingValues,
-  values: MeetingValues,
-): MeetingUpdate {
-  const initialBody: Record<string, unknown> = buildCreateBody(initialValues);
-  return Object.fromEntries(
-    Object.entries(buildCreateBody(values)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialBody[name]),
-    ),
-  );
 }
 
 export function buildMeetingSchema(t: TFunction) {
