@@ -3,6 +3,7 @@ import { Settings } from "luxon";
 
 import { buildMember, createErrorResponse, renderPage } from "../../../test";
 import { buildMeeting } from "../../../test/meetings";
+import { meetingsApi } from "../../shared/api/meetings";
 import { ConnectedViewPage } from "./pages/ConnectedViewPage";
 import { MeetingDetailPage } from "./pages/MeetingDetailPage";
 import { MeetingEditorPage } from "./pages/MeetingEditorPage";
@@ -191,6 +192,18 @@ describe("editor", () => {
     await pressControl("Save");
 
     expect((await waitForRequest(api, "POST /meetings")).body.title).toBe(title);
+  });
+
+  test("the next edit starts from the saved agenda before the refetch answers", async () => {
+    const { api, store } = await renderExisting(buildMeeting({ agenda: ["Venue"] }));
+    await enterText("Agenda item 1", "Press");
+    api.routes["PATCH /meetings/meeting-1"] = buildMeeting({ agenda: ["Press"] });
+    api.routes["GET /meetings/meeting-1"] = () => new Promise(() => {});
+
+    await pressControl("Save");
+
+    const selectMeeting = meetingsApi.endpoints.getMeeting.select({ id: "meeting-1" });
+    await waitFor(() => expect(selectMeeting(store.getState()).data.agenda).toEqual(["Press"]));
   });
 
   test("a link that is not https is refused", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 
 import { buildMember, createErrorResponse, renderPage } from "../../../test";
 import { ASHA, buildTask, VIKRAM } from "../../../test/tasks";
+import { tasksApi } from "../../shared/api/tasks";
 import { TaskDetailPage } from "./pages/TaskDetailPage";
 import { TaskEditorPage } from "./pages/TaskEditorPage";
 
@@ -167,6 +168,16 @@ describe("task editor", () => {
     expect(screen.getByText("Choose who will do this.")).toBeOnTheScreen();
     expect(screen.queryByText(/other than the assignee/)).toBeNull();
     expect(api.getRequests("POST /tasks")).toEqual([]);
+  });
+
+  test("the next edit starts from the saved title before the refetch answers", async () => {
+    const { api, store } = await renderEditor({ taskId: "task-1" });
+    await enterText("Title", "Renamed");
+    api.routes["PATCH /tasks/task-1"] = buildTask({ title: "Renamed" });
+    api.routes["GET /tasks/task-1"] = () => new Promise(() => {});
+    await pressButton("Save");
+    const selectTask = tasksApi.endpoints.getTask.select({ id: "task-1" });
+    await waitFor(() => expect(selectTask(store.getState()).data.title).toBe("Renamed"));
   });
 
   test("a proposal is sent with its summary item and meeting", async () => {

@@ -1,8 +1,17 @@
-import { generatedApi, type ListMeetingsApiArg, type MeetingPage } from "./generated";
+import {
+  generatedApi,
+  type ListMeetingsApiArg,
+  type MeetingDetail,
+  type MeetingPage,
+} from "./generated";
+import { cacheResult } from "./mutationResults";
 import { type Cursor, type ListFilters, paginate } from "./pagination";
 import { invalidateChanges, LIST } from "./tags";
 
 const invalidateMeeting = invalidateChanges(({ id }: { id: string }) => ({ type: "meeting", id }));
+const cacheMeeting = cacheResult((meeting: MeetingDetail) =>
+  generatedApi.util.updateQueryData("getMeeting", { id: meeting.id }, () => meeting),
+);
 
 const taggedApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -26,9 +35,9 @@ const taggedApi = generatedApi.enhanceEndpoints({
       ],
     },
     createMeeting: { invalidatesTags: invalidateChanges(() => ({ type: "meeting" })) },
-    updateMeeting: { invalidatesTags: invalidateMeeting },
-    completeMeeting: { invalidatesTags: invalidateMeeting },
-    cancelMeeting: { invalidatesTags: invalidateMeeting },
+    updateMeeting: { invalidatesTags: invalidateMeeting, onQueryStarted: cacheMeeting },
+    completeMeeting: { invalidatesTags: invalidateMeeting, onQueryStarted: cacheMeeting },
+    cancelMeeting: { invalidatesTags: invalidateMeeting, onQueryStarted: cacheMeeting },
     deleteMeeting: { invalidatesTags: invalidateMeeting },
     updateAttendance: {
       invalidatesTags: invalidateMeeting,

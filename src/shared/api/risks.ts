@@ -1,10 +1,14 @@
-import { generatedApi, type ListRisksApiArg, type RiskPage } from "./generated";
+import { generatedApi, type ListRisksApiArg, type RiskDetail, type RiskPage } from "./generated";
+import { cacheResult } from "./mutationResults";
 import { type Cursor, type ListFilters, paginate } from "./pagination";
 import { invalidateChanges, LIST } from "./tags";
 
 export type RiskCriteria = ListFilters<ListRisksApiArg>;
 
 const invalidateRisk = invalidateChanges(({ id }: { id: string }) => ({ type: "risk", id }));
+const cacheRisk = cacheResult((risk: RiskDetail) =>
+  generatedApi.util.updateQueryData("getRisk", { id: risk.id }, () => risk),
+);
 
 export const risksApi = generatedApi
   .enhanceEndpoints({
@@ -17,15 +21,7 @@ export const risksApi = generatedApi
         ],
       },
       createRisk: { invalidatesTags: invalidateChanges(() => ({ type: "risk" })) },
-      updateRisk: {
-        invalidatesTags: invalidateRisk,
-        // Until the refetch ends, a reopened editor would start from the former values.
-        async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-          const result = await queryFulfilled.catch(() => undefined);
-          if (result)
-            dispatch(generatedApi.util.updateQueryData("getRisk", { id }, () => result.data));
-        },
-      },
+      updateRisk: { invalidatesTags: invalidateRisk, onQueryStarted: cacheRisk },
       deleteRisk: { invalidatesTags: invalidateRisk },
     },
   })

@@ -5,12 +5,16 @@ import {
   type TaskDetail,
   type TaskPage,
 } from "./generated";
+import { cacheResult } from "./mutationResults";
 import { type Cursor, type ListFilters, paginate } from "./pagination";
 import { invalidateChanges, LIST, type RecordChange } from "./tags";
 
 export type TaskCriteria = ListFilters<ListTasksApiArg>;
 
 const invalidateTask = invalidateChanges(({ id }: { id: string }) => ({ type: "task", id }));
+const cacheTask = cacheResult((task: TaskDetail) =>
+  generatedApi.util.updateQueryData("getTask", { id: task.id }, () => task),
+);
 
 export const tasksApi = generatedApi
   .enhanceEndpoints({
@@ -28,16 +32,8 @@ export const tasksApi = generatedApi
           taskCreate.summaryItemId ? { type: "meeting", id: task?.meetingId } : { type: "task" },
         ),
       },
-      updateTask: { invalidatesTags: invalidateTask },
-      transitionTask: {
-        invalidatesTags: invalidateTask,
-        // Until the refetch ends, the cached task would offer the actions of its former status.
-        async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-          const result = await queryFulfilled.catch(() => undefined);
-          if (result)
-            dispatch(generatedApi.util.updateQueryData("getTask", { id }, () => result.data));
-        },
-      },
+      updateTask: { invalidatesTags: invalidateTask, onQueryStarted: cacheTask },
+      transitionTask: { invalidatesTags: invalidateTask, onQueryStarted: cacheTask },
       createComment: { invalidatesTags: invalidateTask },
       getOpenWork: {
         providesTags: [
