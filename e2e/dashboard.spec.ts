@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-import { expect, test } from "./harness";
+import { expect, pickDate, test } from "./harness";
 
 /** Every title contains it, so that one locator finds the rows of any list. */
 const MARKER = "Sample";
@@ -75,11 +75,8 @@ test("a custom range follows the device's time zone", async ({ organiser, openAp
 
   await page.getByRole("button", { name: "Date range: Last 30 days" }).click();
   await page.getByRole("radio", { name: "Custom range" }).click();
-  for (const name of [/^From/, /^To:/]) {
-    await page.getByRole("button", { name }).click();
-    await page.getByTestId("date-picker").fill("2020-03-10");
-    await page.getByRole("button", { name: "Done", exact: true }).click();
-  }
+  await pickDate(page, "From", "2020-03-10");
+  await pickDate(page, "To", "2020-03-10");
   await page.getByRole("button", { name: "Apply" }).click();
   await page.getByRole("button", { name: "Meetings: 2", exact: true }).click();
 

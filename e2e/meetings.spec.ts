@@ -1,28 +1,12 @@
-import type { Page } from "@playwright/test";
 import { DateTime } from "luxon";
 
-import { expect, expectAccessible, test } from "./harness";
+import { chooseMenuItem, confirmDialog, expect, expectAccessible, pickDate, test } from "./harness";
 
 const MEET_LINK = "https://meet.google.com/abc-defg-hij";
 
 function buildMeeting(title: string, startHours = 24) {
   const start = DateTime.utc().plus({ hours: startHours });
   return { title, start: start.toISO(), end: start.plus({ hours: 1 }).toISO() };
-}
-
-async function pickDateTime(page: Page, label: string, value: string) {
-  await page.getByRole("button", { name: `${label}:` }).click();
-  await page.getByTestId("date-picker").fill(value);
-  await page.getByRole("button", { name: "Done" }).click();
-}
-
-async function chooseMenuItem(page: Page, name: string) {
-  await page.getByRole("button", { name: "More actions" }).click();
-  await page.getByRole("dialog").getByRole("button", { name }).click();
-}
-
-async function confirmDialog(page: Page, name: string) {
-  await page.getByRole("alertdialog").getByRole("button", { name }).click();
 }
 
 test("acceptance check 1: an end before the start is refused and nothing is saved", async ({
@@ -34,8 +18,8 @@ test("acceptance check 1: an end before the start is refused and nothing is save
   await page.getByRole("button", { name: "New meeting" }).click();
 
   await page.getByRole("textbox", { name: "Title" }).fill("Madrid launch readiness");
-  await pickDateTime(page, "Starts", "2031-01-14T15:30");
-  await pickDateTime(page, "Ends", "2031-01-14T15:00");
+  await pickDate(page, "Starts", "2031-01-14T15:30");
+  await pickDate(page, "Ends", "2031-01-14T15:00");
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByText("Check the highlighted fields.")).toBeVisible();
@@ -51,7 +35,7 @@ test("acceptance check 2: tomorrow's meeting is in Upcoming and its participant 
   const page = await openApp(organiser, { path: "/meetings" });
   await page.getByRole("button", { name: "New meeting" }).click();
   await page.getByRole("textbox", { name: "Title" }).fill("Vendor contract review");
-  await pickDateTime(page, "Starts", `${DateTime.utc().plus({ days: 1 }).toISODate()}T12:00`);
+  await pickDate(page, "Starts", `${DateTime.utc().plus({ days: 1 }).toISODate()}T12:00`);
   await page.getByRole("button", { name: "Add people" }).click();
   await page.getByRole("checkbox", { name: member.name }).click();
   await page.getByRole("button", { name: "Done" }).click();

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { expect, expectAccessible, goOffline, goOnline, test } from "./harness";
+import { expect, expectAccessible, goOffline, goOnline, pressButton, test } from "./harness";
 
 const FILE_NAME = "ವರದಿ año.pdf";
 
@@ -16,7 +16,6 @@ function createMeeting(organiser, participants = []) {
 }
 
 const getEditor = (page) => page.getByRole("textbox", { name: "Minutes" });
-const clickButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 const loadHtml = async (reader, id) => (await reader.api.getMinutes({ id })).html;
 
 test.use({ reducedMotion: "reduce" });
@@ -24,7 +23,7 @@ test.use({ reducedMotion: "reduce" });
 test("formatted minutes in five languages are saved on Back", async ({ organiser, openApp }) => {
   const { id } = await createMeeting(organiser);
   const page = await openApp(organiser, { path: `/meetings/${id}?tab=minutes` });
-  await clickButton(page, "Write minutes");
+  await pressButton(page, "Write minutes");
 
   await getEditor(page).click();
   await page.getByRole("switch", { name: "Heading", exact: true }).click();
@@ -33,14 +32,14 @@ test("formatted minutes in five languages are saved on Back", async ({ organiser
   await page.keyboard.type("निर्णय\nనిర్ణయం\n");
   await page.getByRole("switch", { name: "Bold" }).click();
   await page.keyboard.type("ನಿರ್ಧಾರ");
-  await clickButton(page, "Add link");
+  await pressButton(page, "Add link");
   await page.getByRole("textbox", { name: "Web or e-mail address" }).fill("example.com/deck");
   await page.getByRole("textbox", { name: "Text to show" }).fill("Deck");
-  await clickButton(page, "Add");
+  await pressButton(page, "Add");
   await expect(getEditor(page)).toContainText("Deck");
   const typedHtml = await getEditor(page).innerHTML();
   await expectAccessible(page);
-  await clickButton(page, "Back");
+  await pressButton(page, "Back");
 
   await expect(page.getByRole("heading", { name: "Revisión" })).toBeVisible();
   expect(typedHtml).toMatch(/<h2>Revisión<\/h2>.*<li>निर्णय<\/li>.*<b>ನಿರ್ಧಾರ.*href="https:/);
@@ -54,7 +53,7 @@ test("a draft typed offline survives a restart and a conflict", async ({
 }) => {
   const { id } = await createMeeting(organiser);
   const page = await openApp(organiser, { path: `/meetings/${id}?tab=minutes` });
-  await clickButton(page, "Write minutes");
+  await pressButton(page, "Write minutes");
   await getEditor(page).click();
   await goOffline(page);
   await page.keyboard.type("Mine");
@@ -66,8 +65,8 @@ test("a draft typed offline survives a restart and a conflict", async ({
 
   await page.reload();
   await goOnline(page);
-  await clickButton(page, "Compare");
-  await clickButton(page, "Keep both");
+  await pressButton(page, "Compare");
+  await pressButton(page, "Keep both");
 
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
   expect(await loadHtml(organiser, id)).toBe("<p>Theirs</p><hr>Mine");
@@ -76,20 +75,20 @@ test("a draft typed offline survives a restart and a conflict", async ({
 test("typing after a lost response is saved without a conflict", async ({ organiser, openApp }) => {
   const { id } = await createMeeting(organiser);
   const page = await openApp(organiser, { path: `/meetings/${id}?tab=minutes` });
-  await clickButton(page, "Write minutes");
+  await pressButton(page, "Write minutes");
   await getEditor(page).fill("First");
   await page.route("**/minutes", async (route) => {
     if (route.request().method() !== "PUT") return route.fallback();
     await route.fetch();
     await route.abort();
   });
-  await clickButton(page, "Done");
+  await pressButton(page, "Done");
   await expect(page.getByText("The minutes weren't saved.")).toBeVisible();
   await page.unrouteAll({ behavior: "wait" });
 
-  await clickButton(page, "Open");
+  await pressButton(page, "Open");
   await getEditor(page).fill("First, second");
-  await clickButton(page, "Done");
+  await pressButton(page, "Done");
 
   await expect.poll(() => loadHtml(organiser, id)).toBe("First, second");
 });
@@ -100,11 +99,11 @@ test("the draft of a deleted meeting opens from Home", async ({ organiser, openA
   await getEditor(page).click();
   await goOffline(page);
   await page.keyboard.type("Mine");
-  await clickButton(page, "Done");
+  await pressButton(page, "Done");
   await organiser.api.deleteMeeting({ id });
 
   await goOnline(page);
-  await clickButton(page, "Open");
+  await pressButton(page, "Open");
 
   await expect(page.getByText("This meeting is no longer available")).toBeVisible();
   await expect(getEditor(page)).toHaveText("Mine");
@@ -120,7 +119,7 @@ test("a file is listed and downloaded under its non-ASCII name", async ({
   const buffer = Buffer.from("%PDF-1.7 report");
 
   const fileChooser = page.waitForEvent("filechooser");
-  await clickButton(page, "Add a file");
+  await pressButton(page, "Add a file");
   await (await fileChooser).setFiles({ name: FILE_NAME, mimeType: "application/pdf", buffer });
   const downloadEvent = page.waitForEvent("download");
   await page.getByRole("button", { name: new RegExp(`^${FILE_NAME}`) }).click();

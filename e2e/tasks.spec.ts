@@ -1,5 +1,12 @@
 import type { TaskCreate } from "../src/shared/api/generated";
-import { expect, expectAccessible, test, type TestMember } from "./harness";
+import {
+  confirmDialog,
+  expect,
+  expectAccessible,
+  pickDate,
+  test,
+  type TestMember,
+} from "./harness";
 
 const TITLE = "Test the backup link";
 
@@ -91,9 +98,7 @@ test("an organiser creates a task, and its due date keeps its day in a distant t
   await page.getByLabel("Title").fill(TITLE);
   await page.getByRole("button", { name: "Assignee" }).click();
   await page.getByRole("dialog").getByText(member.name).click();
-  await page.getByRole("button", { name: "Due date:" }).click();
-  await page.getByTestId("date-picker").fill("2100-01-15");
-  await page.getByRole("button", { name: "Done" }).click();
+  await pickDate(page, "Due date", "2100-01-15");
   await page.getByRole("radio", { name: "Critical" }).click();
 
   await page.getByRole("button", { name: "Save" }).click();
@@ -115,7 +120,7 @@ test("deactivating a member offers to reassign their work", async ({
   await page.getByRole("button", { name: "Admin" }).click();
   await page.getByRole("button", { name: member.name }).click();
   await page.getByRole("button", { name: "Deactivate" }).click();
-  await page.getByRole("alertdialog").getByRole("button", { name: "Deactivate" }).click();
+  await confirmDialog(page, "Deactivate");
 
   await page.getByRole("button", { name: "Reassign to" }).click();
   await page.getByRole("radio", { name: otherMember.name }).click();
