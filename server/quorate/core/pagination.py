@@ -42,6 +42,12 @@ class SortKey:
     descending: bool = False
 
 
+def encode_cursor(record: object, sort_keys: Sequence[SortKey]) -> str:
+    """Return the cursor of the page that starts after `record`."""
+    values = [getattr(record, key.column.key) for key in sort_keys]
+    return urlsafe_b64encode(to_json(values)).decode()
+
+
 def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> list[Any]:
     value_types = [key.column.type.python_type for key in sort_keys]
     try:
@@ -81,8 +87,7 @@ def load_page(
     if len(records) <= query.limit:
         return records, None
     records.pop()
-    last_values = [getattr(records[-1], key.column.key) for key in sort_keys]
-    return records, urlsafe_b64encode(to_json(last_values)).decode()
+    return records, encode_cursor(records[-1], sort_keys)
 
 
 def count_rows(session: Session, statement: Select[Any]) -> int:

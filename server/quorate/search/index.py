@@ -39,9 +39,13 @@ def split_words(text: str) -> list[str]:
     return list(dict.fromkeys(normalise_text(text).split()))
 
 
-def store_search_text(session: Session, subject: Subject, search_text: SearchText) -> None:
+def encode_words(text: str) -> bytes:
+    return " ".join(split_words(text)).encode()
+
+
+def build_search_key(subject: Subject, search_text: SearchText) -> dict[str, str]:
     group = GROUP_BY_SOURCE[search_text.source]
-    key = {
+    return {
         "org_id": subject.org_id,
         "group": group,
         "result_id": search_text.source_id if group == SearchGroup.DECISIONS else subject.id,
@@ -49,12 +53,15 @@ def store_search_text(session: Session, subject: Subject, search_text: SearchTex
         "subject_id": subject.id,
         "source_id": search_text.source_id,
     }
+
+
+def store_search_text(session: Session, subject: Subject, search_text: SearchText) -> None:
+    key = build_search_key(subject, search_text)
     if not search_text.text:
         for model in SEARCH_MODELS:
             session.execute(delete(model).filter_by(**key))
         return
-    words = " ".join(split_words(search_text.text)).encode()
-    document = insert(SearchDocument).values(**key, words=words)
+    document = insert(SearchDocument).values(**key, words=encode_words(search_text.text))
     session.execute(document.on_duplicate_key_update(words=document.inserted.words))
     excerpt = insert(SearchExcerptText).values(**key, text=search_text.text)
     session.execute(excerpt.on_duplicate_key_update(text=excerpt.inserted.text))
