@@ -78,7 +78,7 @@ test("a steering committee runs two weeks", async ({ organiser, member, openApp 
     await page.getByRole("tab", { name: "Minutes" }).click();
     await getButton(page, "Approve minutes").click();
     await getButton(page.getByRole("alertdialog"), "Approve").click();
-    await expect(page.getByText("Nothing has changed since this approval.")).toBeVisible();
+    await expect(page.getByText("The approved content is unchanged.")).toBeVisible();
     await expect(getButton(page, "Edit minutes")).toBeHidden();
     await expectAccessible(page);
   });
@@ -120,6 +120,13 @@ test("a steering committee runs two weeks", async ({ organiser, member, openApp 
     await expect(page.getByRole("button", { name: OPEN_TASK })).toBeVisible();
     await expect(page.getByRole("button", { name: REVIEWED_TASK })).toBeHidden();
   });
+
+  await test.step("find the first week's decision in the log", async () => {
+    await page.goto(new URL("/meetings?view=decisions", page.url()).href);
+    await page.getByRole("button", { name: DECISION }).click();
+    await expect(page.getByRole("tab", { name: "Outcomes", selected: true })).toBeVisible();
+    await expect(getVisibleText(page, "Minutes approved")).toBeVisible();
+  });
 });
 
 test("minutes edited after a reopening are marked, and the approved text stays readable", async ({
@@ -152,7 +159,7 @@ test("a risk's history gives each score with its date", async ({ organiser, open
   await expect(
     getVisibleText(page, `${organiser.name} raised the score from 15 to 20`),
   ).toBeVisible();
-  await expect(getVisibleText(page, "logged this risk with a score of 15")).toBeVisible();
+  await expect(getVisibleText(page, "logged this risk, scored 15")).toBeVisible();
   await expect(getVisibleText(page, /^(Today|Yesterday) · /).first()).toBeVisible();
   await expectAccessible(page);
 });
@@ -169,7 +176,11 @@ test("an admin filters the audit log and exports what it shows", async ({
   await page.getByRole("button", { name: /^Admin/ }).click();
   await getButton(page, "Audit log").click();
 
-  await page.getByRole("tab", { name: "Members" }).click();
+  await getButton(page, "Filters").click();
+  await page.getByRole("button", { name: "Kind of change" }).click();
+  await page.getByRole("radio", { name: "Edited, including roles and settings" }).click();
+  await getButton(page, "Hide filters").click();
+  await expect(page.getByText(RISK)).toBeHidden();
   await expect(page.getByText("Role changed from Member to Organiser")).toBeVisible();
   const csv = await captureDownload(page, () => getButton(page, "Export as CSV").click());
 

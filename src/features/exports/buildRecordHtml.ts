@@ -64,7 +64,7 @@ function buildCell(text: HtmlContent, detail: HtmlContent): Html {
 }
 
 function buildTaskTable(tasks: TaskSummary[]): HtmlContent {
-  const fields = ["title", "assignee", "reviewer", "due", "status"] as const;
+  const fields = ["title", "assignee", "reviewer", "due", "priority", "status"] as const;
   return buildTable(
     fields.map((field) => t(`tasks.fields.${field}`)),
     tasks.map((task) => [
@@ -74,10 +74,8 @@ function buildTaskTable(tasks: TaskSummary[]): HtmlContent {
       ),
       task.assignee.name,
       task.reviewer?.name ?? "–",
-      buildCell(
-        parseDateTime(task.dueDate).toLocaleString(DateTime.DATE_MED),
-        t(`tasks.priorities.${task.priority}`),
-      ),
+      parseDateTime(task.dueDate).toLocaleString(DateTime.DATE_MED),
+      t(`tasks.priorities.${task.priority}`),
       t(`tasks.statuses.${task.status}`),
     ]),
   );
@@ -96,15 +94,20 @@ function buildRiskTable(risks: RiskRow[]): HtmlContent {
   );
 }
 
-function buildAttendance({ participants }: MeetingRecord["meeting"]): Html {
-  const rows = participants.map(
-    ({ member, attendance }) =>
-      html`<p>
-        <span>${member.name}</span
-        ><span class="muted">${t(`history.attendance.${attendance}`)}</span>
-      </p>`,
-  );
-  return html`<div class="attendance">${rows}</div>`;
+function buildAttendance({ participants }: MeetingRecord["meeting"]): HtmlContent {
+  return (["present", "absent", "unknown"] as const).map((value) => {
+    const names = participants
+      .filter(({ attendance }) => attendance === value)
+      .map(({ member }) => member.name);
+    const label = t(`history.attendance.${value}`);
+    return (
+      names.length > 0 &&
+      html`<dl>
+        <dt class="muted">${label}</dt>
+        <dd>${names.join(", ")}</dd>
+      </dl>`
+    );
+  });
 }
 
 function buildApprovalLine({ approvedBy, approvedAt }: ApprovalSummary): Html {

@@ -16,15 +16,15 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 
 tr { break-inside: avoid; }
 th, td { padding: 4pt 8pt 4pt 0; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
 th { color: ${colors.textSecondary}; font-weight: 600; }
-th:first-child { width: 36%; }
+th:first-child { width: 30%; }
 footer { margin-top: 20pt; font-size: 8pt; break-inside: avoid; }
 .muted, footer { color: ${colors.textSecondary}; }
 .text { white-space: pre-line; }
 .notice { margin-top: 10pt; padding: 8pt 12pt 3pt; border: 1pt solid ${colors.warning}; border-radius: 6pt; }
 .notice.approved { border-color: ${colors.success}; }
-.attendance { columns: 2; column-gap: 24pt; }
-.attendance p { display: flex; justify-content: space-between; gap: 8pt; margin: 0; padding: 2pt 0; break-inside: avoid; }
-.attendance .muted { flex: none; }
+dl { display: flex; margin: 0 0 4pt; }
+dt { flex: none; width: 18%; }
+dd { margin: 0; }
 .minutes h1, .minutes h2, .minutes h3 { margin: 10pt 0 3pt; font-size: 11pt; }
 .minutes h3 { font-size: 10pt; }
 `;

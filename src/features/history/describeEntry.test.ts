@@ -19,7 +19,7 @@ afterEach(() => {
 
 test.each([
   ["task", "approved", [], "Asha Rao approved this task"],
-  ["risk", "created", [["score", null, 15]], "Asha Rao logged this risk with a score of 15"],
+  ["risk", "created", [["score", null, 15]], "Asha Rao logged this risk, scored 15"],
   ["risk", "updated", [["score", 15, 20]], "Asha Rao raised the score from 15 to 20"],
   ["risk", "updated", [["score", 20, 8]], "Asha Rao lowered the score from 20 to 8"],
   [
@@ -55,6 +55,14 @@ test.each([
   ["organisation", ["maskScreens", false, true], "Screen masking changed from Off to On"],
 ])("describes the %s change %j", (subjectType, change, expected) => {
   expect(describeChanges(buildEntry(subjectType, "updated", [change]))).toEqual([expected]);
+});
+
+test("a start is described before its end", () => {
+  const entry = buildEntry("meeting", "created", [
+    ["end", null, "2020-01-15T10:00:00Z"],
+    ["start", null, "2020-01-15T09:00:00Z"],
+  ]);
+  expect(describeChanges(entry).join("\n")).toMatch(/^Start: .*\nEnd: /);
 });
 
 test("a due date stays on its day west of Greenwich", () => {

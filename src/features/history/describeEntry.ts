@@ -1,6 +1,7 @@
 import type { ParseKeys } from "i18next";
 
 import { i18n } from "../../core/i18n";
+import { en } from "../../core/i18n/locales/en";
 import type { HistoryChange, HistoryEntry, SubjectType } from "../../shared/api/generated";
 import { formatDate, formatDateTime, formatTimecode } from "../../shared/utils/dates";
 
@@ -8,6 +9,8 @@ type Value = NonNullable<HistoryChange["new"]>;
 
 /** The summary already states these, or they are internal. */
 const HIDDEN_FIELDS = ["participant", "version", "score"];
+/** The server returns changes in no useful order, so they follow the order of their labels. */
+const FIELD_ORDER = Object.keys(en.history.fields);
 const REFERENCE_FIELDS = ["meeting", "parent", "parentTask"];
 const UNQUOTED_FIELDS = ["assignee", "reviewer", "owner", "participants", "email", "link", "code"];
 const STATUS_KEY_PREFIXES: Partial<Record<SubjectType, string>> = {
@@ -103,6 +106,7 @@ function describeChange({ subjectType, action }: HistoryEntry, change: HistoryCh
 export function describeChanges(entry: HistoryEntry): string[] {
   return entry.changes
     .filter(({ field }) => !HIDDEN_FIELDS.includes(field))
+    .sort((first, second) => FIELD_ORDER.indexOf(first.field) - FIELD_ORDER.indexOf(second.field))
     .flatMap((change) => describeChange(entry, change));
 }
 

@@ -11,14 +11,16 @@ interface MemberDrawerProps extends Pick<DrawerProps, "isOpen" | "onClose" | "ti
   excludedIds?: readonly string[];
   /** Keeps the drawer open; `onSelect` is then also called to deselect a member. */
   isMultiple?: boolean;
+  includesInactive?: boolean;
   onSelect: (member: MemberReference) => void;
 }
 
-/** Picks from the active members. It needs no form. */
+/** Picks from the members, by default the active ones. It needs no form. */
 export function MemberDrawer({
   selectedIds,
   excludedIds,
   isMultiple = false,
+  includesInactive = false,
   onSelect,
   ...drawerProps
 }: MemberDrawerProps) {
@@ -32,7 +34,7 @@ export function MemberDrawer({
   return (
     <Drawer isFullHeight {...drawerProps}>
       <MemberSearchList
-        isActiveOnly
+        isActiveOnly={!includesInactive}
         excludedIds={excludedIds}
         renderMember={(member) => (
           <OptionRow

@@ -20,8 +20,9 @@ export function MemberField({
   knownMembers = [],
   excludedIds,
   optional = false,
+  includesInactive,
   ...fieldProps
-}: MemberFieldProps & { optional?: boolean; disabled?: boolean }) {
+}: MemberFieldProps & { optional?: boolean; disabled?: boolean; includesInactive?: boolean }) {
   const { value: memberId, error, setValue } = useFormField<string>(name);
   const { getMemberName, rememberMember } = useMemberNames(knownMembers);
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
@@ -44,6 +45,7 @@ export function MemberField({
         title={fieldProps.label}
         selectedIds={[memberId]}
         excludedIds={excludedIds}
+        includesInactive={includesInactive}
         onSelect={(member) => {
           rememberMember(member);
           setValue(member.id);
