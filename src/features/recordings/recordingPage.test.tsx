@@ -263,3 +263,13 @@ describe("a recording whose meeting is gone", () => {
     expect(services.files.shareFile).toHaveBeenCalledWith("persistent/audio.aac");
   });
 });
+
+test("the transcript is exported as a text file", async () => {
+  const { services } = await openRecording({ meetingTitle: "Review" });
+  await pressButton("More actions");
+  await pressButton("Export transcript");
+
+  const [uri, mimeType] = services.files.shareFile.mock.lastCall;
+  expect(mimeType).toBe("text/plain");
+  expect(services.files.contents.get(uri)).toContain("[0:04] La revisión (C++)");
+});
