@@ -1,6 +1,7 @@
 import { createTestStore, TOKENS } from "../../../test/environment";
 import { createErrorResponse } from "../../../test/fakeApi";
 import { endSession, getAccessToken, startSession } from "../../store/sessionThunks";
+import { uploadFile } from "../../store/transferThunks";
 import { baseApi } from "./baseApi";
 import { getErrorMessage, getFieldErrors } from "./errors";
 import { paginate } from "./pagination";
@@ -99,15 +100,16 @@ describe("token refresh", () => {
     expect(await store.dispatch(getItem.initiate(1)).unwrap()).toEqual({ isValid: true });
   });
 
-  test("a write of an ended session is not repeated in the next session", async () => {
-    const { store, api } = await createTestStore();
-    api.routes["POST /items"] = async () => {
+  test("an upload of an ended session is not repeated in the next session", async () => {
+    const { store, services } = await createTestStore();
+    services.files.uploadFile.mockImplementationOnce(async () => {
       await store.dispatch(endSession("signedOut"));
       await store.dispatch(startSession(NEXT_TOKENS));
-      return createErrorResponse(401, "session_ended");
-    };
-    await store.dispatch(createItem.initiate());
-    expect(api.getRequests("POST /items")).toHaveLength(1);
+      return { status: 401, body: "{}" };
+    });
+    const upload = store.dispatch(uploadFile({ path: "/recordings", uri: "file:///audio.m4a" }));
+    await expect(upload).rejects.toMatchObject({ status: 401 });
+    expect(services.files.uploadFile).toHaveBeenCalledTimes(1);
   });
 
   test("a 401 for wrong credentials is not repeated", async () => {
