@@ -7,7 +7,9 @@ import { initReactI18next } from "react-i18next";
 import { getDeviceLanguage, getFormatLocale, LANGUAGES } from "./languages";
 import { en } from "./locales/en";
 import { es } from "./locales/es";
+import { hi } from "./locales/hi";
 import { kn } from "./locales/kn";
+import { te } from "./locales/te";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -22,7 +24,13 @@ i18n.on("languageChanged", (language) => {
 });
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, kn: { translation: kn }, es: { translation: es } },
+  resources: {
+    en: { translation: en },
+    hi: { translation: hi },
+    te: { translation: te },
+    kn: { translation: kn },
+    es: { translation: es },
+  },
   lng: getDeviceLanguage(),
   fallbackLng: "en",
   supportedLngs: LANGUAGES,
