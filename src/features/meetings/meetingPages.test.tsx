@@ -119,6 +119,17 @@ describe("lists", () => {
     expect(screen.queryByRole("button", { name: "New meeting" })).toBeNull();
   });
 
+  test("masking blocks screenshots of the filtered list", async () => {
+    const { services } = await renderPage(MeetingListPage, {
+      params: { title: "Held" },
+      routes: { "GET /meetings": buildPage(buildMeeting()) },
+      member: buildMember({ organisation: { maskScreens: true } }),
+    });
+
+    await screen.findByText("Steering committee");
+    expect(services.screenCapture.blockCapture).toHaveBeenCalled();
+  });
+
   test("the filtered list sends its filters", async () => {
     const filters = { status: "held", from: "2027-03-01", to: "2027-03-23" };
 

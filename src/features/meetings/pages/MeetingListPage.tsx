@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../../core/navigation/routes";
+import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import { useListMeetingPagesInfiniteQuery } from "../../../shared/api/meetings";
 import { EmptyState, Screen } from "../../../shared/components";
@@ -11,6 +12,7 @@ export function MeetingListPage({ route }: PageProps<"MeetingList">) {
   const { t } = useTranslation();
   const { title, ...filters } = route.params;
   const query = useListMeetingPagesInfiniteQuery({ ...filters, timeZone: useTimeZone() });
+  useScreenMasking();
 
   return (
     <Screen title={title}>
