@@ -112,6 +112,12 @@ describe("lists", () => {
     expect(await screen.findByText("No upcoming meetings")).toBeVisible();
   });
 
+  test("an unknown view in a link opens Upcoming", async () => {
+    await renderViews({}, { params: { view: "archived" } });
+
+    expect(await screen.findByRole("tab", { name: "Upcoming", selected: true })).toBeVisible();
+  });
+
   test("a member is offered no new meeting", async () => {
     await renderViews({}, { member: buildMember({ role: "member" }) });
 

@@ -32,6 +32,12 @@ describe("Tasks tab", () => {
     });
   });
 
+  test("starts with Mine for an unknown filter in a link", async () => {
+    const { api } = await renderPage(TasksPage, { routes, params: { filter: "archived" } });
+    await screen.findByText("1 task");
+    expect(getLastQuery(api).filter).toBe("mine");
+  });
+
   test("keeps the sort across filters", async () => {
     const { api } = await renderPage(TasksPage, { routes });
     await pressButton("Sort by: Due date");

@@ -30,7 +30,8 @@ type View = Exclude<(typeof TABS)[number], "decisions">;
 export function MeetingsPage({ navigation, route }: TabPageProps<"Meetings">) {
   useScreenMasking();
   const { t } = useTranslation();
-  const view = route.params?.view ?? "upcoming";
+  // A link can carry any value.
+  const view = TABS.find((value) => value === route.params?.view) ?? "upcoming";
 
   return (
     <Screen>

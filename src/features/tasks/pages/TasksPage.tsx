@@ -27,7 +27,8 @@ const EMPTY_ICONS: Record<TaskFilter, IconName> = {
 export function TasksPage({ navigation, route }: TabPageProps<"Tasks">) {
   const { t } = useTranslation();
   const isOrganiser = useIsOrganiser();
-  const filter = route.params?.filter ?? "mine";
+  // A link can carry any value.
+  const filter = FILTERS.find((value) => value === route.params?.filter) ?? "mine";
   // Only these two filters can match finished tasks.
   const [includesFinished, setIncludesFinished] = useState<Partial<Record<TaskFilter, boolean>>>({
     mine: false,
