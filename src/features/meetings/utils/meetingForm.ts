@@ -15,6 +15,11 @@ const MAX_TITLE_LENGTH = 200;
 const DEFAULT_DURATION_SECONDS = 3600;
 const START_STEP_MINUTES = 30;
 
+/** The zero-width space and direction marks that mail and chat apps put around a copied link. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+/** A URL after whitespace or "<", without the punctuation that ends its sentence. */
+const EMBEDDED_LINK_PATTERN = /[\s<](https:\/\/[^\s<>]*[^\s<>.,;!?])/gi;
+
 export interface AgendaItemValue {
   /** Identifies the row while it moves. */
   key: string;
@@ -78,9 +83,16 @@ export function moveStart(values: MeetingValues, start: string): MeetingValues {
   return { ...values, start, end };
 }
 
-/** Adds the scheme to a link that starts with its host, as Google Meet displays its links. */
+/** Returns the only https URL of a pasted invitation, or else `text` unchanged. */
+function extractLink(text: string): string {
+  const [match, ...otherMatches] = text.matchAll(EMBEDDED_LINK_PATTERN);
+  const isUnambiguous = otherMatches.length === 0 && !/^https?:/i.test(text);
+  return (isUnambiguous && match?.[1]) || text;
+}
+
+/** Cleans a pasted link, and adds the scheme if it starts with its host, as Meet displays it. */
 function normaliseLink(text: string): string {
-  const link = text.trim();
+  const link = extractLink(text.replace(INVISIBLE_CHARACTERS, "").trim());
   return /^[\w-]+(\.[\w-]+)+(:\d+)?(\/|$)/.test(link) ? `https://${link}` : link;
 }
 

@@ -28,6 +28,13 @@ test("blank agenda items are not sent", () => {
 test.each([
   [" meet.google.com/abc-defg-hij ", "https://meet.google.com/abc-defg-hij"],
   ["https://TEAMS.microsoft.com:443/l/19%3ax", "https://TEAMS.microsoft.com:443/l/19%3ax"],
+  ["\u200ehttps://meet.google.com/abc\u200b", "https://meet.google.com/abc"],
+  ["<https://teams.live.com/meet/1?p=x>", "https://teams.live.com/meet/1?p=x"],
+  ["To join, open this link: https://meet.google.com/abc.", "https://meet.google.com/abc"],
+  [
+    "Help https://a.example Join https://b.example",
+    "Help https://a.example Join https://b.example",
+  ],
   ["http://example.com", "http://example.com"],
   [" ", null],
 ])("the link %p is sent as %p", (link, expectedLink) => {
