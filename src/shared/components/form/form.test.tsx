@@ -105,6 +105,16 @@ describe("EditorScreen", () => {
     expect(getIdempotencyKeys().size).toBe(1);
   });
 
+  test("uses a new idempotency key for values edited after a failure", async () => {
+    const { onSubmit, getIdempotencyKeys } = await renderEditor();
+    onSubmit.mockRejectedValueOnce(SERVER_ERROR);
+    await enterTitle("Budget");
+    await pressButton("Save");
+    await enterTitle("Budget for 2028");
+    await pressButton("Save");
+    expect(getIdempotencyKeys().size).toBe(2);
+  });
+
   test("uses a new idempotency key for the entry after a saved one", async () => {
     const { getIdempotencyKeys } = await renderEditor({ closesOnSuccess: false });
     await enterTitle("Budget");

@@ -11,6 +11,12 @@ export interface SubmitFailure {
   submittedValues: FormikValues;
 }
 
+interface Submission {
+  idempotencyKey: string;
+  valuesJson: string;
+  isSaved: boolean;
+}
+
 export interface FormOptions<Values, Result> extends Pick<
   FormikConfig<Values>,
   "initialValues" | "validationSchema" | "validate"
@@ -23,7 +29,7 @@ export interface FormOptions<Values, Result> extends Pick<
 
 /**
  * Formik with the app's submission rules: offline it refuses, a failure keeps the input, and all
- * attempts to save one entry share an idempotency key.
+ * attempts to save the same values share an idempotency key.
  */
 export function useForm<Values extends FormikValues, Result>({
   onSubmit,
@@ -31,15 +37,20 @@ export function useForm<Values extends FormikValues, Result>({
   ...formikConfig
 }: FormOptions<Values, Result>): FormikProps<Values> {
   const isOnline = useIsOnline();
-  const submissionRef = useRef<{ idempotencyKey: string; isSaved: boolean } | null>(null);
+  const submissionRef = useRef<Submission | null>(null);
   const [success, setSuccess] = useState<{ result: Result } | null>(null);
 
   const form: FormikProps<Values> = useFormik<Values>({
     ...formikConfig,
     async onSubmit(values, { resetForm, setStatus }) {
-      // An edit after a successful save starts a new entry; a repeated press does not.
-      if (!submissionRef.current || (submissionRef.current.isSaved && form.dirty)) {
-        submissionRef.current = { idempotencyKey: randomUUID(), isSaved: false };
+      // Any edit takes a new key: the server answers a used key with its first record, so an edit
+      // after a lost response would be dropped. A repeated press keeps the key.
+      const valuesJson = JSON.stringify(values);
+      if (
+        submissionRef.current?.valuesJson !== valuesJson ||
+        (submissionRef.current.isSaved && form.dirty)
+      ) {
+        submissionRef.current = { idempotencyKey: randomUUID(), valuesJson, isSaved: false };
       }
       const submission = submissionRef.current;
       const reportFailure = (error: unknown) =>
