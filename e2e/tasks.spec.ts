@@ -40,6 +40,7 @@ test("acceptance check 6: Return moves the task to in_progress and notifies the 
   await page.getByRole("button", { name: "Return task" }).click();
 
   await expect(page.getByRole("img", { name: "Status: In progress" })).toBeVisible();
+  await expect(page.getByLabel("What needs to change?")).toBeHidden();
   await expect(page.getByText("Attach the results")).toBeVisible();
   const { items } = await member.api.listNotifications({});
   expect(items[0]).toMatchObject({
