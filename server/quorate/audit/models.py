@@ -11,10 +11,15 @@ class AuditEvent(Record):
     """One change. Rows are only ever inserted, and outlive their subject."""
 
     __tablename__ = "audit_events"
-    __table_args__ = (Index(None, "org_id", "subject_type"), Index(None, "org_id", "action"))
+    __table_args__ = (
+        Index(None, "org_id", "created_at"),
+        Index(None, "org_id", "subject_type", "created_at"),
+        Index(None, "org_id", "action", "created_at"),
+        Index(None, "actor_id", "created_at"),
+    )
 
-    org_id: Mapped[Id] = mapped_column(ForeignKey("organisations.id"), index=True)
-    actor_id: Mapped[Id | None] = mapped_column(ForeignKey("members.id"), index=True)
+    org_id: Mapped[Id] = mapped_column(ForeignKey("organisations.id"))
+    actor_id: Mapped[Id | None] = mapped_column(ForeignKey("members.id"))
     """Null for the operator and for background jobs."""
     subject_type: Mapped[SubjectType]
     subject_id: Mapped[Id] = mapped_column(index=True)

@@ -57,7 +57,7 @@ class Meeting(CreatedRecord):
     __table_args__ = (
         build_idempotency_index(),
         Index(None, "org_id", "start"),
-        Index(None, "org_id", "end"),
+        Index(None, "org_id", "end", "start"),
         Index(None, "org_id", "status", "start"),
     )
 

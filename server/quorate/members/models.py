@@ -32,7 +32,8 @@ class Member(Record):
     __table_args__ = (
         UniqueConstraint("org_id", "email"),
         UniqueConstraint("invited_by_id", "idempotency_key"),
-        Index(None, "org_id", "normalised_name"),
+        # The trailing email lets a text search skip other members within the index.
+        Index(None, "org_id", "normalised_name", "id", "email"),
     )
 
     org_id: Mapped[Id] = mapped_column(ForeignKey("organisations.id"))

@@ -35,6 +35,8 @@ class Task(CreatedRecord):
         Index(None, "org_id", "due_date", "id", "status"),
         Index(None, "org_id", "priority_rank", "due_date", "id", "status"),
         Index(None, "org_id", "status", "due_date"),
+        # Covers the dashboard's counts.
+        Index(None, "org_id", "finished_at", "created_at", "status", "priority"),
         Index(None, "assignee_id", "status", "due_date"),
         Index(None, "reviewer_id", "status"),
     )
