@@ -3,7 +3,7 @@
 from sqlalchemy.orm import Session
 
 from quorate.core.lookup import get_record
-from quorate.core.pagination import PageQuery, count_rows, load_page
+from quorate.core.pagination import PageQuery
 from quorate.meetings.access import select_visible_meetings
 from quorate.meetings.hierarchy import select_connected_meetings
 from quorate.meetings.models import Meeting
@@ -13,9 +13,9 @@ from quorate.risks.models import Risk, RiskStatus
 from quorate.risks.queries import load_risk_page
 from quorate.risks.schemas import RiskPage
 from quorate.tasks.access import select_visible_tasks
-from quorate.tasks.filters import IS_UNFINISHED, SORT_KEYS
+from quorate.tasks.filters import IS_UNFINISHED
 from quorate.tasks.models import Task
-from quorate.tasks.responses import build_task_summaries
+from quorate.tasks.responses import load_task_page
 from quorate.tasks.schemas import TaskPage, TaskSort
 
 
@@ -30,12 +30,7 @@ def list_carried_tasks(
 ) -> TaskPage:
     meeting_ids = _load_earlier_meeting_ids(session, viewer, meeting_id)
     statement = select_visible_tasks(viewer).where(Task.meeting_id.in_(meeting_ids), IS_UNFINISHED)
-    tasks, next_cursor = load_page(session, statement, SORT_KEYS[TaskSort.DUE_DATE], query)
-    return TaskPage(
-        items=build_task_summaries(session, viewer, tasks),
-        next_cursor=next_cursor,
-        total_count=count_rows(session, statement),
-    )
+    return load_task_page(session, viewer, statement, TaskSort.DUE_DATE, query)
 
 
 def list_carried_risks(

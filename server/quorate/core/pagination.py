@@ -34,6 +34,11 @@ class Page(Schema, Generic[Item]):
     next_cursor: str | None
 
 
+class CountedPage(Page[Item], Generic[Item]):
+    total_count: int | None
+    """The rows of the whole list. Null after the first page."""
+
+
 @dataclass(frozen=True)
 class SortKey:
     """A non-null column of the listed model. The last key of an ordering must be unique."""
@@ -93,3 +98,8 @@ def load_page(
 def count_rows(session: Session, statement: Select[Any]) -> int:
     count_statement = statement.with_only_columns(func.count(), maintain_column_froms=True)
     return session.scalars(count_statement).one()
+
+
+def load_total_count(session: Session, statement: Select[Any], query: PageQuery) -> int | None:
+    """Count only for the first page, since a count's cost grows with the list."""
+    return None if query.cursor else count_rows(session, statement)

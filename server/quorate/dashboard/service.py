@@ -70,7 +70,8 @@ def load_dashboard(session: Session, member: Member, query: DateRangeQuery) -> D
     is_overdue = task_filters.build_filter_predicate(TaskFilter.OVERDUE, member, today)
 
     meeting_counts = _count_groups(session, meetings.where(meetings_in_range), Meeting.status)
-    task_counts = _count_groups(session, tasks.where(tasks_in_range), Task.status, Task.priority)
+    counted_tasks = task_filters.use_range_index(tasks.where(tasks_in_range))
+    task_counts = _count_groups(session, counted_tasks, Task.status, Task.priority)
     risk_counts = _count_groups(session, risks, Risk.probability, Risk.severity)
     risk_matrix = _build_risk_matrix(risk_counts)
     return Dashboard(

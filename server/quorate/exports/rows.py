@@ -107,7 +107,7 @@ def generate_audit_rows(session: Session, viewer: Member, filters: AuditFilters)
     statement = (
         select_audit_events(viewer, filters)
         .add_columns(_select_member_name(AuditEvent.actor_id))
-        .order_by(AuditEvent.id.desc())
+        .order_by(AuditEvent.created_at.desc(), AuditEvent.id.desc())
     )
     yield [labels[key] for key in AUDIT_HEADINGS.split()]
     for event, actor_name in session.execute(statement, execution_options=STREAMING_OPTIONS):

@@ -18,7 +18,10 @@ from quorate.members.references import load_member_references
 from quorate.tasks.access import select_visible_tasks
 from quorate.tasks.models import Task
 
-NEWEST_FIRST = [SortKey(AuditEvent.id, descending=True)]
+NEWEST_FIRST = [
+    SortKey(AuditEvent.created_at, descending=True),
+    SortKey(AuditEvent.id, descending=True),
+]
 
 # Events store these as ids, because whether their title may be shown depends on the reader.
 REFERENCE_FIELDS = ("meetingId", "parentId", "parentTaskId")

@@ -4,6 +4,7 @@ from functools import cache
 
 from celery import Celery
 from kombu import Queue
+from kombu.pools import producers
 
 from quorate.core.redis import REDIS_TIMEOUT_SECONDS
 from quorate.core.settings import get_settings
@@ -39,7 +40,6 @@ def dispatch_job(job_id: str, queue: str) -> None:
     """Send `job_id` to a worker. After a failure, `requeue_stalled_jobs` sends it again."""
     celery = get_celery()
     publisher_options = {"max_retries": 0, "socket_timeout": REDIS_TIMEOUT_SECONDS}
-    with celery.connection_for_write(transport_options=publisher_options) as connection:
-        celery.send_task(
-            RUN_JOB_TASK, args=[job_id], queue=queue, connection=connection, retry=False
-        )
+    connection = celery.connection_for_write(transport_options=publisher_options)
+    with producers[connection].acquire(block=True) as producer:
+        celery.send_task(RUN_JOB_TASK, args=[job_id], queue=queue, producer=producer, retry=False)

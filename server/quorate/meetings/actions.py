@@ -1,5 +1,6 @@
 """What an organiser may do in each state of a meeting: the guards and `allowedActions`."""
 
+from collections.abc import Callable
 from enum import StrEnum
 
 from sqlalchemy.orm import Session
@@ -67,6 +68,7 @@ _GUARDS_BY_ACTION = {
     ],
     MeetingAction.REOPEN_MINUTES: [_require_approved],
 }
+_GUARDS = {guard for guards in _GUARDS_BY_ACTION.values() for guard in guards}
 
 
 def require_action(member: Member, meeting: Meeting, action: MeetingAction) -> None:
@@ -85,9 +87,9 @@ def lock_meeting(
     return meeting
 
 
-def _is_allowed(member: Member, meeting: Meeting, action: MeetingAction) -> bool:
+def _is_guard_satisfied(guard: Callable[[Meeting], None], meeting: Meeting) -> bool:
     try:
-        require_action(member, meeting, action)
+        guard(meeting)
     except ConflictError:
         return False
     return True
@@ -96,4 +98,9 @@ def _is_allowed(member: Member, meeting: Meeting, action: MeetingAction) -> bool
 def list_allowed_actions(member: Member, meeting: Meeting) -> list[MeetingAction]:
     if not member.is_organiser:
         return []
-    return [action for action in MeetingAction if _is_allowed(member, meeting, action)]
+    satisfied_guards = {guard for guard in _GUARDS if _is_guard_satisfied(guard, meeting)}
+    return [
+        action
+        for action in MeetingAction
+        if satisfied_guards.issuperset(_GUARDS_BY_ACTION.get(action, []))
+    ]

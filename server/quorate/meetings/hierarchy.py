@@ -1,6 +1,6 @@
 """Statements over the parent links between meetings."""
 
-from sqlalchemy import CTE, Select, select
+from sqlalchemy import CTE, Select, bindparam, select
 from sqlalchemy.orm import Session, aliased
 
 from quorate.core.errors import InvalidFieldError
@@ -14,10 +14,12 @@ from quorate.members.models import Member
 _RECURSION_HINT = "/*+ SET_VAR(cte_max_recursion_depth = 1000000) */"
 
 
-def _build_ancestors(meeting_id: str) -> CTE:
-    """Build the rows of `meeting_id` and all its ancestors."""
+def _build_ancestors() -> CTE:
+    """Build the rows of the meeting `origin_id` and all its ancestors."""
     ancestors = (
-        select(Meeting.id, Meeting.parent_id).where(Meeting.id == meeting_id).cte(recursive=True)
+        select(Meeting.id, Meeting.parent_id)
+        .where(Meeting.id == bindparam("origin_id"))
+        .cte(recursive=True)
     )
     parent = aliased(Meeting)
     return ancestors.union(
@@ -25,16 +27,24 @@ def _build_ancestors(meeting_id: str) -> CTE:
     )
 
 
+def _select_tree(ancestors: CTE) -> Select[Meeting]:
+    tree = select(ancestors.c.id).where(ancestors.c.parent_id.is_(None)).cte(recursive=True)
+    child = aliased(Meeting)
+    tree = tree.union(select(child.id).where(child.parent_id == tree.c.id))
+    return select(Meeting).join(tree, tree.c.id == Meeting.id).prefix_with(_RECURSION_HINT)
+
+
+# Built once, since building them takes longer than running them.
+_ANCESTORS = _build_ancestors()
+_TREE = _select_tree(_ANCESTORS)
+
+
 def select_connected_meetings(meeting_id: str) -> Select[Meeting]:
     """Select the whole tree that contains `meeting_id`, at any depth and whatever its visibility.
 
     Refine the statement, but do not nest it in another.
     """
-    ancestors = _build_ancestors(meeting_id)
-    tree = select(ancestors.c.id).where(ancestors.c.parent_id.is_(None)).cte(recursive=True)
-    child = aliased(Meeting)
-    tree = tree.union(select(child.id).where(child.parent_id == tree.c.id))
-    return select(Meeting).join(tree, tree.c.id == Meeting.id).prefix_with(_RECURSION_HINT)
+    return _TREE.params(origin_id=meeting_id)
 
 
 def check_parent(session: Session, actor: Member, parent_id: str, child_id: str | None) -> None:
@@ -42,8 +52,9 @@ def check_parent(session: Session, actor: Member, parent_id: str, child_id: str 
     get_referenced_record(session, select_visible_meetings(actor), parent_id, "parentId")
     if child_id is None:
         return
-    ancestors = _build_ancestors(parent_id)
-    statement = select(ancestors.c.id).where(ancestors.c.id == child_id)
+    statement = (
+        select(_ANCESTORS.c.id).where(_ANCESTORS.c.id == child_id).params(origin_id=parent_id)
+    )
     if session.scalar(statement.prefix_with(_RECURSION_HINT)):
         raise InvalidFieldError(
             "parentId", "parent_cycle", "The parent must not be the meeting or its descendant."

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import ScalarSelect, bindparam, func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from quorate.core.pagination import count_rows
@@ -16,12 +16,12 @@ from quorate.meetings.references import load_meeting_titles
 from quorate.meetings.schemas import (
     MeetingBase,
     MeetingDetail,
-    MeetingHeader,
     MeetingListItem,
     MeetingParticipant,
     MeetingReference,
 )
 from quorate.members.models import Member
+from quorate.members.references import MEMBER_REFERENCE_COLUMNS
 from quorate.members.schemas import MemberReference
 
 PARTICIPANT_PREVIEW_SIZE = 3
@@ -35,7 +35,11 @@ def _build_base(
         parent = MeetingReference(id=meeting.parent_id, title=parent_titles[meeting.parent_id])
     host = parse_host(meeting.link) if meeting.link else None
     return MeetingBase(
-        **dict(MeetingHeader.model_validate(meeting)),
+        id=meeting.id,
+        title=meeting.title,
+        start=meeting.start,
+        end=meeting.end,
+        status=meeting.status,
         link=meeting.link,
         link_kind=meeting.link_kind,
         link_host=host,
@@ -46,40 +50,43 @@ def _build_base(
     )
 
 
+_position = func.row_number().over(
+    partition_by=Participant.meeting_id,
+    order_by=(Member.id == bindparam("viewer_id"), Member.normalised_name, Member.id),
+)
+_ranked = (
+    select(Participant.meeting_id, *MEMBER_REFERENCE_COLUMNS, _position.label("position"))
+    .join(Participant.member)
+    .where(Participant.meeting_id.in_(bindparam("meeting_ids")))
+    .subquery()
+)
+_PREVIEWS = (
+    select(_ranked.c.meeting_id, _ranked.c.id, _ranked.c.name, _ranked.c.active)
+    .where(_ranked.c.position <= PARTICIPANT_PREVIEW_SIZE)
+    .order_by(_ranked.c.position)
+)
+
+
 def _load_participant_previews(
     session: Session, viewer: Member, meeting_ids: list[str]
 ) -> dict[str, list[MemberReference]]:
     """Return the first participants of each meeting by name, with `viewer` last."""
-    position = func.row_number().over(
-        partition_by=Participant.meeting_id,
-        order_by=(Member.id == viewer.id, Member.normalised_name, Member.id),
-    )
-    ranked = (
-        select(Participant.meeting_id, Member.id, Member.name, Member.active)
-        .add_columns(position.label("position"))
-        .join(Participant.member)
-        .where(Participant.meeting_id.in_(meeting_ids))
-        .subquery()
-    )
+    rows = session.execute(_PREVIEWS, {"viewer_id": viewer.id, "meeting_ids": meeting_ids})
     previews = defaultdict(list)
-    for row in session.execute(
-        select(ranked)
-        .where(ranked.c.position <= PARTICIPANT_PREVIEW_SIZE)
-        .order_by(ranked.c.position)
-    ):
-        previews[row.meeting_id].append(MemberReference.model_validate(row))
+    for meeting_id, member_id, name, active in rows.all():
+        previews[meeting_id].append(MemberReference(id=member_id, name=name, active=active))
     return previews
 
 
-def _count_by_meeting(
-    session: Session, model: type[AgendaItem | Participant], meeting_ids: list[str]
-) -> dict[str, int]:
-    statement = (
-        select(model.meeting_id, func.count())
-        .where(model.meeting_id.in_(meeting_ids))
-        .group_by(model.meeting_id)
-    )
-    return dict(session.execute(statement).all())
+def _build_count(model: type[AgendaItem | Participant]) -> ScalarSelect[int]:
+    return select(func.count()).where(model.meeting_id == Meeting.id).scalar_subquery()
+
+
+_COUNTS = select(
+    Meeting.id,
+    _build_count(Participant).label("participant_count"),
+    _build_count(AgendaItem).label("agenda_count"),
+)
 
 
 def build_meeting_rows(
@@ -93,16 +100,17 @@ def build_meeting_rows(
         session, viewer, (meeting.parent_id for meeting in meetings)
     )
     previews = _load_participant_previews(session, viewer, meeting_ids)
-    participant_counts = _count_by_meeting(session, Participant, meeting_ids)
-    agenda_counts = _count_by_meeting(session, AgendaItem, meeting_ids)
+    counts = {row.id: row for row in session.execute(_COUNTS.where(Meeting.id.in_(meeting_ids)))}
     return [
         MeetingListItem(
             **dict(_build_base(viewer, meeting, parent_titles)),
             participant_preview=previews.get(meeting.id, []),
-            participant_count=participant_counts.get(meeting.id, 0),
-            agenda_count=agenda_counts.get(meeting.id, 0),
+            participant_count=counts[meeting.id].participant_count,
+            agenda_count=counts[meeting.id].agenda_count,
         )
         for meeting in meetings
+        # A meeting can be deleted between the queries.
+        if meeting.id in counts
     ]
 
 
@@ -116,7 +124,7 @@ def load_participants(session: Session, meeting: Meeting) -> list[Participant]:
     statement = (
         select(Participant)
         .join(Participant.member)
-        .options(contains_eager(Participant.member))
+        .options(contains_eager(Participant.member).load_only(*MEMBER_REFERENCE_COLUMNS))
         .where(Participant.meeting_id == meeting.id)
         .order_by(Member.id != meeting.created_by_id, Member.normalised_name, Member.id)
     )

@@ -53,7 +53,9 @@ def list_meetings(session: Session, viewer: Member, query: MeetingQuery) -> Meet
         statement = statement.where(build_view_predicate(query.view, get_now()))
     if query.view == MeetingView.NOW:
         # To avoid a sort, MySQL would scan every earlier meeting on the index of start.
-        statement = statement.with_hint(Meeting, "FORCE INDEX (PRIMARY, ix_meetings_org_id_end_start)")
+        statement = statement.with_hint(
+            Meeting, "FORCE INDEX (PRIMARY, ix_meetings_org_id_end_start)"
+        )
     if query.status:
         statement = statement.where(Meeting.status == query.status)
     if query.q:

@@ -66,7 +66,7 @@ class MemberQuery(PageQuery):
 
 
 class MemberPage(Page[MemberDetail]):
-    total_count: int
+    pass
 
 
 class MemberInvitation(CreateBody):

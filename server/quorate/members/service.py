@@ -49,9 +49,7 @@ def list_members(session: Session, viewer: Member, query: MemberQuery) -> Member
         )
     members, next_cursor = load_page(session, statement, SORT_KEYS, query)
     return MemberPage(
-        items=[describe_member(viewer, member) for member in members],
-        next_cursor=next_cursor,
-        total_count=count_rows(session, statement),
+        items=[describe_member(viewer, member) for member in members], next_cursor=next_cursor
     )
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import Row, delete, select
 from sqlalchemy.orm import Session
 
 from quorate.meetings.access import build_meeting_subject
@@ -11,16 +11,18 @@ from quorate.recordings.models import Recording, TranscriptChunk, TranscriptSegm
 from quorate.search.index import SearchText, store_search_text
 from quorate.search.models import SearchSource
 
+SegmentRow = Row[float, float, str]
 
-def load_segments(session: Session, recording: Recording) -> Sequence[TranscriptSegment]:
-    return session.scalars(
-        select(TranscriptSegment)
+
+def load_segments(session: Session, recording: Recording) -> Sequence[SegmentRow]:
+    return session.execute(
+        select(TranscriptSegment.start_sec, TranscriptSegment.end_sec, TranscriptSegment.text)
         .where(TranscriptSegment.recording_id == recording.id)
         .order_by(TranscriptSegment.start_sec, TranscriptSegment.id)
     ).all()
 
 
-def join_segment_text(segments: Sequence[TranscriptSegment]) -> str:
+def join_segment_text(segments: Sequence[SegmentRow]) -> str:
     return "\n".join(segment.text for segment in segments)
 
 

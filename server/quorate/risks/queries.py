@@ -4,9 +4,10 @@ from sqlalchemy import Select
 from sqlalchemy.orm import Session, defer, joinedload
 
 from quorate.core.lookup import get_record
-from quorate.core.pagination import PageQuery, SortKey, count_rows, load_page
+from quorate.core.pagination import PageQuery, SortKey, load_page, load_total_count
 from quorate.meetings.references import load_meeting_titles
 from quorate.members.models import Member
+from quorate.members.references import MEMBER_REFERENCE_COLUMNS
 from quorate.risks.access import select_visible_risks
 from quorate.risks.filters import select_filtered_risks
 from quorate.risks.models import Risk
@@ -17,13 +18,15 @@ HIGHEST_SCORE_FIRST = [SortKey(Risk.score, descending=True), SortKey(Risk.id, de
 
 def load_risk_page(session: Session, statement: Select[Risk], query: PageQuery) -> RiskPage:
     row_statement = statement.options(
-        joinedload(Risk.owner), defer(Risk.mitigation), defer(Risk.contingency)
+        joinedload(Risk.owner).load_only(*MEMBER_REFERENCE_COLUMNS),
+        defer(Risk.mitigation),
+        defer(Risk.contingency),
     )
     risks, next_cursor = load_page(session, row_statement, HIGHEST_SCORE_FIRST, query)
     return RiskPage(
         items=[RiskRow.model_validate(risk) for risk in risks],
         next_cursor=next_cursor,
-        total_count=count_rows(session, statement),
+        total_count=load_total_count(session, statement, query),
     )
 
 

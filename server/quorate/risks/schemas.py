@@ -6,7 +6,7 @@ from pydantic import Field
 
 from quorate.core.date_range import DateRangeQuery
 from quorate.core.idempotency import CreateBody
-from quorate.core.pagination import Page, PageQuery
+from quorate.core.pagination import CountedPage, PageQuery
 from quorate.core.schemas import LongText, Omittable, RecordId, RequestBody, Schema, Title
 from quorate.members.schemas import MemberReference
 from quorate.risks.models import RiskLevel, RiskStatus
@@ -87,5 +87,5 @@ class RiskDetail(RiskRecord):
     allowed_actions: list[RiskAction]
 
 
-class RiskPage(Page[RiskRow]):
-    total_count: int
+class RiskPage(CountedPage[RiskRow]):
+    pass

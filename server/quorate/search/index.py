@@ -20,6 +20,10 @@ GROUP_BY_SOURCE = {
     SearchSource.RISK: SearchGroup.RISKS,
 }
 
+_document, _excerpt_text = insert(SearchDocument), insert(SearchExcerptText)
+_UPSERT_DOCUMENT = _document.on_duplicate_key_update(words=_document.inserted.words)
+_UPSERT_EXCERPT_TEXT = _excerpt_text.on_duplicate_key_update(text=_excerpt_text.inserted.text)
+
 
 @dataclass(frozen=True)
 class SearchText:
@@ -61,10 +65,8 @@ def store_search_text(session: Session, subject: Subject, search_text: SearchTex
         for model in SEARCH_MODELS:
             session.execute(delete(model).filter_by(**key))
         return
-    document = insert(SearchDocument).values(**key, words=encode_words(search_text.text))
-    session.execute(document.on_duplicate_key_update(words=document.inserted.words))
-    excerpt = insert(SearchExcerptText).values(**key, text=search_text.text)
-    session.execute(excerpt.on_duplicate_key_update(text=excerpt.inserted.text))
+    session.execute(_UPSERT_DOCUMENT, {**key, "words": encode_words(search_text.text)})
+    session.execute(_UPSERT_EXCERPT_TEXT, {**key, "text": search_text.text})
 
 
 def remove_subject_text(session: Session, subject: Subject) -> None:

@@ -10,7 +10,7 @@ from quorate.core.pagination import SortKey
 from quorate.meetings.access import select_visible_meeting_ids
 from quorate.members.models import Member
 from quorate.tasks.access import select_visible_tasks
-from quorate.tasks.models import UNFINISHED_STATUSES, Task, TaskStatus
+from quorate.tasks.models import FINISHED_STATUSES, UNFINISHED_STATUSES, Task, TaskStatus
 from quorate.tasks.schemas import TaskCriteria, TaskFilter, TaskSort
 
 UPCOMING_PERIOD = timedelta(days=7)
@@ -52,6 +52,12 @@ def build_range_predicate(
     return predicate
 
 
+def use_range_index(statement: Select[Task]) -> Select[Task]:
+    """MySQL would otherwise read every task of the organisation to test a date range."""
+    index_names = "PRIMARY, ix_tasks_org_id_finished_at_created_at_status_priority"
+    return statement.with_hint(Task, f"FORCE INDEX ({index_names})")
+
+
 def select_matching_tasks(member: Member, criteria: TaskCriteria) -> Select[Task]:
     """Select the tasks that `member` sees and that match all of `criteria`, in no order."""
     time_zone = member.get_time_zone(criteria.time_zone)
@@ -59,6 +65,9 @@ def select_matching_tasks(member: Member, criteria: TaskCriteria) -> Select[Task
         build_filter_predicate(criteria.filter, member, get_today(time_zone)),
         build_range_predicate(criteria.from_date, criteria.to_date, time_zone),
     )
+    is_dashboard_list = criteria.filter == TaskFilter.ALL and criteria.meeting_id is None
+    if is_dashboard_list and criteria.from_date and criteria.status in FINISHED_STATUSES:
+        statement = use_range_index(statement)
     if not criteria.include_finished:
         statement = statement.where(IS_UNFINISHED)
     if criteria.status:

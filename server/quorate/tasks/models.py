@@ -25,6 +25,7 @@ class TaskStatus(StrEnum):
 
 
 UNFINISHED_STATUSES = (TaskStatus.OPEN, TaskStatus.IN_PROGRESS, TaskStatus.IN_REVIEW)
+FINISHED_STATUSES = (TaskStatus.DONE, TaskStatus.CANCELLED)
 
 
 class Task(CreatedRecord):

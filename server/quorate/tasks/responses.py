@@ -2,16 +2,18 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
+from sqlalchemy.orm import Session, aliased, defer
 
 from quorate.attachments.models import Attachment
+from quorate.core.pagination import PageQuery, load_page, load_total_count
 from quorate.meetings.references import load_meeting_titles
 from quorate.members.models import Member
 from quorate.members.references import load_member_references
 from quorate.tasks.access import can_add_subtask, can_edit_task, select_visible_tasks
+from quorate.tasks.filters import SORT_KEYS
 from quorate.tasks.models import Comment, Task, TaskStatus
-from quorate.tasks.schemas import TaskDetail, TaskSummary
+from quorate.tasks.schemas import TaskDetail, TaskPage, TaskSort, TaskSummary
 from quorate.tasks.state_machine import get_allowed_actions
 from quorate.tasks.subtasks import load_subtasks
 
@@ -78,6 +80,18 @@ def build_task_summaries(
         )
         for task in tasks
     ]
+
+
+def load_task_page(
+    session: Session, member: Member, statement: Select[Task], sort: TaskSort, query: PageQuery
+) -> TaskPage:
+    row_statement = statement.options(defer(Task.description))
+    tasks, next_cursor = load_page(session, row_statement, SORT_KEYS[sort], query)
+    return TaskPage(
+        items=build_task_summaries(session, member, tasks),
+        next_cursor=next_cursor,
+        total_count=load_total_count(session, statement, query),
+    )
 
 
 def build_task_detail(session: Session, member: Member, task: Task) -> TaskDetail:

@@ -6,7 +6,7 @@ from pydantic import StringConstraints
 
 from quorate.core.date_range import DateRangeQuery
 from quorate.core.idempotency import CreateBody
-from quorate.core.pagination import Page, PageQuery
+from quorate.core.pagination import CountedPage, Page, PageQuery
 from quorate.core.schemas import (
     CalendarDate,
     LongText,
@@ -113,8 +113,8 @@ class TaskDetail(TaskSummary):
     can_add_subtask: bool
 
 
-class TaskPage(Page[TaskSummary]):
-    total_count: int
+class TaskPage(CountedPage[TaskSummary]):
+    pass
 
 
 class CommentCreate(CreateBody):

@@ -9,7 +9,6 @@ from quorate.audit.service import CREATED, UPDATED, apply_changes, get_initial_v
 from quorate.core.errors import ForbiddenError, InvalidFieldError
 from quorate.core.idempotency import create_once
 from quorate.core.lookup import get_referenced_record
-from quorate.core.pagination import count_rows, load_page
 from quorate.events.service import publish_subject_change
 from quorate.meetings.access import build_meeting_subject, select_visible_meetings
 from quorate.meetings.models import Meeting
@@ -20,9 +19,9 @@ from quorate.recordings.access import select_visible_summary_items
 from quorate.recordings.models import SummaryItem, SummaryItemKind, SummaryItemState
 from quorate.tasks.access import can_edit_task, lock_task, select_visible_tasks
 from quorate.tasks.changes import report_task_change
-from quorate.tasks.filters import SORT_KEYS, select_matching_tasks
+from quorate.tasks.filters import select_matching_tasks
 from quorate.tasks.models import Task, TaskStatus
-from quorate.tasks.responses import build_task_summaries
+from quorate.tasks.responses import load_task_page
 from quorate.tasks.schemas import TaskCreate, TaskListQuery, TaskPage, TaskUpdate
 from quorate.tasks.subtasks import load_subtasks, lock_new_parent
 
@@ -32,12 +31,7 @@ ORGANISER_FIELDS = ("reviewer_id", "meeting_id", "parent_task_id")
 
 def list_tasks(session: Session, member: Member, query: TaskListQuery) -> TaskPage:
     statement = select_matching_tasks(member, query)
-    tasks, next_cursor = load_page(session, statement, SORT_KEYS[query.sort], query)
-    return TaskPage(
-        items=build_task_summaries(session, member, tasks),
-        next_cursor=next_cursor,
-        total_count=count_rows(session, statement),
-    )
+    return load_task_page(session, member, statement, query.sort, query)
 
 
 def _check_references(session: Session, actor: Member, values: Mapping[str, Any]) -> None:

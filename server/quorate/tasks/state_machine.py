@@ -6,7 +6,7 @@ from enum import StrEnum
 
 from quorate.members.models import Member
 from quorate.notifications.models import NotificationVariant
-from quorate.tasks.models import UNFINISHED_STATUSES, Task, TaskStatus
+from quorate.tasks.models import FINISHED_STATUSES, UNFINISHED_STATUSES, Task, TaskStatus
 
 
 class TaskAction(StrEnum):
@@ -90,7 +90,7 @@ TRANSITIONS = {
         audit_action="cancelled",
     ),
     TaskAction.REOPEN: Transition(
-        sources=[TaskStatus.DONE, TaskStatus.CANCELLED],
+        sources=FINISHED_STATUSES,
         target=TaskStatus.OPEN,
         is_permitted=_is_organiser,
         audit_action="reopened",

@@ -1597,7 +1597,8 @@ export type TaskSummary = {
 export type TaskPage = {
   items: TaskSummary[];
   nextCursor: string | null;
-  totalCount: number;
+  /** The rows of the whole list. Null after the first page. */
+  totalCount: number | null;
 };
 export type RiskLevel = "low" | "medium" | "high" | "critical";
 export type RiskStatus = "identified" | "monitoring" | "mitigating" | "closed";
@@ -1616,7 +1617,8 @@ export type RiskRow = {
 export type RiskPage = {
   items: RiskRow[];
   nextCursor: string | null;
-  totalCount: number;
+  /** The rows of the whole list. Null after the first page. */
+  totalCount: number | null;
 };
 export type MeetingStatus = "scheduled" | "held" | "completed" | "cancelled";
 export type ConnectedDecision = {
@@ -1967,7 +1969,6 @@ export type MemberDetail = {
 export type MemberPage = {
   items: MemberDetail[];
   nextCursor: string | null;
-  totalCount: number;
 };
 export type MemberInvitation = {
   idempotencyKey?: string | null;

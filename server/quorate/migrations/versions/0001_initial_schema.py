@@ -223,9 +223,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_0900_bin",
     )
     op.create_index(
-        op.f("ix_members_org_id_normalised_name"),
+        op.f("ix_members_org_id_normalised_name_id_email"),
         "members",
-        ["org_id", "normalised_name"],
+        ["org_id", "normalised_name", "id", "email"],
         unique=False,
     )
     op.create_table(
@@ -280,15 +280,28 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
     )
-    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
-    op.create_index(op.f("ix_audit_events_org_id"), "audit_events", ["org_id"], unique=False)
     op.create_index(
-        op.f("ix_audit_events_org_id_action"), "audit_events", ["org_id", "action"], unique=False
+        op.f("ix_audit_events_actor_id_created_at"),
+        "audit_events",
+        ["actor_id", "created_at"],
+        unique=False,
     )
     op.create_index(
-        op.f("ix_audit_events_org_id_subject_type"),
+        op.f("ix_audit_events_org_id_action_created_at"),
         "audit_events",
-        ["org_id", "subject_type"],
+        ["org_id", "action", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_org_id_created_at"),
+        "audit_events",
+        ["org_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_org_id_subject_type_created_at"),
+        "audit_events",
+        ["org_id", "subject_type", "created_at"],
         unique=False,
     )
     op.create_index(
@@ -358,7 +371,9 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_bin",
     )
-    op.create_index(op.f("ix_meetings_org_id_end"), "meetings", ["org_id", "end"], unique=False)
+    op.create_index(
+        op.f("ix_meetings_org_id_end_start"), "meetings", ["org_id", "end", "start"], unique=False
+    )
     op.create_index(op.f("ix_meetings_org_id_start"), "meetings", ["org_id", "start"], unique=False)
     op.create_index(
         op.f("ix_meetings_org_id_status_start"),
@@ -796,6 +811,12 @@ def upgrade() -> None:
         op.f("ix_tasks_org_id_due_date_id_status"),
         "tasks",
         ["org_id", "due_date", "id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tasks_org_id_finished_at_created_at_status_priority"),
+        "tasks",
+        ["org_id", "finished_at", "created_at", "status", "priority"],
         unique=False,
     )
     op.create_index(

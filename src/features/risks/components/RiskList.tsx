@@ -19,7 +19,7 @@ export function RiskList({ criteria, ...listProps }: RiskListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const query = useListRiskPagesInfiniteQuery(criteria);
-  const totalCount = query.currentData?.pages[0]?.totalCount;
+  const totalCount = query.currentData?.pages[0]?.totalCount ?? undefined;
   return (
     <>
       <View style={[styles.toolbar, { borderColor: colors.divider }]}>

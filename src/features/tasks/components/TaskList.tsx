@@ -29,7 +29,7 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
   const [isSortDrawerOpen, setIsSortDrawerOpen] = useState(false);
   const listCriteria = { ...criteria, sort, timeZone };
   const query = useListTaskPagesInfiniteQuery(listCriteria);
-  const totalCount = query.currentData?.pages[0]?.totalCount;
+  const totalCount = query.currentData?.pages[0]?.totalCount ?? undefined;
   const sortLabel = t(`tasks.sorts.${sort}`);
 
   return (
