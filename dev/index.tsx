@@ -5,6 +5,7 @@ import { App } from "../src/App";
 import { createDeviceServices } from "../src/core/services/deviceServices";
 import { getApiUrl } from "./apiUrl";
 import { FakeNotifier } from "./FakeNotifier";
+import { ScreenDriver } from "./ScreenDriver";
 import { createBrowserServices } from "./stand-ins/browserServices";
 import { simulatorIntegrity } from "./stand-ins/integrity";
 
@@ -19,4 +20,6 @@ Object.assign(globalThis, { fakeNotifier });
 
 const services = { ...platformServices, notifier: fakeNotifier };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <App services={services}>{Platform.OS === "web" && <ScreenDriver />}</App>
+));

@@ -1,5 +1,5 @@
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { type PropsWithChildren, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { persistStore } from "redux-persist";
 
@@ -18,7 +18,8 @@ void SplashScreen.preventAutoHideAsync();
 
 const navigationProps = { linking, documentTitle: { enabled: false } };
 
-export function App({ services }: { services: Services }) {
+/** `children` are mounted beside the screens, inside every provider. */
+export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [store] = useState(() => createStore(services));
 
   // The session is restored after the cache, so that a signed-out start purges what was stored.
@@ -40,6 +41,7 @@ export function App({ services }: { services: Services }) {
         </RecordingsHost>
       </IntegrityGate>
       <TaskSwitcherMask />
+      {children}
     </AppProviders>
   );
 }

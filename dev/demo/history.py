@@ -65,6 +65,7 @@ def _load_programme_launch(team: Team) -> str:
             meetingId=meeting_id,
         )
         team.arjun.post(f"/meetings/{meeting_id}/complete")
+        team.arjun.post(f"/meetings/{meeting_id}/minutes/approve", version=1)
     with set_clock(-16, 15):
         transition_task(team.farah, lease_id, "start", "complete")
     return meeting_id

@@ -43,7 +43,7 @@ interface Fixtures {
   otherMember: TestMember;
   signedOutApi: ApiClient;
   /** Opens the app in a browser context of its own, signed in as `member` or else signed out. */
-  openApp: (member?: TestMember, options?: OpenAppOptions) => Promise<Page>;
+  openApp: (member?: Pick<TestMember, "tokens">, options?: OpenAppOptions) => Promise<Page>;
   /** Waits until `recipient` has `count` mails (default 1) and returns the last of those. */
   waitForMail: (recipient: string, count?: number) => Promise<ParsedMail>;
   /** Starts another API process on the same database and returns its URL. */
@@ -52,7 +52,7 @@ interface Fixtures {
   runOperatorCommand: (...args: string[]) => Promise<string>;
 }
 
-function buildStorageState(origin: string, member?: TestMember) {
+function buildStorageState(origin: string, member?: Pick<TestMember, "tokens">) {
   const localStorage = member && [
     { name: TOKENS_STORAGE_KEY, value: JSON.stringify(member.tokens) },
   ];
