@@ -41,7 +41,10 @@ export const ACCOUNT_SCREENS: Screen[] = [
   {
     name: "two-factor-setup",
     route: ["TwoFactorSettings"],
-    steps: [{ press: "settings.twoFactor.setUp" }],
+    steps: [
+      { fill: "auth.fields.password", text: password },
+      { press: "settings.twoFactor.setUp" },
+    ],
     isScrolled: true,
   },
   { name: "members", route: ["Admin"], states: LIST_STATES },

@@ -45,9 +45,9 @@ export async function openDemoDataset(apiUrl: string): Promise<Dataset> {
   const heldMeetingId = getFirstId(past.items.filter(({ status }) => status === "held"));
   const approvedMeetingId = getFirstId(completed.items);
   const approvals = await api.listApprovals({ id: approvedMeetingId });
-  const recordingId = getFirstId((await api.listRecordings({ meetingId: heldMeetingId })).items);
+  const recordingId = getFirstId((await api.listRecordings({ id: heldMeetingId })).items);
   await expect
-    .poll(async () => (await api.getRecording({ recordingId })).state, { timeout: 120_000 })
+    .poll(async () => (await api.getRecording({ id: recordingId })).state, { timeout: 120_000 })
     .toBe("done");
 
   return {

@@ -95,8 +95,12 @@ export const MEETING_SCREENS: Screen[] = [
   { name: "meeting-invalid", route: ["MeetingEditor", {}], steps: [{ press: "common.save" }] },
   {
     name: "discard-dialog",
-    route: ["MeetingEditor", {}],
-    steps: [{ fill: "meetings.editor.title", text: "Q4" }, { press: "common.close" }],
+    route: ["Tabs", { screen: "Meetings" }],
+    steps: [
+      { press: "meetings.newMeeting" },
+      { fill: "meetings.editor.title", text: "Q4" },
+      { press: "common.close" },
+    ],
     needsRestart: true,
   },
   { name: "minutes-editor", route: getMinutesRoute, states: RECORD_STATES },
@@ -139,7 +143,13 @@ export const RECORDING_SCREENS: Screen[] = [
     route: getRecordingRoute,
     override: {
       path: RECORDING_PATH,
-      fields: { state: "transcribing", progress: 0.4, transcript: null, summary: null },
+      fields: {
+        state: "transcribing",
+        isProcessing: true,
+        progress: 0.4,
+        transcript: null,
+        summary: null,
+      },
     },
   },
   {

@@ -4,6 +4,7 @@ import type { Step } from "./types";
 
 const QUIET_PERIOD_MS = 150;
 const MAX_SETTLE_TIME_MS = 3_000;
+const SEARCH_DEBOUNCE_MS = 400;
 const WILDCARD = "WILDCARD";
 const PLACEHOLDER_VALUES = { name: WILDCARD, text: WILDCARD, title: WILDCARD, label: WILDCARD };
 
@@ -54,6 +55,7 @@ export async function performStep(page: Page, step: Step): Promise<void> {
   } else if ("fill" in step) {
     const name = await buildLabelPattern(page, step.fill);
     await page.getByLabel(name).and(page.locator("input, textarea")).first().fill(step.text);
+    if (step.fill === "search.placeholder") await page.waitForTimeout(SEARCH_DEBOUNCE_MS);
   } else {
     await page
       .getByText(await buildLabelPattern(page, step.waitFor))
