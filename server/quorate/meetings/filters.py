@@ -32,7 +32,8 @@ def build_view_predicate(view: MeetingView, now: datetime) -> ColumnElement[bool
             # The bound on start is implied; it limits the scan of the index that orders the list.
             return and_(Meeting.start < now, Meeting.end <= now, ~is_completed)
         case MeetingView.COMPLETED:
-            return is_completed
+            # Also implied, since a meeting cannot be completed before it starts.
+            return and_(Meeting.start <= now, is_completed)
 
 
 def build_range_predicate(

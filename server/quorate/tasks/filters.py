@@ -58,6 +58,13 @@ def use_range_index(statement: Select[Task]) -> Select[Task]:
     return statement.with_hint(Task, f"FORCE INDEX ({index_names})")
 
 
+def _is_sparse_in_list_order(criteria: TaskCriteria) -> bool:
+    """Whether years of finished tasks outside the range precede the first page's rows."""
+    if criteria.filter != TaskFilter.ALL or criteria.meeting_id or not criteria.from_date:
+        return False
+    return criteria.status in FINISHED_STATUSES if criteria.status else bool(criteria.priority)
+
+
 def select_matching_tasks(member: Member, criteria: TaskCriteria) -> Select[Task]:
     """Select the tasks that `member` sees and that match all of `criteria`, in no order."""
     time_zone = member.get_time_zone(criteria.time_zone)
@@ -65,8 +72,7 @@ def select_matching_tasks(member: Member, criteria: TaskCriteria) -> Select[Task
         build_filter_predicate(criteria.filter, member, get_today(time_zone)),
         build_range_predicate(criteria.from_date, criteria.to_date, time_zone),
     )
-    is_dashboard_list = criteria.filter == TaskFilter.ALL and criteria.meeting_id is None
-    if is_dashboard_list and criteria.from_date and criteria.status in FINISHED_STATUSES:
+    if _is_sparse_in_list_order(criteria):
         statement = use_range_index(statement)
     if not criteria.include_finished:
         statement = statement.where(IS_UNFINISHED)

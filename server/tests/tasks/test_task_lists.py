@@ -143,3 +143,13 @@ def test_query_count_does_not_grow_with_rows(organiser, member, path):
     values = {"parent_task_id": task_id, "meeting_id": insert_task_meeting(organiser, member)}
     insert_rows(*(build_task(organiser, **values) for _ in range(49)))
     assert count_queries(lambda: member.get(url)) == initial_count
+
+
+def test_only_the_first_page_has_the_total_count(member):
+    for _ in range(3):
+        insert_task(member)
+
+    first_page = member.get("/tasks", params={"limit": 2}).json()
+    second_page = member.get("/tasks", params={"cursor": first_page["nextCursor"]}).json()
+
+    assert (first_page["totalCount"], second_page["totalCount"]) == (3, None)
