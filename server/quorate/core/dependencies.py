@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from quorate.core.database import open_transaction
 from quorate.core.errors import UnavailableError
+from quorate.core.response_timeout import restart_response_timeout
 
 CONNECTION_WAIT_SECONDS = 8
 
@@ -68,4 +69,5 @@ async def run_in_transaction(
     connection: HTTPConnection, operation: Callable[[Session], Result]
 ) -> Result:
     """Run one short transaction of a long-lived upload or WebSocket."""
+    restart_response_timeout(connection)
     return await run_in_app_transaction(connection.app, operation)

@@ -16,6 +16,7 @@ from starlette.requests import ClientDisconnect
 
 from quorate.core.clock import get_now
 from quorate.core.errors import ApiError
+from quorate.core.logs import request_id_variable
 from quorate.core.schemas import FIELD_ERROR_TYPE, Schema
 
 logger = logging.getLogger(__name__)
@@ -99,7 +100,9 @@ async def _handle_outage(request: Request, error: Exception) -> JSONResponse:
 
 async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
     body = ErrorBody(code="internal_error", message="The server failed; its log has the cause.")
-    return _build_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+    # Starlette sends this response from outside RequestContextMiddleware.
+    headers = {"X-Request-Id": request_id_variable.get() or ""}
+    return _build_response(HTTPStatus.INTERNAL_SERVER_ERROR, body, headers)
 
 
 def add_error_handlers(app: FastAPI) -> None:

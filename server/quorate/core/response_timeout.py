@@ -2,18 +2,45 @@
 
 import asyncio
 
-from fastapi import Request
+from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 RESPONSE_TIMEOUT_SECONDS = 8.5
 
-_TIMER_KEY = "response_timer"
+_TIMEOUT_KEY = "response_timeout"
 
 
-async def disable_response_timeout(request: Request) -> None:
-    """For uploads and exports, whose duration grows with their size."""
-    request.scope["state"][_TIMER_KEY].cancel()
+class _ResponseTimeout:
+    def __init__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        self.has_expired = False
+        self._connection = (scope, receive, send)
+        self.timer = asyncio.create_task(self._send_timeout_response())
+
+    def cancel(self) -> None:
+        if not self.has_expired:
+            self.timer.cancel()
+
+    def restart(self) -> None:
+        if not self.has_expired:
+            self.timer.cancel()
+            self.timer = asyncio.create_task(self._send_timeout_response())
+
+    async def _send_timeout_response(self) -> None:
+        await asyncio.sleep(RESPONSE_TIMEOUT_SECONDS)
+        self.has_expired = True
+        message = f"No result within {RESPONSE_TIMEOUT_SECONDS} s; a write may still commit."
+        await JSONResponse({"code": "unavailable", "message": message}, 503)(*self._connection)
+
+
+async def cancel_response_timeout(connection: HTTPConnection) -> None:
+    """For a transfer or an export, whose duration grows with its size."""
+    connection.scope["state"][_TIMEOUT_KEY].cancel()
+
+
+def restart_response_timeout(connection: HTTPConnection) -> None:
+    if connection.scope["type"] == "http":
+        connection.scope["state"][_TIMEOUT_KEY].restart()
 
 
 class ResponseTimeoutMiddleware:
@@ -26,27 +53,17 @@ class ResponseTimeoutMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        has_timed_out = False
+        timeout = _ResponseTimeout(scope, receive, send)
+        scope.setdefault("state", {})[_TIMEOUT_KEY] = timeout
 
-        async def send_timeout_response() -> None:
-            nonlocal has_timed_out
-            await asyncio.sleep(RESPONSE_TIMEOUT_SECONDS)
-            has_timed_out = True
-            message = f"No result within {RESPONSE_TIMEOUT_SECONDS} s; a write may still commit."
-            response = JSONResponse({"code": "unavailable", "message": message}, 503)
-            await response(scope, receive, send)
-
-        async def send_unless_timed_out(message: Message) -> None:
-            if not has_timed_out:
-                timer.cancel()
+        async def send_unless_expired(message: Message) -> None:
+            if not timeout.has_expired:
+                timeout.cancel()
                 await send(message)
 
-        timer = asyncio.create_task(send_timeout_response())
-        scope.setdefault("state", {})[_TIMER_KEY] = timer
         try:
-            await self.app(scope, receive, send_unless_timed_out)
+            await self.app(scope, receive, send_unless_expired)
         finally:
-            if has_timed_out:
-                await timer
-            else:
-                timer.cancel()
+            timeout.cancel()
+            if timeout.has_expired:
+                await timeout.timer

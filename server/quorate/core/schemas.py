@@ -13,11 +13,13 @@ from pydantic import (
     ConfigDict,
     Field,
     StringConstraints,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
 FIELD_ERROR_TYPE = "field_error"
+MAX_BODY_FIELD_COUNT = 100
 MIN_YEAR = 1970
 MAX_YEAR = 2200
 
@@ -41,6 +43,14 @@ class RequestBody(Schema):
     """A JSON body. A misspelt field is refused, since ignoring it would lose its value."""
 
     model_config = ConfigDict(extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, body: object) -> object:
+        """An error for each unknown field that fits in a body would take hundreds of MiB."""
+        if isinstance(body, dict) and len(body) > MAX_BODY_FIELD_COUNT:
+            raise build_field_error("too_many", f"The limit is {MAX_BODY_FIELD_COUNT} fields")
+        return body
 
     def get_sent_values(self) -> dict[str, Any]:
         """Return the fields that the request contained, by attribute name."""

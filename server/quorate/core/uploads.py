@@ -17,7 +17,7 @@ from starlette.datastructures import UploadFile
 
 from quorate.core.errors import ApiError, InvalidFieldError, UnavailableError
 from quorate.core.middleware import build_too_large_error, set_body_limit
-from quorate.core.response_timeout import disable_response_timeout
+from quorate.core.response_timeout import cancel_response_timeout
 from quorate.core.storage import StoredFile, get_file_path, remove_file, store_file
 
 logger = logging.getLogger(__name__)
@@ -51,7 +51,7 @@ class Upload:
 
 
 async def _store_upload(request: Request, parent_id: str, max_file_bytes: int) -> Upload:
-    await disable_response_timeout(request)
+    await cancel_response_timeout(request)
     set_body_limit(request, max_file_bytes, MULTIPART_OVERHEAD_BYTES)
     async with request.form(max_files=1, max_fields=8) as form:
         part, name = form.get("file"), form.get("name")

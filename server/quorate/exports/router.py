@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends, Query
 
 from quorate.auth.access import CurrentMember
 from quorate.core.dependencies import DatabaseSession
-from quorate.core.response_timeout import disable_response_timeout
+from quorate.core.response_timeout import cancel_response_timeout
 from quorate.exports.csv_file import CsvResponse, build_csv_response
 from quorate.exports.rows import generate_audit_rows, generate_risk_rows, generate_task_rows
 from quorate.exports.schemas import AuditExportQuery, RiskExportQuery, TaskExportQuery
@@ -13,7 +13,7 @@ router = APIRouter(
     prefix="/exports",
     tags=["exports"],
     default_response_class=CsvResponse,
-    dependencies=[Depends(disable_response_timeout)],
+    dependencies=[Depends(cancel_response_timeout)],
 )
 
 

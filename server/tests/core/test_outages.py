@@ -5,7 +5,7 @@ from fastapi.testclient import TestClient
 from redis import RedisError
 
 from quorate.core import response_timeout
-from quorate.core.response_timeout import ResponseTimeoutMiddleware, disable_response_timeout
+from quorate.core.response_timeout import ResponseTimeoutMiddleware, cancel_response_timeout
 from quorate.events import service as event_service
 from tests.support.meetings import create_meeting
 
@@ -33,8 +33,8 @@ def test_blocked_request_gets_503(monkeypatch):
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
 
 
-def test_route_can_disable_the_response_timeout(monkeypatch):
-    response = request_blocked_route(monkeypatch, 0.1, [Depends(disable_response_timeout)])
+def test_route_can_cancel_the_response_timeout(monkeypatch):
+    response = request_blocked_route(monkeypatch, 0.1, [Depends(cancel_response_timeout)])
 
     assert response.status_code == 200
 

@@ -27,7 +27,9 @@ def list_imported_modules():
 
 
 def test_wheel_holds_every_file_of_the_package(tmp_path):
-    [wheel_path] = WheelBuilder(SERVER_DIRECTORY).build(directory=tmp_path, versions=["standard"])
+    [wheel_path] = WheelBuilder(str(SERVER_DIRECTORY)).build(
+        directory=str(tmp_path), versions=["standard"]
+    )
     expected_names = {
         path.relative_to(SERVER_DIRECTORY).as_posix()
         for path in PACKAGE_DIRECTORY.rglob("*")

@@ -37,6 +37,12 @@ def test_misspelt_field_is_refused(member):
     assert member.patch("/me", json={"local": "es"}).json()["fields"] == {"local": "unknown_field"}
 
 
+def test_body_with_many_unknown_fields_gets_one_error(member):
+    response = member.patch("/me", json={str(index): 0 for index in range(101)})
+
+    assert response.json()["fields"] == {"body": "too_many"}
+
+
 def test_malformed_json_is_refused(member):
     response = member.patch("/me", content=b"{", headers={"Content-Type": "application/json"})
 
