@@ -8,12 +8,26 @@ const TEST_FILES = ["**/*.test.{ts,tsx}"];
 
 const TEXT_PROPS = [
   "aria-label",
+  "accessibilityHint",
   "accessibilityLabel",
   "description",
+  "hint",
   "label",
   "message",
   "placeholder",
+  "text",
   "title",
+];
+
+const TEXT_PROP = `JSXAttribute[name.name=/^(${TEXT_PROPS.join("|")})$/]`;
+const TEXT_EXPRESSION = `:matches(${TEXT_PROP}, JSXElement, JSXFragment) > JSXExpressionContainer`;
+const TEXT_LITERAL = "Literal[value=type(string)][value=/[A-Za-z]/]";
+
+const literalTextSelectors = [
+  `${TEXT_PROP} > ${TEXT_LITERAL}`,
+  `${TEXT_EXPRESSION} > ${TEXT_LITERAL}`,
+  `${TEXT_EXPRESSION} > :matches(ConditionalExpression, LogicalExpression) > ${TEXT_LITERAL}`,
+  `${TEXT_EXPRESSION} > TemplateLiteral > TemplateElement[value.raw=/[A-Za-z]{2}/]`,
 ];
 
 // A layer may import only the layers after it.
@@ -75,7 +89,7 @@ module.exports = defineConfig([
       "no-restricted-syntax": [
         "error",
         {
-          selector: `JSXAttribute[name.name=/^(${TEXT_PROPS.join("|")})$/] > Literal[value=/[A-Za-z]/]`,
+          selector: literalTextSelectors.join(", "),
           message: "Visible text must come from i18next.",
         },
       ],

@@ -24,44 +24,44 @@ LINK_BY_PURPOSE = {
 DETAILS_BY_LOCALE = {
     Locale.EN: "Code: {code}\nOrganisation code: {org_code}\nE-mail: {email}\n\n"
     "Or open this link on your phone:\n{link}",
-    Locale.HI: "कोड: {code}\nसंगठन कोड: {org_code}\nई-मेल: {email}\n\n"
+    Locale.HI: "कोड: {code}\nसंगठन कोड: {org_code}\nईमेल: {email}\n\n"
     "या अपने फ़ोन पर यह लिंक खोलें:\n{link}",
-    Locale.TE: "కోడ్: {code}\nసంస్థ కోడ్: {org_code}\nఇ-మెయిల్: {email}\n\nలేదా మీ ఫోన్‌లో ఈ లింక్‌ను తెరవండి:\n{link}",
-    Locale.KN: "ಕೋಡ್: {code}\nಸಂಸ್ಥೆಯ ಕೋಡ್: {org_code}\nಇ-ಮೇಲ್: {email}\n\n"
+    Locale.TE: "కోడ్: {code}\nసంస్థ కోడ్: {org_code}\nఈమెయిల్: {email}\n\nలేదా మీ ఫోన్‌లో ఈ లింక్‌ను తెరవండి:\n{link}",
+    Locale.KN: "ಕೋಡ್: {code}\nಸಂಸ್ಥೆಯ ಕೋಡ್: {org_code}\nಇಮೇಲ್: {email}\n\n"
     "ಅಥವಾ ನಿಮ್ಮ ಫೋನ್‌ನಲ್ಲಿ ಈ ಲಿಂಕ್ ತೆರೆಯಿರಿ:\n{link}",
-    Locale.ES: "Código: {code}\nCódigo de la organización: {org_code}\nCorreo: {email}\n\n"
-    "O abre este enlace en tu teléfono:\n{link}",
+    Locale.ES: "Código: {code}\nCódigo de organización: {org_code}\nCorreo: {email}\n\n"
+    "O abra este enlace en su teléfono:\n{link}",
 }
 
 INVITATION_WORDING_BY_LOCALE = {
     Locale.EN: MailWording(
         "Join {organisation} on Quorate",
         "Hello {name},\n\nYou are invited to join {organisation} on Quorate. "
-        "Open the app, choose to accept an invitation and enter these details.",
+        "Open the app, tap “Enter your code” and enter these details.",
         "The code works once and expires in 7 days.",
     ),
     Locale.HI: MailWording(
         "Quorate पर {organisation} से जुड़ें",
         "नमस्ते {name},\n\nआपको Quorate पर {organisation} से जुड़ने के लिए आमंत्रित किया गया है। "
-        "ऐप खोलें, आमंत्रण स्वीकार करने का विकल्प चुनें और यह जानकारी दर्ज करें।",
+        "ऐप खोलें, “अपना कोड डालें” पर टैप करें और यह जानकारी भरें।",
         "यह कोड एक ही बार काम करता है और 7 दिन तक मान्य है।",
     ),
     Locale.TE: MailWording(
         "Quorateలో {organisation} సంస్థలో చేరండి",
         "నమస్తే {name},\n\nQuorateలో {organisation} సంస్థలో చేరమని మిమ్మల్ని ఆహ్వానించారు. "
-        "యాప్ తెరిచి, ఆహ్వానాన్ని అంగీకరించే ఎంపికను ఎంచుకుని, ఈ వివరాలను నమోదు చేయండి.",
+        "యాప్ తెరిచి, “కోడ్ నమోదు చేయండి” ఎంచుకుని, ఈ వివరాలను నమోదు చేయండి.",
         "ఈ కోడ్ ఒక్కసారే పనిచేస్తుంది, 7 రోజుల వరకు చెల్లుతుంది.",
     ),
     Locale.KN: MailWording(
         "Quorate ನಲ್ಲಿ {organisation} ಸಂಸ್ಥೆಗೆ ಸೇರಿ",
         "ನಮಸ್ಕಾರ {name},\n\nQuorate ನಲ್ಲಿ {organisation} ಸಂಸ್ಥೆಗೆ ಸೇರಲು ನಿಮ್ಮನ್ನು ಆಹ್ವಾನಿಸಲಾಗಿದೆ. "
-        "ಆ್ಯಪ್ ತೆರೆದು, ಆಹ್ವಾನ ಸ್ವೀಕರಿಸುವ ಆಯ್ಕೆಯನ್ನು ಆರಿಸಿ, ಈ ವಿವರಗಳನ್ನು ನಮೂದಿಸಿ.",
+        "ಆ್ಯಪ್ ತೆರೆದು, “ಕೋಡ್ ನಮೂದಿಸಿ” ಆರಿಸಿ, ಈ ವಿವರಗಳನ್ನು ನಮೂದಿಸಿ.",
         "ಈ ಕೋಡ್ ಒಮ್ಮೆ ಮಾತ್ರ ಕೆಲಸ ಮಾಡುತ್ತದೆ ಮತ್ತು 7 ದಿನಗಳವರೆಗೆ ಮಾನ್ಯವಾಗಿರುತ್ತದೆ.",
     ),
     Locale.ES: MailWording(
-        "Únete a {organisation} en Quorate",
-        "Hola, {name}:\n\nTe han invitado a unirte a {organisation} en Quorate. "
-        "Abre la aplicación, elige aceptar una invitación e introduce estos datos.",
+        "Únase a {organisation} en Quorate",
+        "Hola, {name}:\n\nLe han invitado a unirse a {organisation} en Quorate. "
+        "Abra la app, toque “Escriba su código” y complete estos datos.",
         "El código solo sirve una vez y caduca en 7 días.",
     ),
 }
@@ -75,7 +75,7 @@ RESET_WORDING_BY_LOCALE = {
     ),
     Locale.HI: MailWording(
         "अपना Quorate पासवर्ड रीसेट करें",
-        "नमस्ते {name},\n\n{organisation} के लिए नया पासवर्ड चुनने हेतु ऐप में यह कोड दर्ज करें।",
+        "नमस्ते {name},\n\n{organisation} के लिए नया पासवर्ड चुनने को ऐप में यह कोड डालें।",
         "यह कोड एक ही बार काम करता है और 10 मिनट तक मान्य है। "
         "अगर आपने यह अनुरोध नहीं किया है, तो इस संदेश को अनदेखा करें। आपका पासवर्ड नहीं बदलेगा।",
     ),
@@ -86,17 +86,17 @@ RESET_WORDING_BY_LOCALE = {
         "మీరు దీన్ని అభ్యర్థించకపోతే ఈ సందేశాన్ని విస్మరించండి. మీ పాస్‌వర్డ్ మారదు.",
     ),
     Locale.KN: MailWording(
-        "ನಿಮ್ಮ Quorate ಪಾಸ್‌ವರ್ಡ್ ಮರುಹೊಂದಿಸಿ",
+        "ನಿಮ್ಮ Quorate ಪಾಸ್‌ವರ್ಡ್ ರೀಸೆಟ್ ಮಾಡಿ",
         "ನಮಸ್ಕಾರ {name},\n\n{organisation} ಖಾತೆಗೆ ಹೊಸ ಪಾಸ್‌ವರ್ಡ್ ಆರಿಸಲು ಆ್ಯಪ್‌ನಲ್ಲಿ ಈ ಕೋಡ್ ನಮೂದಿಸಿ.",
         "ಈ ಕೋಡ್ ಒಮ್ಮೆ ಮಾತ್ರ ಕೆಲಸ ಮಾಡುತ್ತದೆ ಮತ್ತು 10 ನಿಮಿಷಗಳವರೆಗೆ ಮಾನ್ಯವಾಗಿರುತ್ತದೆ. "
         "ನೀವು ಇದನ್ನು ಕೋರಿಲ್ಲದಿದ್ದರೆ ಈ ಸಂದೇಶವನ್ನು ನಿರ್ಲಕ್ಷಿಸಿ. ನಿಮ್ಮ ಪಾಸ್‌ವರ್ಡ್ ಬದಲಾಗುವುದಿಲ್ಲ.",
     ),
     Locale.ES: MailWording(
-        "Restablece tu contraseña de Quorate",
-        "Hola, {name}:\n\nIntroduce este código en la aplicación "
+        "Restablezca su contraseña de Quorate",
+        "Hola, {name}:\n\nEscriba este código en la app "
         "para elegir una contraseña nueva en {organisation}.",
         "El código solo sirve una vez y caduca en 10 minutos. "
-        "Si no lo has pedido, ignora este mensaje: tu contraseña no cambiará.",
+        "Si no lo pidió, ignore este mensaje: su contraseña no cambiará.",
     ),
 }
 

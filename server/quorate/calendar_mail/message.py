@@ -20,8 +20,8 @@ SUBJECT_PREFIXES = {
     },
     NoticeKind.UPDATE: {
         Locale.EN: "Meeting updated",
-        Locale.HI: "बैठक में बदलाव",
-        Locale.TE: "సమావేశంలో మార్పు",
+        Locale.HI: "मीटिंग में बदलाव",
+        Locale.TE: "మీటింగ్‌లో మార్పు",
         Locale.KN: "ಸಭೆಯಲ್ಲಿ ಬದಲಾವಣೆ",
         Locale.ES: "Reunión actualizada",
     },

@@ -10,6 +10,10 @@ delete Intl.Locale;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 const { getDeviceLanguage, i18n } = jest.requireActual(".");
+const { formatDate, formatDuration, formatTimeAgo } = jest.requireActual(
+  "../../shared/utils/dates",
+);
+const { formatFileSize } = jest.requireActual("../../shared/utils/fileSize");
 
 test("the default language is the first supported device language", () => {
   getLocales.mockReturnValueOnce([{ languageCode: "fr" }, { languageCode: "te" }]);
@@ -17,12 +21,8 @@ test("the default language is the first supported device language", () => {
 });
 
 test("Spanish plurals work without native Intl.PluralRules", async () => {
-  i18n.addResourceBundle("es", "test", {
-    task_one: "{{count}} tarea",
-    task_other: "{{count}} tareas",
-  });
   await i18n.changeLanguage("es");
-  expect([1, 2].map((count) => i18n.t("test:task", { count }))).toEqual(["1 tarea", "2 tareas"]);
+  expect([1, 2].map((count) => i18n.t("tasks.count", { count }))).toEqual(["1 tarea", "2 tareas"]);
 });
 
 test("an untranslated string falls back to English", async () => {
@@ -35,4 +35,27 @@ test("luxon's relative times follow the language", async () => {
   await i18n.changeLanguage("kn");
   const base = DateTime.fromISO("2027-03-09T12:00:00Z");
   expect(base.minus({ hours: 2 }).toRelative({ base })).toBe("2 ಗಂಟೆಗಳ ಹಿಂದೆ");
+});
+
+test("the Hindi singular form shows a count of 0", async () => {
+  await i18n.changeLanguage("hi");
+  expect(i18n.t("common.peopleCount", { count: 0 })).toBe("0 व्यक्ति");
+});
+
+test.each([
+  ["hi", /मार्च/, "2 घंटे पहले", "45 मिनट"],
+  ["te", /మార్చి/, "2 గంటల క్రితం", "45 నిమి."],
+  ["kn", /ಮಾರ್ಚ್/, "2 ಗಂಟೆ ಹಿಂದೆ", "45 ನಿಮಿಷ"],
+  ["es", /9 mar/, "hace 2 h", "45 min"],
+])("dates and durations are formatted in %s", async (language, date, timeAgo, duration) => {
+  await i18n.changeLanguage(language);
+  const now = DateTime.fromISO("2027-03-09T12:00");
+  expect(formatDate(now, now)).toMatch(date);
+  expect(formatTimeAgo(now.minus({ hours: 2 }), now)).toBe(timeAgo);
+  expect(formatDuration(2700)).toBe(duration);
+});
+
+test("a Spanish file size has a decimal comma", async () => {
+  await i18n.changeLanguage("es");
+  expect(formatFileSize(2_621_440)).toBe("2,5 MB");
 });
