@@ -23,6 +23,17 @@ test("the device's language is the default", async ({ openApp }) => {
   await expect(page.getByRole("button", { name: "సైన్ ఇన్", exact: true })).toBeVisible();
 });
 
+test("validation errors on the screen follow a language change", async ({ openApp }) => {
+  const page = await openApp();
+  await pressButton(page, "Sign in");
+  await expect(page.getByText("This is required.")).toHaveCount(3);
+  await pressButton(page, "Language: English");
+
+  await page.getByRole("radio", { name: "Español" }).click();
+
+  await expect(page.getByText("Este campo es obligatorio.")).toHaveCount(3);
+});
+
 test("a new device adopts the member's language", async ({ member, openApp }) => {
   await member.api.updateMe({ meUpdate: { locale: "hi" } });
 

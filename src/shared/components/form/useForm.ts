@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { type FormikConfig, type FormikProps, type FormikValues, useFormik } from "formik";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../../core/connectivity";
 import { OFFLINE_ERROR } from "../../api/errors";
@@ -36,6 +37,7 @@ export function useForm<Values extends FormikValues, Result>({
   onSuccess,
   ...formikConfig
 }: FormOptions<Values, Result>): FormikProps<Values> {
+  const { language } = useTranslation().i18n;
   const isOnline = useIsOnline();
   const submissionRef = useRef<Submission | null>(null);
   const [success, setSuccess] = useState<{ result: Result } | null>(null);
@@ -73,6 +75,12 @@ export function useForm<Values extends FormikValues, Result>({
   useEffect(() => {
     if (success) reportSuccess(success.result);
   }, [success]);
+
+  // Formik stores validation messages as text, in the language of the last validation.
+  const retranslateErrors = useEffectEvent(() => {
+    if (!form.isValid) void form.validateForm();
+  });
+  useEffect(() => retranslateErrors(), [language]);
 
   return form;
 }
