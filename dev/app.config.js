@@ -6,6 +6,7 @@ module.exports = {
   platforms: [...releaseConfig.platforms, "web"],
   icon: "../src/assets/icon.png",
   android: { package: releaseConfig.android.package },
+  locales: {},
   plugins: [],
   web: { output: "single", favicon: "../src/assets/icon.png" },
 };
