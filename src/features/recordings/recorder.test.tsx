@@ -272,6 +272,15 @@ describe("above the navigators", () => {
     expect([...files.contents.values()]).toEqual(["aaa"]);
   });
 
+  test("an unreadable local file does not delete the server's copy", async () => {
+    const app = await startApp();
+    acceptUploads(app.services.files);
+    app.services.files.computeMd5 = async () => null;
+    await recordAudio(app);
+    expect(app.services.files.uploadFile).toHaveBeenCalledTimes(1);
+    expect(app.api.getRequests("DELETE /recordings/recording-1")).toEqual([]);
+  });
+
   test.each([
     [422, { code: "invalid_input", fields: { meetingId: "not_found" } }, "meetingGone"],
     [403, { code: "forbidden" }, "forbidden"],

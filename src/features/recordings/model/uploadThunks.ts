@@ -58,7 +58,10 @@ function sendRecording(
         onProgress: (progress) => dispatch(transferProgressed({ id, progress })),
       }),
     );
-    if (stored.md5 !== (await files.computeMd5(uri))) {
+    const md5 = await files.computeMd5(uri);
+    // Without a readable local file, the server's copy may be the only one.
+    if (md5 === null) return "storage";
+    if (stored.md5 !== md5) {
       // The same key would only return the damaged copy again.
       dispatch(localRecordingChanged({ id, idempotencyKey: randomUUID() }));
       await dispatch(recordingsApi.endpoints.deleteRecording.initiate({ id: stored.id }));
