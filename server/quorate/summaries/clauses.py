@@ -12,6 +12,8 @@ from quorate.summaries.words import Word, read_words
 _MAX_SENTENCE_WORDS = 60
 _MIN_CLAUSE_WORDS = 3
 _LOOKAHEAD_WORDS = 6
+# Without punctuation, a longer run is taken to include the clause that its attribution introduces.
+_MAX_ATTRIBUTION_WORDS = 5
 
 
 @dataclass(frozen=True)
@@ -76,6 +78,8 @@ def _split_runs(
         # hedge or initial negation governs every later clause.
         text = _join_tokens(run[-_MAX_SENTENCE_WORDS:])
         if is_punctuated and (rules.hedge.search(text) or rules.veto_before_cue.match(text)):
+            continue
+        if rules.attribution.search(text) and (is_punctuated or len(run) <= _MAX_ATTRIBUTION_WORDS):
             continue
         if rules.condition.search(text):
             is_coordinated = sentence[index - 1].token in rules.connectors

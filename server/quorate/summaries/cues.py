@@ -19,12 +19,14 @@ class Cue:
 def find_cues(clause: Clause, rules: LanguageRules) -> list[Cue]:
     """Return the first explicit cue that `clause` asserts, or else its implicit cues.
 
-    Questions, conditions, hedges and negated cues produce an empty list.
+    Questions, conditions, hedges, attributions and negated cues produce an empty list.
     """
     text = clause.normalised_text
     if clause.is_question or not clause.is_complete:
         return []
     if rules.condition.search(text) or rules.hedge.search(text):
+        return []
+    if rules.attribution.search(text):
         return []
     if _is_asserted(rules.explicit_decision, text, rules):
         return [Cue("decision", is_explicit=True)]

@@ -8,7 +8,8 @@ _AUXILIARY = (
     "(?:(?:do|does|did|have|has|had|is|are|was|were|should|could|would)(?:n't)?"
     "|am|will|won't|shall|can|can't)"
 )
-_ADVERBS = "(?:(?:all|also|just|now|then|already|finally|both|definitely|therefore|[a-z]+ly) ){0,2}"
+_ASSERTIVE_ADVERB = "(?!(?:hard|bare|scarce|rare|near|usual|normal|typical|previous)ly)[a-z]+ly"
+_ADVERBS = f"(?:(?:all|also|just|now|then|already|both|therefore|{_ASSERTIVE_ADVERB}) ){{0,2}}"
 _GROUP = (
     "(?:team|board|committee|council|members|management|department|group|company|trustees"
     "|directors|chair|secretary|treasurer|manager|director|officer|president|auditor|lawyer"
@@ -21,7 +22,9 @@ _NOT_A_NAME = (
 _NAME = rf"{_NOT_A_NAME}[^\s']+"
 _FUTURE = "(?:'ll| will| shall|(?:'m|'re|'s| am| are| is) (?:going to|gonna))"
 _OBLIGATION = "(?: (?:have|has|need|needs) to| must|(?:'ve|'s) got to)"
-_DECIDED = "(?:decided|agreed|resolved|approved|voted|rejected|ratified|settled on|chose|chosen)"
+_DECIDED = (
+    "(?:decided|agreed|resolved|approved|voted(?! on)|rejected|ratified|settled on|chose|chosen)"
+)
 _PASSED = (
     "(?:approved|agreed|decided|rejected|adopted|ratified|cancelled|postponed|appointed|elected)"
 )
@@ -88,7 +91,8 @@ ENGLISH = LanguageRules(
         "why|how|whether|if|unless|because|cause|until|once|before|after|as|than|maybe|perhaps",
         "think|thought|hope|wish|guess|suppose|imagine|assume|assuming|say|said|says|believe|doubt",
         "know|sure|mean|suggest|propose|probably|hopefully|decided|agreed|i|we|true|like|claims?",
-        "nor|confirm|remember|recall|heard|seems?|me|day|reason",
+        "nor|confirm|remember|recall|heard|seems?|me|day|reason|told|ask|reported|myth|dreamt",
+        "saying|though",
     ),
     binds_previous=compile_phrases(rf"if|unless|provided that|\S+n't {_PRONOUN}"),
     explicit_decision=compile_phrases(
@@ -140,16 +144,30 @@ ENGLISH = LanguageRules(
         "(?<!check )(?<!ask )(?<!see )(?<!find out )(?<!confirm )(?:if|whether)",
         "unless|suppose|supposing|imagine|assuming|provided that|as long as|in case|depending",
         "let's say|hypothetically|otherwise|^(?:once|when|until|as soon as|had we)",
+        "only (?:after|when|once)|subject to|in the event (?:of|that)",
+        "^(?:provided|providing|were we to|should (?:the|our|it|there))",
     ),
     hedge=compile_phrases("maybe|perhaps|probably|possibly|hopefully|might|i guess|for example"),
+    attribution=compile_phrases(
+        "^according to|apparently|supposedly|allegedly|reportedly|in theory",
+        "(?:just|only) (?:kidd|jok)ing",
+        "i (?:heard|read that)|(?:i was|we were) told|(?:is|was|that's|it's) (?:false|untrue)",
+        "^(?:usually|normally|typically|last (?:year|month|time)(?! was)|back in|word is)",
+        r"^(?:\S+ ){1,2}(?:years?|months?) ago",
+        r"^(?:every|each) \S+ (?:is|gets)",
+    ),
     veto_before_cue=compile_phrases(
+        "(?<!as i )(?<!as we )(?<!like i )(?<!^that )(?:says?|said|saying|mentioned)",
+        "reported|(?:states?|stated) that|told|looks like|seems|as though",
+        "heard(?: that)?$|denie[sd]|dream(?:t|ed)|myth|lie|wrongly|falsely",
+        "ask|asked|to know|make sure|ensure",
         r"not|\S+n't|cannot|never|nobody|nothing|none|neither|no(?! (?:i|we|let's)\b)",
         "think|thought|hope|wish|doubt|wonder|assume|believe|suggest|propose|recommend|pretend",
-        "would|could|should|once|when|until|before|(?:after|what)$|^say|almost|nearly|claims?|rumou?r",
+        "would|could|should|once|when|until|before|(?:after|what)$|almost|nearly|claims?|rumou?r",
     ),
     veto_after_cue=compile_phrases(
-        "^(?:(?:on|to) )?(?:nothing|none|neither|nobody|no one)",
-        "^(?:yet|later|no|(?:on|upon)$)",
+        "^(?:(?:on|to|by|against) )?(?:nothing|none|neither|nobody|no one)",
+        "^(?:yet|later|no|to disagree|(?:on|upon)$)",
         r"^(?:an? |the )?(?:\S+ )?(?:lunch|coffee|break|walk)$",
     ),
 )

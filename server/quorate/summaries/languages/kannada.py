@@ -25,7 +25,7 @@ KANNADA = LanguageRules(
         rf"\S+{_QUESTION_ENDING}|ಇದೆ|ಇವೆ|ಇಲ್ಲ",
     ),
     binds_next=compile_phrases("ವೇಳೆ|ಬಹುಶಃ|ಎಂದು|ಅಂತ|ಈ|ಆ|ನಾವು|ನಾನು"),
-    binds_previous=compile_phrases("ಎಂದು|ಅಂತ|ಎಂದರೆ|ಅಂದರೆ|ಅಲ್ಲವೇ|ಅಲ್ವಾ|ತಾನೇ|ಅನಿಸುತ್ತದೆ|ಏನೋ"),
+    binds_previous=compile_phrases("ಎಂದು|ಅಂತ|ಅಂತೆ|ಎಂಬುದು|ಎಂಬ|ಎಂದರೆ|ಅಂದರೆ|ಅಲ್ಲವೇ|ಅಲ್ವಾ|ತಾನೇ|ಅನಿಸುತ್ತದೆ|ಏನೋ"),
     explicit_decision=compile_phrases(
         f"(?:ನಿರ್ಧರಿಸ|ತೀರ್ಮಾನಿಸ|ಅನುಮೋದಿಸ|ಅಂಗೀಕರಿಸ|ತಿರಸ್ಕರಿಸ|ಒಪ್ಪ){_PAST_ENDING}",
         f"(?:(?:ನಿರ್ಧಾರ|ತೀರ್ಮಾನ|ಡಿಸೈಡ್) ಮಾಡ|(?:ಅನುಮೋದನೆ|ಒಪ್ಪಿಗೆ) ನೀಡ){_PAST_ENDING}",
@@ -41,6 +41,10 @@ KANNADA = LanguageRules(
     ),
     condition=compile_phrases(r"ಒಂದು ?ವೇಳೆ|(?!ಆದರೆ )\S+(?:ದರೆ|ದ್ರೆ|ಟ್ಟರೆ|ಕ್ಕರೆ|ಂಡರೆ)"),
     hedge=compile_phrases(r"ಬಹುಶಃ|ಏನೋ|ಅನಿಸುತ್ತದೆ|\S+ಬಹುದು"),
+    attribution=compile_phrases(
+        "(?:ಪತ್ರಿಕೆಯ|ಸುದ್ದಿಯ|ಅವರ) ಪ್ರಕಾರ|ವದಂತಿ|^(?:ಸಾಮಾನ್ಯವಾಗಿ|(?:ಕಳೆದ|ಹೋದ) (?:ವರ್ಷ|ತಿಂಗಳು))"
+    ),
     veto_before_cue=compile_phrases("ಯಾರೂ|ಏನೂ"),
-    veto_after_cue=compile_phrases(r"\S+ಿಲ್ಲ|ಇಲ್ಲ|ಅಲ್ಲ"),
+    # A quotative after the cue makes it reported speech.
+    veto_after_cue=compile_phrases(r"\S+ಿಲ್ಲ|ಇಲ್ಲ|ಅಲ್ಲ", "^(?:ಎಂದು|ಅಂತ|ಅಂತೆ|ಎಂಬುದು|ಎಂಬ)"),
 )

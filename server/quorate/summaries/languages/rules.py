@@ -51,6 +51,8 @@ class LanguageRules:
     question: re.Pattern[str]
     condition: re.Pattern[str]
     hedge: re.Pattern[str]
+    # Hearsay, denial, habit or an earlier occasion. It also rejects the clause that it introduces.
+    attribution: re.Pattern[str]
     # Searched in the text before and after the cue, so "decided not to renew" is accepted.
     veto_before_cue: re.Pattern[str]
     veto_after_cue: re.Pattern[str]

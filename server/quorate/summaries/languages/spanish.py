@@ -45,17 +45,26 @@ SPANISH = LanguageRules(
         "se|me|te|lo|le|les|yo|nosotros|cuando|cuándo|porque|todavía|aún|quizás?|vez|ya|tampoco",
     ),
     binds_previous=compile_phrases("si|a menos que|siempre que|o no"),
-    explicit_decision=compile_phrases(_DECISION),
+    # "Decidimos" is also the present tense, which after "mañana" refers to the future.
+    explicit_decision=compile_phrases(f"(?<!^mañana )(?:{_DECISION})"),
     explicit_task=compile_phrases(_COMMITMENT, _FIRST_PERSON_TASK, _THIRD_PERSON_TASK),
     question=compile_phrases(
-        "^(?:qué|quién|quiénes|cuál|cuándo|cómo|dónde|cuánto|por qué|acaso)", "(?:o no|verdad)$"
+        "^(?:qué|quién|quiénes|cuál|cuándo|cómo|dónde|cuánto|por qué|acaso)", "(?:no|verdad)$"
     ),
     condition=compile_phrases(
         "(?<!confirmar )(?<!revisar )(?<!ver )si",
         "a menos que|en caso de|siempre que|supongamos|suponiendo|imaginemos|depende|^cuando",
     ),
     hedge=compile_phrases("quizás?|tal vez|a lo mejor|probablemente|posiblemente|ojalá|puede que"),
+    attribution=compile_phrases(
+        "^según(?! lo)|me (?:contaron|dijeron)|supuestamente|al parecer",
+        "aparentemente|en teoría|es (?:falso|mentira|broma)",
+        "^(?:normalmente|habitualmente|el (?:año|mes) pasado|la vez pasada)",
+        r"^hace \S+ (?:años?|mes|meses)",
+    ),
     veto_before_cue=compile_phrases(
+        "(?:dicen?|dijo|dijeron|escuché|oí|leí|parece|pensé|pensaba|creía|soñé|niega|negó) que",
+        "rumor(?:es)?|imagina|pregunt[oóa]|quién|quiénes|cuándo",
         "no|nunca|jamás|nadie|nada|ni|tampoco|ningún|ninguna|sin",
         r"creo|espero|dudo|propongo|sugiero|cuando|hasta que|una vez|(?:deber|podr|habr)ía\S*",
     ),

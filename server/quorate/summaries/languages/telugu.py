@@ -24,7 +24,7 @@ TELUGU = LanguageRules(
         r"\S*లేదు|ఉంది|ఉన్నాయి|కాదు",
     ),
     binds_next=compile_phrases("ఒకవేళ|బహుశా|అని|ఈ|ఆ|మనం|మేము|నేను"),
-    binds_previous=compile_phrases("అని|అంటే|అనుకుందాం|అనుకుంటా|అనుకుంటున్నాను|కదా|లేదా|ఏమో"),
+    binds_previous=compile_phrases("అని|అనేది|అన్నది|అట|అంట|అంటే|అనుకుందాం|అనుకుంటా|అనుకుంటున్నాను|కదా|లేదా|ఏమో"),
     explicit_decision=compile_phrases(
         rf"(?:నిర్ణయించ|ఆమోదించ|అంగీకరించ|తీర్మానించ|తిరస్కరించ)(?:{_PAST_ENDING}|ింది|బడింది|డమైనది)",
         f"(?:నిర్ణయించుకున్న|నిర్ణయం తీసుకున్న|ఒప్పుకున్న|(?:ఖరారు|డిసైడ్) చేశ){_PAST_ENDING}",
@@ -38,6 +38,10 @@ TELUGU = LanguageRules(
     question=compile_phrases("ఎవరు|ఎప్పుడు|ఎందుకు|ఎలా|ఎక్కడ|ఏమి|ఏం|ఏమిటి|కదా", r"\S+(?:ామా|ారా|ాలా|ిందా)$|లేదా$"),
     condition=compile_phrases(r"ఒకవేళ|అనుకుందాం|\S+(?:స్తే|ితే|ంటే|పోతే)"),
     hedge=compile_phrases(r"బహుశా|\S*ఏమో|\S+ేమో|అనుకుంటా|అనుకుంటున్నాను"),
+    attribution=compile_phrases(
+        r"(?:పత్రిక|వార్తల|వారి) ప్రకారం|పుకారు|^(?:సాధారణంగా|(?:గత|పోయిన) (?:సంవత్సరం|ఏడాది|నెల))"
+    ),
     veto_before_cue=compile_phrases("ఎవరూ|ఏమీ"),
-    veto_after_cue=compile_phrases(r"\S*లేదు|కాదు|అనుకోను"),
+    # A quotative after the cue makes it reported speech.
+    veto_after_cue=compile_phrases(r"\S*లేదు|కాదు|అనుకోను", "^(?:అని|అనేది|అన్నది|అట|అంట)"),
 )
