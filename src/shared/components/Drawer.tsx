@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type PropsWithChildren, useEffect, useEffectEvent } from "react";
+import { type PropsWithChildren, useEffect, useEffectEvent, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Pressable, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -33,10 +34,15 @@ export interface DrawerProps extends PropsWithChildren {
 
 /** A bottom drawer. `children` render in a portal, without the contexts of the calling screen. */
 export function Drawer({ isOpen, ...sheetProps }: DrawerProps) {
+  // The portal's host is above the screens' error boundary, so a render error is thrown again here.
+  const [renderError, setRenderError] = useState<unknown>();
+  if (renderError) throw renderError;
   if (!isOpen) return null;
   return (
     <Portal>
-      <DrawerSheet {...sheetProps} />
+      <ErrorBoundary fallback={null} onError={setRenderError}>
+        <DrawerSheet {...sheetProps} />
+      </ErrorBoundary>
     </Portal>
   );
 }

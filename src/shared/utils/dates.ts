@@ -60,10 +60,18 @@ export function formatDateTime(value: DateInput, now: DateTime = DateTime.now())
   return `${formatDate(value, now)} · ${formatTime(value)}`;
 }
 
-/** "9:30 – 10:30". The end includes its date if it falls on another day. */
-export function formatTimeRange(start: DateInput, end: DateInput): string {
+/** "9:30 – 10:30", with the end's date if it falls on another day, and optionally its time zone. */
+export function formatTimeRange(
+  start: DateInput,
+  end: DateInput,
+  { hasZoneName = false } = {},
+): string {
   const isSameDay = parseDateTime(start).hasSame(parseDateTime(end), "day");
-  return `${formatTime(start)} – ${isSameDay ? formatTime(end) : formatDateTime(end)}`;
+  // Luxon's `offsetNameShort` needs `formatToParts`, which on iOS cuts "GMT+5:30" to "GMT".
+  const endTime = hasZoneName
+    ? parseDateTime(end).toLocaleString({ ...DateTime.TIME_SIMPLE, timeZoneName: "short" })
+    : formatTime(end);
+  return `${formatTime(start)} – ${isSameDay ? endTime : `${formatDate(end)} · ${endTime}`}`;
 }
 
 /** "13 Dec – 11 Jan". Years appear unless the range ends this year and spans less than one. */

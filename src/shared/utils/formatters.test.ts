@@ -57,6 +57,13 @@ describe("dates", () => {
     expect(formatTimeRange("2027-01-11T23:00Z", "2027-01-12T01:00Z")).toContain("12 Jan");
   });
 
+  test("a time range names its zone in full", () => {
+    Settings.defaultZone = "Asia/Kolkata";
+    expect(formatTimeRange("2027-01-11T04:30Z", "2027-01-11T05:30Z", { hasZoneName: true })).toBe(
+      "10:00 – 11:00 GMT+5:30",
+    );
+  });
+
   test("a date range includes years only where it would be ambiguous", () => {
     expect(formatDateRange("2026-12-13", "2027-01-11", now)).toBe("13 Dec – 11 Jan");
     expect(formatDateRange("2025-12-13", "2027-01-11", now)).toBe("13 Dec 2025 – 11 Jan 2027");

@@ -30,6 +30,8 @@ export interface TextSegment {
 
 /** Splits `text` where the normalised `words` occur. It never cuts a syllable, which would break shaping. */
 export function splitByMatches(text: string, words: string[]): TextSegment[] {
+  if (words.length === 0) return [{ text, isMatch: false }];
+
   const syllables = text.match(SYLLABLE) ?? [];
   const normalisedSyllables = syllables.map(normaliseText);
   const normalisedText = normalisedSyllables.join("");

@@ -60,7 +60,7 @@ export function HomeContent({ home, now }: { home: Home; now: DateTime }) {
         }}
       >
         {home.notifications.map((notification) => (
-          <NotificationRow key={notification.id} notification={notification} now={now} />
+          <NotificationRow key={notification.id} notification={notification} />
         ))}
       </HomeSection>
       <HomeSection title={t("home.earlierToday")}>{earlier.map(renderMeeting)}</HomeSection>

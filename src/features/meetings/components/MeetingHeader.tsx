@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../core/theme";
 import type { MeetingDetail } from "../../../shared/api/generated";
 import { Badge, IconText, Text, Touchable } from "../../../shared/components";
-import { formatDate, formatTimeRange, parseDateTime } from "../../../shared/utils/dates";
+import { formatDate, formatTimeRange } from "../../../shared/utils/dates";
 import { MeetingButtons } from "./MeetingButtons";
 import { MeetingPhaseBadge } from "./MeetingPhaseBadge";
 
@@ -13,7 +13,6 @@ export function MeetingHeader({ meeting }: { meeting: MeetingDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { start, end, linkHost, connectedCount } = meeting;
-  const zoneName = parseDateTime(start).offsetNameShort ?? "";
 
   return (
     <View style={styles.header}>
@@ -28,7 +27,7 @@ export function MeetingHeader({ meeting }: { meeting: MeetingDetail }) {
       </Text>
       <IconText
         icon="clock"
-        text={`${formatDate(start)} · ${formatTimeRange(start, end)} ${zoneName}`}
+        text={`${formatDate(start)} · ${formatTimeRange(start, end, { hasZoneName: true })}`}
       />
       {!!linkHost && <IconText icon="video" text={linkHost} />}
       {connectedCount > 0 && (

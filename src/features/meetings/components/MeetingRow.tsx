@@ -6,7 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { MeetingListItem } from "../../../shared/api/generated";
 import { type IconName, IconText, ListRow, Text } from "../../../shared/components";
 import { formatDuration, formatShortDate, formatTime } from "../../../shared/utils/dates";
-import { useNow } from "../../../shared/utils/useNow";
+import { memoiseRow } from "../../../shared/utils/memoiseRow";
+import { useClockValue } from "../../../shared/utils/useNow";
 import { getDurationSeconds, getMeetingPhase } from "../utils/phase";
 import { JoinButton } from "./JoinButton";
 import { MeetingPhaseBadge } from "./MeetingPhaseBadge";
@@ -35,11 +36,14 @@ interface MeetingRowProps {
   showsDate?: boolean;
 }
 
-export function MeetingRow({ meeting, showsDate = false }: MeetingRowProps) {
+export const MeetingRow = memoiseRow(function MeetingRow({
+  meeting,
+  showsDate = false,
+}: MeetingRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const phase = getMeetingPhase(meeting, useNow());
+  const phase = useClockValue((now) => getMeetingPhase(meeting, now));
   const joinLink = phase === "now" ? meeting.link : null;
   const hasDayPeriod = /[^\d:.]/.test(formatTime(meeting.start));
   const timeWidth = TIME_COLUMN_WIDTHS[hasDayPeriod ? "withDayPeriod" : "withoutDayPeriod"];
@@ -71,7 +75,7 @@ export function MeetingRow({ meeting, showsDate = false }: MeetingRowProps) {
       onPress={() => navigation.navigate("MeetingDetail", { meetingId: meeting.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   time: { lineHeight: 24 },

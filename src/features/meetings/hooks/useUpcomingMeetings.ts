@@ -2,13 +2,17 @@ import type { DateTime } from "luxon";
 
 import type { MeetingListItem } from "../../../shared/api/generated";
 import { useListMeetingPagesInfiniteQuery } from "../../../shared/api/meetings";
+import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import { getListItems, type ListQueryResult } from "../../../shared/components";
 import { getMeetingPhase } from "../utils/phase";
 
 /** Returns the meetings in progress and then the upcoming ones, as one list without ended ones. */
 export function useUpcomingMeetings(now: DateTime): ListQueryResult<MeetingListItem> {
   const currentQuery = useListMeetingPagesInfiniteQuery({ view: "now" });
-  const upcomingQuery = useListMeetingPagesInfiniteQuery({ view: "upcoming" });
+  const upcomingQuery = useListMeetingPagesInfiniteQuery(
+    { view: "upcoming" },
+    RESTART_AT_FIRST_PAGE,
+  );
   const pagedQuery = currentQuery.hasNextPage ? currentQuery : upcomingQuery;
   const items = [
     ...getListItems(currentQuery.currentData),

@@ -4,6 +4,7 @@ import type { PageProps } from "../../../core/navigation/routes";
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import { useListMeetingPagesInfiniteQuery } from "../../../shared/api/meetings";
+import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import { EmptyState, Screen } from "../../../shared/components";
 import { MeetingList } from "../components/MeetingList";
 
@@ -11,7 +12,10 @@ import { MeetingList } from "../components/MeetingList";
 export function MeetingListPage({ route }: PageProps<"MeetingList">) {
   const { t } = useTranslation();
   const { title, ...filters } = route.params;
-  const query = useListMeetingPagesInfiniteQuery({ ...filters, timeZone: useTimeZone() });
+  const query = useListMeetingPagesInfiniteQuery(
+    { ...filters, timeZone: useTimeZone() },
+    RESTART_AT_FIRST_PAGE,
+  );
   useScreenMasking();
 
   return (

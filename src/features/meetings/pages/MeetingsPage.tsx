@@ -9,6 +9,7 @@ import {
   useListMeetingPagesInfiniteQuery,
   useListMeetingsQuery,
 } from "../../../shared/api/meetings";
+import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import {
   EmptyState,
   FloatingButton,
@@ -52,7 +53,8 @@ function UpcomingMeetings() {
 }
 
 function EarlierMeetings({ view }: { view: View }) {
-  return <MeetingsOfView view={view} query={useListMeetingPagesInfiniteQuery({ view })} />;
+  const query = useListMeetingPagesInfiniteQuery({ view }, RESTART_AT_FIRST_PAGE);
+  return <MeetingsOfView view={view} query={query} />;
 }
 
 function MeetingsOfView({ view, query }: { view: View; query: ListQueryResult<MeetingListItem> }) {

@@ -1,4 +1,3 @@
-import type { DateTime } from "luxon";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +9,8 @@ import type {
 } from "../../../shared/api/generated";
 import { IconCircle, type IconName, ListRow, Text } from "../../../shared/components";
 import { formatDate, formatDateTime, formatTimeAgo } from "../../../shared/utils/dates";
+import { memoiseRow } from "../../../shared/utils/memoiseRow";
+import { useClockValue } from "../../../shared/utils/useNow";
 import { useOpenNotification } from "../hooks/useOpenNotification";
 
 const ICONS: Record<NotificationKind | NotificationVariant, { icon: IconName; tone: Tone }> = {
@@ -31,13 +32,15 @@ const ICONS: Record<NotificationKind | NotificationVariant, { icon: IconName; to
 
 interface NotificationRowProps {
   notification: NotificationItem;
-  now: DateTime;
 }
 
-export function NotificationRow({ notification, now }: NotificationRowProps) {
+export const NotificationRow = memoiseRow(function NotificationRow({
+  notification,
+}: NotificationRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openNotification = useOpenNotification();
+  const timeAgo = useClockValue((now) => formatTimeAgo(notification.createdAt, now));
   const { title, actorName, variant, start, dueDate } = notification.parameters;
   const messageKey = variant ?? notification.kind;
   const { icon, tone } = ICONS[messageKey];
@@ -49,14 +52,14 @@ export function NotificationRow({ notification, now }: NotificationRowProps) {
       titleColor={notification.read ? "textSecondary" : "text"}
       subtitle={t(`notifications.messages.${messageKey}`, {
         actor: actorName,
-        start: start && formatDateTime(start, now),
-        dueDate: dueDate && formatDate(dueDate, now),
+        start: start && formatDateTime(start),
+        dueDate: dueDate && formatDate(dueDate),
       })}
       leading={<IconCircle icon={icon} tone={notification.read ? "neutral" : tone} size={36} />}
       trailing={
         <View style={styles.trailing}>
           <Text variant="caption" color="textMuted" align="right">
-            {formatTimeAgo(notification.createdAt, now)}
+            {timeAgo}
           </Text>
           {!notification.read && (
             <View
@@ -70,7 +73,7 @@ export function NotificationRow({ notification, now }: NotificationRowProps) {
       onPress={() => openNotification(notification)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   trailing: { maxWidth: "25%", alignItems: "flex-end", gap: spacing.sm, paddingTop: 3 },

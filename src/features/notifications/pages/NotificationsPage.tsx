@@ -5,6 +5,7 @@ import {
   useListNotificationPagesInfiniteQuery,
   useMarkAllNotificationsReadMutation,
 } from "../../../shared/api/notifications";
+import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import {
   EmptyState,
   getVisibleData,
@@ -22,7 +23,7 @@ export function NotificationsPage() {
   useScreenMasking();
   const { t } = useTranslation();
   const now = useNow();
-  const query = useListNotificationPagesInfiniteQuery();
+  const query = useListNotificationPagesInfiniteQuery(undefined, RESTART_AT_FIRST_PAGE);
   const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
   const unreadCount = getVisibleData(query)?.pages[0]?.unreadCount ?? 0;
 
@@ -42,7 +43,7 @@ export function NotificationsPage() {
       )}
       <QueryList
         query={query}
-        renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
         getSectionTitle={({ createdAt }) => formatRelativeDay(createdAt, now)}
         skeleton={<ListSkeleton leading="avatar" hasTrailing={false} />}
         empty={

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { RiskRow as RiskSummary } from "../../../shared/api/generated";
 import { Avatar, ListRow, type ListRowProps, Text } from "../../../shared/components";
+import { memoiseRow } from "../../../shared/utils/memoiseRow";
 import { RiskStatusBadge } from "./RiskStatusBadge";
 import { ScoreTile } from "./ScoreTile";
 
@@ -10,7 +11,7 @@ interface RiskRowProps extends Pick<ListRowProps, "hasGutter" | "hasDivider"> {
   risk: RiskSummary;
 }
 
-export function RiskRow({ risk, ...rowProps }: RiskRowProps) {
+export const RiskRow = memoiseRow(function RiskRow({ risk, ...rowProps }: RiskRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isClosed = risk.status === "closed";
@@ -32,4 +33,4 @@ export function RiskRow({ risk, ...rowProps }: RiskRowProps) {
       {...rowProps}
     />
   );
-}
+});

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import type { DateTime } from "luxon";
 import { useTranslation } from "react-i18next";
 
 import type { TaskSummary } from "../../../shared/api/generated";
 import { Avatar, IconText, ListRow, type ListRowProps, Text } from "../../../shared/components";
-import { formatRelativeDay } from "../../../shared/utils/dates";
-import { useNow } from "../../../shared/utils/useNow";
+import { formatRelativeDay, parseDateTime } from "../../../shared/utils/dates";
+import { memoiseRow } from "../../../shared/utils/memoiseRow";
+import { useClockValue } from "../../../shared/utils/useNow";
 import { getOverdueDayCount, isFinished } from "../status";
 import { PriorityBadge } from "./PriorityBadge";
 import { TaskStatusIcon } from "./TaskStatusIcon";
@@ -13,33 +15,33 @@ interface TaskRowProps extends Pick<ListRowProps, "hasGutter" | "hasDivider"> {
   task: TaskSummary;
 }
 
-export function TaskRow({ task, ...rowProps }: TaskRowProps) {
+export const TaskRow = memoiseRow(function TaskRow({ task, ...rowProps }: TaskRowProps) {
   const navigation = useNavigation();
+  const today = useClockValue((now) => now.toISODate() ?? "");
   return (
     <ListRow
       align="top"
       title={task.title}
       titleColor={isFinished(task.status) ? "textMuted" : "text"}
-      subtitle={<TaskMetadata task={task} />}
+      subtitle={<TaskMetadata task={task} today={parseDateTime(today)} />}
       leading={<TaskStatusIcon status={task.status} />}
       trailing={<Avatar name={task.assignee.name} size="small" isLabelled />}
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
       {...rowProps}
     />
   );
-}
+});
 
-function TaskMetadata({ task }: { task: TaskSummary }) {
+function TaskMetadata({ task, today }: { task: TaskSummary; today: DateTime }) {
   const { t } = useTranslation();
-  const now = useNow();
-  const overdueDayCount = getOverdueDayCount(task, now);
+  const overdueDayCount = getOverdueDayCount(task, today);
   const progress = { done: task.doneSubtaskCount, total: task.subtaskCount };
   return (
     <>
       <Text variant="bodySmall" color={overdueDayCount > 0 ? "error" : "textSecondary"}>
         {overdueDayCount > 0
           ? t("tasks.daysOverdue", { count: overdueDayCount })
-          : formatRelativeDay(task.dueDate, now)}
+          : formatRelativeDay(task.dueDate, today)}
       </Text>
       <PriorityBadge priority={task.priority} />
       {!!task.parentTaskId && (
