@@ -156,7 +156,7 @@ describe("requests", () => {
     await store.dispatch(listItems.initiate({ filter: "mine" }, { direction: "forward" }));
     expect(api.getRequests("GET /items").map((request) => request.query)).toEqual([
       { filter: "mine" },
-      { filter: "mine", cursor: "page-2" },
+      { filter: "mine", cursor: "page-2", limit: "100" },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, useTheme } from "../../../core/theme";
+import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import { type RiskCriteria, useListRiskPagesInfiniteQuery } from "../../../shared/api/risks";
 import { ListSkeleton, QueryList, Text } from "../../../shared/components";
 import { CsvExportButton } from "../../exports/components/CsvExportButton";
@@ -18,7 +19,7 @@ interface RiskListProps {
 export function RiskList({ criteria, ...listProps }: RiskListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const query = useListRiskPagesInfiniteQuery(criteria);
+  const query = useListRiskPagesInfiniteQuery(criteria, RESTART_AT_FIRST_PAGE);
   const totalCount = query.currentData?.pages[0]?.totalCount ?? undefined;
   return (
     <>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing, useTheme } from "../../../core/theme";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import type { TaskSort } from "../../../shared/api/generated";
+import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import { type TaskCriteria, useListTaskPagesInfiniteQuery } from "../../../shared/api/tasks";
 import { Button, QueryList, SelectDrawer, Text } from "../../../shared/components";
 import { CsvExportButton } from "../../exports/components/CsvExportButton";
@@ -28,7 +29,7 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
   const [sort, setSort] = useState<TaskSort>("dueDate");
   const [isSortDrawerOpen, setIsSortDrawerOpen] = useState(false);
   const listCriteria = { ...criteria, sort, timeZone };
-  const query = useListTaskPagesInfiniteQuery(listCriteria);
+  const query = useListTaskPagesInfiniteQuery(listCriteria, RESTART_AT_FIRST_PAGE);
   const totalCount = query.currentData?.pages[0]?.totalCount ?? undefined;
   const sortLabel = t(`tasks.sorts.${sort}`);
 
