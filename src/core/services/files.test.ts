@@ -1,9 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, UploadType } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 
 import { deviceFiles as files } from "./files";
 
 jest.mock("expo-document-picker");
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const transferOptions = {
   headers: { Authorization: "Bearer a" },
@@ -71,4 +73,16 @@ test.each(["response has status 404", "response has status: 404"])(
 test("pickFile resolves with null on cancellation", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await files.pickFile()).toBeNull();
+});
+
+test("pickFile asks for a copy in the cache, which outlives Android's access grant", async () => {
+  const asset = { uri: "file:///cache/a.pdf", name: "Agenda.pdf", mimeType: "application/pdf" };
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ ...asset, size: 12 }] });
+  expect(await files.pickFile()).toEqual({ ...asset, sizeBytes: 12 });
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(true);
+});
+
+test("shareFile passes the type, by which Android lists the receiving apps", async () => {
+  await files.shareFile("file:///cache/tasks.csv", "text/csv");
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/tasks.csv", { mimeType: "text/csv" });
 });

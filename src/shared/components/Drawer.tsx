@@ -71,7 +71,9 @@ function DrawerSheet({
     return () => subscription.remove();
   }, []);
 
-  const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
+  // The sheet extends under the keyboard. In a shrinking container the library would not move a
+  // sheet that must then fill it: `setToPosition` ignores position 0.
+  const bottomInset = Math.max(keyboardHeight, insets.bottom);
   const content = (
     <>
       <View style={[styles.header, { borderColor: colors.divider }]}>
@@ -102,10 +104,7 @@ function DrawerSheet({
         />
         <View
           pointerEvents="box-none"
-          style={[
-            styles.fill,
-            { marginTop: insets.top + spacing.xxxl, marginBottom: keyboardHeight },
-          ]}
+          style={[styles.fill, { marginTop: insets.top + spacing.xxxl }]}
         >
           <BottomSheet
             accessible={false}

@@ -6,5 +6,5 @@ import { type ColorName, useTheme } from "../../core/theme";
 export function Spinner({ color = "textMuted" }: { color?: ColorName }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t("common.loading")} color={colors[color]} />;
+  return <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors[color]} />;
 }

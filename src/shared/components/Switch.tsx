@@ -13,7 +13,8 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps) {
   const { colors } = useTheme();
   return (
     <PaperSwitch
-      aria-label={label}
+      // The native switch, unlike `View`, does not translate `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

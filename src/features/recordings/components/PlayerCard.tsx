@@ -78,7 +78,9 @@ export function PlayerCard({ playback, durationSec, peaks, disabled }: PlayerCar
         </View>
         {/* The waveform is the picture of this invisible slider. */}
         <Slider
-          aria-label={t("recordings.player.position")}
+          // The native slider ignores the `aria-` props, which only the browser preview reads.
+          accessibilityLabel={t("recordings.player.position")}
+          accessibilityValue={{ text: formatTimecode(positionSec) }}
           aria-valuemin={0}
           aria-valuemax={durationSec}
           aria-valuenow={positionSec}
