@@ -1,8 +1,9 @@
-/** `npm run check:release`: exports the iOS and Android bundles and checks their size and content. */
+/** `npm run check:release`: checks the native configuration and the exported iOS and Android bundles. */
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { buildExpoCommand } from "./expo";
+import { findNativeConfigViolations } from "./nativeConfig";
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from "./paths";
 import { runCommand } from "./processes";
 
@@ -73,9 +74,12 @@ function findViolations(bundlePath: string, testLogins: string[]): string[] {
 async function checkRelease(): Promise<void> {
   const testLogins = readTestLogins();
   await exportBundles();
-  const violations = PLATFORMS.flatMap(listBundles).flatMap((bundlePath) =>
-    findViolations(bundlePath, testLogins),
-  );
+  const violations = [
+    ...findNativeConfigViolations(),
+    ...PLATFORMS.flatMap(listBundles).flatMap((bundlePath) =>
+      findViolations(bundlePath, testLogins),
+    ),
+  ];
   if (violations.length > 0) throw new Error(violations.join("\n"));
 }
 
