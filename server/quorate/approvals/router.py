@@ -22,9 +22,7 @@ def approve_minutes(
     session: DatabaseSession, member: CurrentMember, id: str, body: ApprovalRequest
 ) -> ApprovalSummary:
     """Lock the minutes, attendance and decisions, and keep a copy of them."""
-    return ApprovalSummary.model_validate(
-        service.approve_minutes(session, member, id, body.version)
-    )
+    return ApprovalSummary.model_validate(service.approve_minutes(session, member, id, body))
 
 
 @router.post("/meetings/{id}/minutes/reopen")

@@ -11,6 +11,8 @@ from quorate.members.schemas import MemberReference
 class ApprovalRequest(RequestBody):
     version: int
     """The version of the minutes that the approver read."""
+    revision: int | None = None
+    """The meeting's `revision` that the approver read. If it is omitted, it is not checked."""
 
 
 class ReopenRequest(RequestBody):

@@ -6,6 +6,7 @@ from quorate.approvals.models import Approval
 from quorate.approvals.schemas import (
     ApprovalDetail,
     ApprovalPage,
+    ApprovalRequest,
     ApprovalSummary,
     ApprovedAttendance,
     ApprovedContent,
@@ -24,6 +25,7 @@ from quorate.meetings.access import (
 from quorate.meetings.actions import MeetingAction, lock_meeting
 from quorate.meetings.models import Meeting
 from quorate.meetings.responses import load_agenda, load_participants
+from quorate.meetings.revision import load_revision
 from quorate.members.models import Member
 from quorate.minutes.models import Minutes
 
@@ -60,18 +62,26 @@ def _load_current_content(session: Session, meeting: Meeting) -> ApprovedContent
     )
 
 
-def approve_minutes(session: Session, actor: Member, meeting_id: str, version: int) -> Approval:
+def _require_current(field_name: str, sent_value: int, stored_value: int) -> None:
+    if sent_value != stored_value:
+        raise ConflictError(
+            "version_conflict", f"{field_name} is {sent_value}; the stored one is {stored_value}."
+        )
+
+
+def approve_minutes(
+    session: Session, actor: Member, meeting_id: str, body: ApprovalRequest
+) -> Approval:
     meeting = lock_meeting(session, actor, meeting_id, MeetingAction.APPROVE_MINUTES)
     stored_version = session.scalar(select(Minutes.version).filter_by(meeting_id=meeting.id)) or 0
-    if version != stored_version:
-        raise ConflictError(
-            "version_conflict", f"version is {version}; the stored one is {stored_version}."
-        )
+    _require_current("version", body.version, stored_version)
+    if body.revision is not None:
+        _require_current("revision", body.revision, load_revision(session, meeting))
     approval = Approval(
         meeting_id=meeting.id,
         approved_by=actor,
         reopened_by=None,
-        minutes_version=version,
+        minutes_version=body.version,
         content=_load_current_content(session, meeting).model_dump(mode="json"),
     )
     session.add(approval)

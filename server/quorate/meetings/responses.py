@@ -13,6 +13,7 @@ from quorate.meetings.hierarchy import select_connected_meetings
 from quorate.meetings.links import VENDOR_BY_HOST, parse_host
 from quorate.meetings.models import AgendaItem, Meeting, Participant
 from quorate.meetings.references import load_meeting_titles
+from quorate.meetings.revision import load_revision
 from quorate.meetings.schemas import (
     MeetingBase,
     MeetingDetail,
@@ -145,5 +146,6 @@ def build_meeting_detail(session: Session, viewer: Member, meeting: Meeting) -> 
             for participant in load_participants(session, meeting)
         ],
         minutes_approved_at=meeting.minutes_approved_at,
+        revision=load_revision(session, meeting),
         connected_count=count_rows(session, connected_meetings),
     )

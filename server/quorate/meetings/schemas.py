@@ -108,5 +108,7 @@ class MeetingDetail(MeetingBase):
     agenda: list[str]
     participants: list[MeetingParticipant]
     minutes_approved_at: datetime | None
+    revision: int
+    """Rises with each change to the details, attendance, decisions or discussion points."""
     connected_count: int
     """The other meetings of its tree that the caller may see."""

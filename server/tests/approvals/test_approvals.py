@@ -15,8 +15,8 @@ def save_minutes(author, path, html, version):
     return author.put(f"{path}/minutes", json={"html": html, "version": version})
 
 
-def approve_minutes(approver, path, version=1):
-    return approver.post(f"{path}/minutes/approve", json={"version": version})
+def approve_minutes(approver, path, version=1, **values):
+    return approver.post(f"{path}/minutes/approve", json={"version": version, **values})
 
 
 def reopen_minutes(organiser, path, reason="A figure was wrong"):
@@ -46,6 +46,29 @@ def test_approval_of_older_version_conflicts(organiser, path):
     save_minutes(organiser, path, "<p>Changed</p>", 1)
 
     assert approve_minutes(organiser, path).json()["code"] == "version_conflict"
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix", "body"),
+    [
+        ("patch", "", {"agenda": ["Late item"]}),
+        ("patch", "/participants/{member_id}", {"attendance": "absent"}),
+        ("post", "/decisions", {"text": "Late decision"}),
+        ("post", "/discussion-points", {"text": "Late point"}),
+    ],
+)
+def test_approval_of_older_revision_conflicts(organiser, member, path, method, suffix, body):
+    revision = organiser.get(path).json()["revision"]
+    getattr(organiser, method)(path + suffix.format(member_id=member.id), json=body)
+
+    assert approve_minutes(organiser, path, revision=revision).json()["code"] == "version_conflict"
+
+
+def test_approval_of_current_revision_succeeds(organiser, path):
+    organiser.post(f"{path}/decisions", json={"text": "Hire two engineers"})
+    revision = organiser.get(path).json()["revision"]
+
+    assert approve_minutes(organiser, path, revision=revision).status_code == 200
 
 
 def test_future_meeting_cannot_be_approved(organiser):

@@ -33,7 +33,7 @@ async function pressButton(name) {
 
 test("an edit that arrives during the confirmation is not approved unread", async () => {
   const { api, store } = await renderFrame(
-    { allowedActions: ["approve_minutes"] },
+    { allowedActions: ["approve_minutes"], revision: 7 },
     { [APPROVE_ROUTE]: createErrorResponse(409, "version_conflict") },
   );
   await pressButton("Approve minutes");
@@ -45,7 +45,7 @@ test("an edit that arrives during the confirmation is not approved unread", asyn
   await pressButton("Approve");
 
   await waitFor(() =>
-    expect(api.getRequests(APPROVE_ROUTE)).toMatchObject([{ body: { version: 4 } }]),
+    expect(api.getRequests(APPROVE_ROUTE)).toMatchObject([{ body: { version: 4, revision: 7 } }]),
   );
   expect(await screen.findByText(/Someone else has just changed this/)).toBeTruthy();
 });

@@ -44,7 +44,7 @@ export function ApprovalFrame({
         </QuerySection>
       )}
       {children}
-      {allowedActions.includes("approve_minutes") && <ApproveButton meetingId={id} />}
+      {allowedActions.includes("approve_minutes") && <ApproveButton meeting={meeting} />}
       {reopenedApprovals.length > 0 && <SectionHeader title={t("approvals.earlier")} />}
       {reopenedApprovals.map((approval) => (
         <Card

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../../core/services";
 import { spacing } from "../../../core/theme";
 import { useApproveMinutesMutation } from "../../../shared/api/approvals";
+import type { ApprovalRequest, MeetingDetail } from "../../../shared/api/generated";
 import { useGetMinutesQuery } from "../../../shared/api/minutes";
 import {
   Button,
@@ -16,7 +17,8 @@ import {
 import { useAppSelector } from "../../../store";
 import { selectMinutesDrafts } from "../../../store/minutesDraftsSlice";
 
-export function ApproveButton({ meetingId }: { meetingId: string }) {
+export function ApproveButton({ meeting }: { meeting: MeetingDetail }) {
+  const { id: meetingId, revision } = meeting;
   const { t } = useTranslation();
   const { haptics } = useServices();
   const confirm = useConfirm();
@@ -26,15 +28,15 @@ export function ApproveButton({ meetingId }: { meetingId: string }) {
     (draft) => draft.meetingId === meetingId,
   );
 
-  /** `version` is read before the dialog opens, so that an edit that arrives later is refused. */
-  async function confirmApproval(version: number) {
+  /** `approvalRequest` predates the dialog, so a change that arrives later gives a conflict. */
+  async function confirmApproval(approvalRequest: ApprovalRequest) {
     const isConfirmed = await confirm({
       title: t("approvals.approve.question"),
       message: t("approvals.approve.message"),
       confirmLabel: t("approvals.approve.confirm"),
     });
     if (!isConfirmed) return;
-    const { error } = await approveMinutes({ id: meetingId, approvalRequest: { version } });
+    const { error } = await approveMinutes({ id: meetingId, approvalRequest });
     if (error) return showErrorToast(error);
     haptics.playSuccess();
     showToast(t("approvals.approve.done"));
@@ -48,7 +50,7 @@ export function ApproveButton({ meetingId }: { meetingId: string }) {
         label={t("approvals.approve.action")}
         disabled={hasDraft}
         isLoading={isLoading}
-        onPress={() => void confirmApproval(minutes.version)}
+        onPress={() => void confirmApproval({ version: minutes.version, revision })}
       />
       <Text variant="bodySmall" color="textMuted" align="center">
         {hasDraft ? t("approvals.approve.draftHint") : t("approvals.approve.hint")}
