@@ -20,6 +20,7 @@ class ReopenRequest(RequestBody):
 
 
 class ApprovedAttendance(Schema):
+    member_id: str
     name: str
     attendance: Attendance
 

@@ -53,7 +53,11 @@ def _load_current_content(session: Session, meeting: Meeting) -> ApprovedContent
         end=meeting.end,
         agenda=load_agenda(session, meeting),
         participants=[
-            ApprovedAttendance(name=participant.member.name, attendance=participant.attendance)
+            ApprovedAttendance(
+                member_id=participant.member_id,
+                name=participant.member.name,
+                attendance=participant.attendance,
+            )
             for participant in load_participants(session, meeting)
         ],
         minutes_html=minutes.html if minutes else "",
@@ -116,14 +120,23 @@ def list_approvals(
     return ApprovalPage(items=items, next_cursor=next_cursor)
 
 
+def _get_comparable_values(content: ApprovedContent) -> dict[str, object]:
+    """Key attendance by member id, since renaming a member does not change the meeting."""
+    attendance = {row.member_id: row.attendance for row in content.participants}
+    return {**dict(content), "participants": attendance}
+
+
 def load_approval(session: Session, viewer: Member, approval_id: str) -> ApprovalDetail:
     approval = get_record(session, _select_visible_approvals(viewer), approval_id)
     content = ApprovedContent.model_validate(approval.content)
     current_content = _load_current_content(session, session.get_one(Meeting, approval.meeting_id))
+    current_values = _get_comparable_values(current_content)
     return ApprovalDetail(
         **dict(ApprovalSummary.model_validate(approval)),
         content=content,
         changed_fields=[
-            to_camel(name) for name, value in content if value != getattr(current_content, name)
+            to_camel(name)
+            for name, value in _get_comparable_values(content).items()
+            if value != current_values[name]
         ],
     )

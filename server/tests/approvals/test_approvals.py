@@ -105,6 +105,13 @@ def test_approval_names_fields_changed_since(organiser, path):
     assert organiser.get(f"/approvals/{approval['id']}").json()["changedFields"] == ["decisions"]
 
 
+def test_renaming_participant_is_no_change_since_approval(admin, member, path):
+    approval = approve_minutes(admin, path).json()
+    admin.patch(f"/members/{member.id}", json={"name": "Meera Iyer"}).raise_for_status()
+
+    assert admin.get(f"/approvals/{approval['id']}").json()["changedFields"] == []
+
+
 def test_reopened_meeting_cannot_be_deleted(organiser, path):
     approve_minutes(organiser, path)
     reopen_minutes(organiser, path)
