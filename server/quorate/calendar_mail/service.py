@@ -17,18 +17,23 @@ CALENDAR_FIELDS = {"title", "start", "end", "link", "agenda"}
 
 
 def _queue_notice(
-    session: Session, meeting: Meeting, kind: NoticeKind, member_ids: Collection[str], title: str
+    session: Session,
+    meeting: Meeting,
+    kind: NoticeKind,
+    member_ids: Collection[str],
+    withheld_changes: Mapping[str, FieldChange] | None = None,
 ) -> None:
     if not member_ids:
         return
     is_cancellation = kind == NoticeKind.CANCELLATION
+    former_values = {name: change.old for name, change in (withheld_changes or {}).items()}
     notice = CalendarNotice(
         kind=kind,
         meeting_id=meeting.id,
         sequence=meeting.calendar_sequence,
-        title=title,
-        start=meeting.start,
-        end=meeting.end,
+        title=former_values.get("title", meeting.title),
+        start=former_values.get("start", meeting.start),
+        end=former_values.get("end", meeting.end),
         link=None if is_cancellation else meeting.link,
         agenda=[] if is_cancellation else load_agenda(session, meeting),
         pending_member_ids=sorted(member_ids),
@@ -40,7 +45,7 @@ def _queue_notice(
 def queue_invitations(session: Session, meeting: Meeting, member_ids: Collection[str]) -> None:
     """A meeting that is logged after its end goes into no calendar."""
     if meeting.end > get_now():
-        _queue_notice(session, meeting, NoticeKind.INVITATION, member_ids, meeting.title)
+        _queue_notice(session, meeting, NoticeKind.INVITATION, member_ids)
 
 
 def queue_updates(
@@ -54,16 +59,15 @@ def queue_updates(
         return
     meeting.calendar_sequence += 1
     queue_invitations(session, meeting, participants.added_ids)
-    # Removed members may no longer see the meeting, so they get the title that they knew.
-    former_title = changes["title"].old if "title" in changes else meeting.title
-    _queue_notice(session, meeting, NoticeKind.CANCELLATION, participants.removed_ids, former_title)
+    # Removed members may no longer see the meeting, so they get the title and times that they knew.
+    _queue_notice(session, meeting, NoticeKind.CANCELLATION, participants.removed_ids, changes)
     if CALENDAR_FIELDS & changes.keys():
         retained_ids = load_participant_ids(session, meeting) - participants.added_ids
-        _queue_notice(session, meeting, NoticeKind.UPDATE, retained_ids, meeting.title)
+        _queue_notice(session, meeting, NoticeKind.UPDATE, retained_ids)
 
 
 def queue_cancellations(session: Session, meeting: Meeting) -> None:
     if meeting.end > get_now():
         meeting.calendar_sequence += 1
         member_ids = load_participant_ids(session, meeting)
-        _queue_notice(session, meeting, NoticeKind.CANCELLATION, member_ids, meeting.title)
+        _queue_notice(session, meeting, NoticeKind.CANCELLATION, member_ids)

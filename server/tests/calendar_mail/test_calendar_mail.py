@@ -8,7 +8,7 @@ from pydantic import AnyUrl
 from quorate.core.clock import get_now
 from tests.support.database import run_due_jobs
 from tests.support.environment import find_free_port
-from tests.support.meetings import create_meeting
+from tests.support.meetings import build_meeting_body, create_meeting
 
 
 def load_calendars(mail_sink, recipient):
@@ -59,6 +59,17 @@ def test_only_removed_participant_gets_cancellation(mail_sink, organiser, member
         ["REQUEST", "CANCEL"],
         ["REQUEST"],
     ]
+
+
+def test_removed_participant_learns_no_new_title_or_time(mail_sink, organiser, member):
+    meeting = create_meeting(organiser, member)
+    update = build_meeting_body(start_hours=72, title="Dismissal", participantIds=[])
+
+    organiser.patch(f"/meetings/{meeting['id']}", json=update)
+
+    events = [calendar.events[0] for calendar in load_calendars(mail_sink, member)]
+    invitation, cancellation = [(event["summary"], event.start, event.end) for event in events]
+    assert cancellation == invitation
 
 
 def test_past_meeting_sends_nothing(mail_sink, organiser, member):
