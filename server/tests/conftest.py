@@ -1,1 +1,5 @@
-pytest_plugins = ["tests.support.environment", "tests.support.fixtures"]
+pytest_plugins = [
+    "tests.support.environment",
+    "tests.support.fixtures",
+    "tests.support.history_wording",
+]

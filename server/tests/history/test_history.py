@@ -1,4 +1,6 @@
+from quorate.audit.models import AuditEvent
 from tests.support.database import count_queries
+from tests.support.history_wording import find_missing_keys
 from tests.support.meetings import create_meeting
 from tests.support.risks import create_risk
 from tests.support.tasks import create_task, post_transition
@@ -85,3 +87,9 @@ def test_audit_log_query_count_is_constant(organisation, admin):
         create_risk(organisation.add_member("organiser"), admin)
 
     assert count_queries(lambda: admin.get("/audit-events")) == expected_count
+
+
+def test_wording_check_finds_unknown_action_and_field():
+    event = AuditEvent(subject_type="task", action="archived", changes={"colour": {}, "title": {}})
+
+    assert find_missing_keys(event) == ["fields.colour", "actions.task.archived"]
