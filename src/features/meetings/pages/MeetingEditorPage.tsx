@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../../core/navigation/routes";
 import { useCurrentMember } from "../../../hooks/useCurrentMember";
+import { useEditedRecord } from "../../../hooks/useEditedRecord";
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useGetMeetingQuery } from "../../../shared/api/meetings";
 import { QueryView, Screen } from "../../../shared/components";
@@ -16,7 +17,7 @@ export function MeetingEditorPage({ navigation, route }: PageProps<"MeetingEdito
   const currentMember = useCurrentMember();
   const sourceId = meetingId ?? previousId;
   const query = useGetMeetingQuery(sourceId ? { id: sourceId } : skipToken);
-  const meeting = query.currentData;
+  const meeting = useEditedRecord(sourceId, query);
   useScreenMasking();
 
   function openCreatedMeeting({ id }: { id: string }) {

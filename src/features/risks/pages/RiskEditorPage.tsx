@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../../core/navigation/routes";
+import { useEditedRecord } from "../../../hooks/useEditedRecord";
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import type { RiskDetail } from "../../../shared/api/generated";
 import {
@@ -10,14 +11,7 @@ import {
   useGetRiskQuery,
   useUpdateRiskMutation,
 } from "../../../shared/api/risks";
-import {
-  EditorScreen,
-  getVisibleData,
-  QueryView,
-  Screen,
-  showToast,
-  useForm,
-} from "../../../shared/components";
+import { EditorScreen, QueryView, Screen, showToast, useForm } from "../../../shared/components";
 import { getChangedFields } from "../../../shared/utils/forms";
 import { RiskFields } from "../components/RiskFields";
 import { buildRiskSchema, getDefaultValues, getStoredValues, toRequestBody } from "../formValues";
@@ -26,7 +20,7 @@ export function RiskEditorPage(pageProps: PageProps<"RiskEditor">) {
   const { t } = useTranslation();
   const { riskId } = pageProps.route.params;
   const query = useGetRiskQuery(riskId ? { id: riskId } : skipToken);
-  const risk = getVisibleData(query);
+  const risk = useEditedRecord(riskId, query);
   const title = riskId ? t("risks.editor.editTitle") : t("risks.newRisk");
   useScreenMasking();
 

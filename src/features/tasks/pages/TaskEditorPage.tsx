@@ -3,20 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../../core/navigation/routes";
+import { useEditedRecord } from "../../../hooks/useEditedRecord";
 import type { TaskDetail } from "../../../shared/api/generated";
 import {
   useCreateTaskMutation,
   useGetTaskQuery,
   useUpdateTaskMutation,
 } from "../../../shared/api/tasks";
-import {
-  EditorScreen,
-  getVisibleData,
-  QueryView,
-  Screen,
-  showToast,
-  useForm,
-} from "../../../shared/components";
+import { EditorScreen, QueryView, Screen, showToast, useForm } from "../../../shared/components";
 import { getChangedFields } from "../../../shared/utils/forms";
 import { TaskFields } from "../components/TaskFields";
 import { buildTaskSchema, getDefaultValues, getStoredValues, toRequestBody } from "../formValues";
@@ -26,7 +20,7 @@ export function TaskEditorPage(pageProps: PageProps<"TaskEditor">) {
   const { taskId, parentTaskId } = pageProps.route.params;
   const requiredId = taskId ?? parentTaskId;
   const query = useGetTaskQuery(requiredId ? { id: requiredId } : skipToken);
-  const loadedTask = getVisibleData(query);
+  const loadedTask = useEditedRecord(requiredId, query);
   const creationTitle = parentTaskId ? t("tasks.editor.newSubtaskTitle") : t("tasks.newTask");
   const title = taskId ? t("tasks.editor.editTitle") : creationTitle;
 
