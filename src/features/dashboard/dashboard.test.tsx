@@ -83,3 +83,29 @@ test("the counts are requested again in a later minute", async () => {
   await pressButton("Advance");
   await waitFor(() => expect(api.getRequests("GET /dashboard")).toHaveLength(2));
 });
+
+describe("after midnight", () => {
+  function MidnightProbe() {
+    const [now, setNow] = useState(DateTime.fromISO("2027-01-11T23:59"));
+    const { currentData, isError } = useDashboardQuery("last30Days", now);
+    const label = `Counts to ${currentData?.to}${isError ? ", stale" : ""}`;
+    return <Button label={label} onPress={() => setNow(now.plus({ minutes: 1 }))} />;
+  }
+
+  async function advanceToMidnight(handleRequest) {
+    const { api } = await renderPage(MidnightProbe, { routes });
+    await screen.findByText("Counts to 2027-01-11");
+    api.routes["GET /dashboard"] = handleRequest;
+    await pressButton("Counts to 2027-01-11");
+  }
+
+  test("a preset loads its new dates", async () => {
+    await advanceToMidnight(({ query }) => ({ ...DASHBOARD, to: query.to }));
+    expect(await screen.findByText("Counts to 2027-01-12")).toBeOnTheScreen();
+  });
+
+  test("a preset keeps its last counts offline", async () => {
+    await advanceToMidnight(() => Promise.reject(new TypeError("Network request failed")));
+    expect(await screen.findByText("Counts to 2027-01-11, stale")).toBeOnTheScreen();
+  });
+});

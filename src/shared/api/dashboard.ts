@@ -1,7 +1,19 @@
-import { generatedApi } from "./generated";
+import { type Dashboard, generatedApi, type GetDashboardApiArg } from "./generated";
 
-export const dashboardApi = generatedApi.enhanceEndpoints({
-  endpoints: { getDashboard: { providesTags: ["Dashboard"] } },
+interface RangeDashboardArg {
+  params: GetDashboardApiArg;
+  /** Names a range that moves with the date, so that yesterday's counts stay readable offline. */
+  preset?: string;
+}
+
+export const dashboardApi = generatedApi.injectEndpoints({
+  endpoints: (build) => ({
+    getRangeDashboard: build.query<Dashboard, RangeDashboardArg>({
+      query: ({ params }) => ({ url: "/dashboard", params }),
+      serializeQueryArgs: ({ queryArgs: { params, preset } }) => (preset ? { preset } : { params }),
+      providesTags: ["Dashboard"],
+    }),
+  }),
 });
 
-export const { useGetDashboardQuery } = dashboardApi;
+export const { useGetRangeDashboardQuery } = dashboardApi;

@@ -13,16 +13,24 @@ import {
   Text,
 } from "../../../shared/components";
 import { formatDateRange } from "../../../shared/utils/dates";
-import { type Preset, PRESETS, type RangeSelection, resolveRange } from "../dateRange";
+import {
+  type DateRange,
+  type Preset,
+  PRESETS,
+  type RangeSelection,
+  resolveRange,
+} from "../dateRange";
 import { CustomRangeForm } from "./CustomRangeForm";
 
 interface RangePickerProps {
   selection: RangeSelection;
+  /** The dates of the counts on screen, which offline can be those of an earlier day. */
+  loadedRange: DateRange | undefined;
   now: DateTime;
   onChange: (selection: RangeSelection) => void;
 }
 
-export function RangePicker({ selection, now, onChange }: RangePickerProps) {
+export function RangePicker({ selection, loadedRange, now, onChange }: RangePickerProps) {
   const { t } = useTranslation();
   const [isPresetDrawerOpen, setIsPresetDrawerOpen] = useState(false);
   const [isCustomDrawerOpen, setIsCustomDrawerOpen] = useState(false);
@@ -34,7 +42,7 @@ export function RangePicker({ selection, now, onChange }: RangePickerProps) {
 
   const selectedOption = typeof selection === "string" ? selection : "custom";
   const name = t(`dashboard.range.${selectedOption}`);
-  const dates = formatDates(selection);
+  const dates = formatDates(loadedRange ?? selection);
   const options: SelectOption<Preset | "custom">[] = [
     ...PRESETS.map((preset) => ({
       value: preset,

@@ -3,12 +3,15 @@ import type { DateTime } from "luxon";
 import { useCallback, useRef } from "react";
 
 import { useTimeZone } from "../../../hooks/useTimeZone";
-import { useGetDashboardQuery } from "../../../shared/api/dashboard";
-import type { DateRange } from "../dateRange";
+import { useGetRangeDashboardQuery } from "../../../shared/api/dashboard";
+import { type RangeSelection, resolveRange } from "../dateRange";
 
-/** Loads the counts for `range`, and again each minute while the tab is focused. */
-export function useDashboardQuery(range: DateRange, now: DateTime) {
-  const query = useGetDashboardQuery({ ...range, timeZone: useTimeZone() });
+/** Loads the counts for `selection`, and again each minute while the tab is focused. */
+export function useDashboardQuery(selection: RangeSelection, now: DateTime) {
+  const query = useGetRangeDashboardQuery({
+    params: { ...resolveRange(selection, now), timeZone: useTimeZone() },
+    preset: typeof selection === "string" ? selection : undefined,
+  });
   const { refetch } = query;
   const requestedAtRef = useRef(now);
 

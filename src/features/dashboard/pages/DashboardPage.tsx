@@ -13,7 +13,7 @@ import { RangePicker } from "../components/RangePicker";
 import { RiskCard } from "../components/RiskCard";
 import { TaskCards } from "../components/TaskCards";
 import { TotalTiles } from "../components/TotalTiles";
-import { type RangeSelection, resolveRange } from "../dateRange";
+import type { RangeSelection } from "../dateRange";
 import { useDashboardQuery } from "../hooks/useDashboardQuery";
 
 export function DashboardPage() {
@@ -21,12 +21,17 @@ export function DashboardPage() {
   const isOrganiser = useIsOrganiser();
   const now = useNow();
   const [selection, setSelection] = useState<RangeSelection>("last30Days");
-  const query = useDashboardQuery(resolveRange(selection, now), now);
+  const query = useDashboardQuery(selection, now);
   useScreenMasking();
 
   return (
     <Screen>
-      <RangePicker selection={selection} now={now} onChange={setSelection} />
+      <RangePicker
+        selection={selection}
+        loadedRange={query.currentData}
+        now={now}
+        onChange={setSelection}
+      />
       <QueryView query={query} skeleton={<DashboardSkeleton />} contentContainerStyle={styles.page}>
         {(dashboard) => (
           <>
