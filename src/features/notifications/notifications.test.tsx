@@ -41,11 +41,13 @@ test.each([
 
 test.each([
   ["meeting", "MeetingDetail", { meetingId: "target-1" }],
-  ["recording", "Recording", { recordingId: "target-1" }],
+  ["recording", "Recording", { recordingId: "target-1", meetingId: "subject-1" }],
   ["task", "TaskDetail", { taskId: "target-1" }],
   ["risk", "RiskDetail", { riskId: "target-1" }],
 ])("a tap opens the %s and marks the notification read", async (targetType, name, params) => {
-  const { api, onNavigate } = await renderFeed(buildNotification({ targetType }));
+  const { api, onNavigate } = await renderFeed(
+    buildNotification({ targetType, subjectId: "subject-1" }),
+  );
   await pressButton(/Budget/);
   expect(onNavigate).toHaveBeenCalledWith(name, params);
   expect(api.getRequests(READ_ROUTE)).toHaveLength(1);

@@ -8,16 +8,17 @@ export function useOpenNotification(): (notification: NotificationItem) => void 
   const navigation = useNavigation();
   const [markRead] = useMarkNotificationReadMutation();
 
-  const openTargetByType: Record<TargetType, (id: string) => void> = {
+  const openTargetByType: Record<TargetType, (id: string, subjectId: string) => void> = {
     meeting: (meetingId) => navigation.navigate("MeetingDetail", { meetingId }),
-    recording: (recordingId) => navigation.navigate("Recording", { recordingId }),
+    recording: (recordingId, meetingId) =>
+      navigation.navigate("Recording", { recordingId, meetingId }),
     task: (taskId) => navigation.navigate("TaskDetail", { taskId }),
     risk: (riskId) => navigation.navigate("RiskDetail", { riskId }),
   };
 
-  return ({ id, read, targetType, targetId }) => {
+  return ({ id, read, targetType, targetId, subjectId }) => {
     // If this fails, as it does offline, the notification stays unread and the target still opens.
     if (!read) void markRead({ id });
-    openTargetByType[targetType](targetId);
+    openTargetByType[targetType](targetId, subjectId);
   };
 }
