@@ -220,6 +220,28 @@ describe("live updates", () => {
     expect(readMemory()).not.toContain("Send the budget");
   });
 
+  test.each([
+    ["decision", "listDecisionLog", "GET /decisions", { id: "d-1", text: "", decidedAt: "" }],
+    ["task", "listTasks", "GET /tasks", task],
+  ])(
+    "a connection evicts a lost meeting that only a %s names",
+    async (_name, endpointName, route, row) => {
+      const { services, store } = await createTestStore({
+        routes: {
+          [route]: buildPage({ ...row, meetingId: "meeting-1", meetingTitle: "Merger talks" }),
+          "POST /events/evictions": ({ body }) => ({
+            ids: body.ids.filter((id) => id === "meeting-1"),
+          }),
+        },
+      });
+      await store.dispatch(generatedApi.endpoints[endpointName].initiate({}, { subscribe: false }));
+      store.dispatch(startLiveUpdates());
+      services.openSocket.mock.results[0].value.accept();
+      await jest.advanceTimersByTimeAsync(5000);
+      expect(JSON.stringify(store.getState().api.queries)).not.toContain("Merger talks");
+    },
+  );
+
   test("a reconnection refetches what is on screen", async () => {
     const { getSocket, countRefetches } = await connectStore();
     getSocket().emitClose(1013);

@@ -10,12 +10,15 @@ import type {
 } from "../shared/api/generated";
 import { getPersistableEntries } from "./cachePersistence";
 
+type MeetingFields = "meetingId" | "meetingTitle";
+
 /** A list row, merged with the record's detail where that was opened. */
 export type CachedRecord =
   | ({ group: "meetings" } & MeetingHit & Partial<Pick<MeetingDetail, "agenda">>)
   | ({ group: "decisions" } & DecisionHit)
-  | ({ group: "tasks" } & TaskHit & Partial<Pick<TaskDetail, "description">>)
-  | ({ group: "risks" } & RiskHit & Partial<Pick<RiskDetail, "mitigation" | "contingency">>);
+  | ({ group: "tasks" } & TaskHit & Partial<Pick<TaskDetail, "description" | MeetingFields>>)
+  | ({ group: "risks" } & RiskHit &
+      Partial<Pick<RiskDetail, "mitigation" | "contingency" | MeetingFields>>);
 
 /** The fields by which a record of each group is recognised, in whichever response embeds it. */
 const IDENTIFYING_FIELDS = {

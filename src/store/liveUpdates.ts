@@ -2,7 +2,7 @@ import { baseApi } from "../shared/api/baseApi";
 import { connectEventSocket } from "../shared/api/eventSocket";
 import { generatedApi } from "../shared/api/generated";
 import { getAffectedTags, type Tag, TAG_TYPES } from "../shared/api/tags";
-import { collectCachedRecords } from "./cachedRecords";
+import { type CachedRecord, collectCachedRecords } from "./cachedRecords";
 import { recordEvicted } from "./cacheReducer";
 import type { AppThunk } from "./sessionThunks";
 
@@ -12,12 +12,18 @@ export const COALESCING_WINDOW_MS = 250;
 /** The server's limit on the ids of one `findEvictions` request. */
 const MAX_EVICTION_CHECK_SIZE = 1000;
 
+/** Returns the meetings, tasks and risks whose text `record` holds. */
+function getAccessControlledIds(record: CachedRecord): string[] {
+  if (record.group === "decisions") return [record.meetingId];
+  const meetingId = "meetingTitle" in record && record.meetingTitle ? record.meetingId : undefined;
+  return meetingId ? [record.id, meetingId] : [record.id];
+}
+
 /** Returns the cached ids that the member can no longer see. After a failure, the next connection asks again. */
 function findMissedEvictions(): AppThunk<Promise<string[]>> {
   return async (dispatch, getState) => {
-    const cachedIds = [...collectCachedRecords(getState().api.queries).values()]
-      .filter(({ group }) => group !== "decisions")
-      .map(({ id }) => id);
+    const records = [...collectCachedRecords(getState().api.queries).values()];
+    const cachedIds = [...new Set(records.flatMap(getAccessControlledIds))];
     const evictedIds: string[] = [];
 
     while (cachedIds.length > 0) {
