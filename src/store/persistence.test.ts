@@ -37,6 +37,10 @@ async function launchWithLoadedItem() {
   return launch;
 }
 
+// With real timers, the throttled writes of a test's stores run during later tests and after the
+// last one, which delays Jest's exit.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick"] }));
+
 test("a cold start restores the member without the network", async () => {
   await launchWithLoadedItem();
   const { store } = await launchStore();
