@@ -19,7 +19,8 @@ def list_notification_kinds(recipient):
 def test_patch_changes_only_the_sent_fields(organiser, member):
     meeting = create_meeting(organiser, member, agenda=["Costs"], link="https://example.com/a")
 
-    assert patch_meeting(organiser, meeting, title="Audit").json() == {**meeting, "title": "Audit"}
+    expected_meeting = {**meeting, "title": "Audit", "revision": 1}
+    assert patch_meeting(organiser, meeting, title="Audit").json() == expected_meeting
 
 
 def test_agenda_is_reordered(organiser):
