@@ -1,5 +1,6 @@
 """Mail with an iCalendar part (RFC 5546 and 6047). The translations are model-written."""
 
+import re
 from email.message import EmailMessage
 from email.utils import parseaddr
 
@@ -34,10 +35,17 @@ SUBJECT_PREFIXES = {
     },
 }
 
+# RFC 5545 allows no control character in text apart from the tab and an escaped line break.
+_FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+
+
+def _clean_text(text: str) -> str:
+    return _FORBIDDEN_CHARACTERS.sub(" ", text)
+
 
 def _build_details(notice: CalendarNotice) -> str:
     agenda = "\n".join(f"{number}. {text}" for number, text in enumerate(notice.agenda, start=1))
-    return "\n\n".join(filter(None, [notice.link, agenda]))
+    return _clean_text("\n\n".join(filter(None, [notice.link, agenda])))
 
 
 def _build_calendar(notice: CalendarNotice, recipient: Member, method: str) -> bytes:
@@ -48,7 +56,7 @@ def _build_calendar(notice: CalendarNotice, recipient: Member, method: str) -> b
     event.add("dtstamp", notice.created_at)
     event.add("dtstart", notice.start)
     event.add("dtend", notice.end)
-    event.add("summary", " ".join(notice.title.split()))
+    event.add("summary", " ".join(_clean_text(notice.title).split()))
     event.add("status", "CANCELLED" if method == "CANCEL" else "CONFIRMED")
     # The sender is the organiser: calendars drop an invitation that names its recipient as such.
     event.add("organizer", f"mailto:{sender_email}", {"CN": sender_name or "Quorate"})
@@ -71,7 +79,7 @@ def build_calendar_message(notice: CalendarNotice, recipient: Member) -> EmailMe
     time_zone = recipient.get_time_zone()
     start, end = notice.start.astimezone(time_zone), notice.end.astimezone(time_zone)
     end_format = "%H:%M" if start.date() == end.date() else "%Y-%m-%d %H:%M"
-    subject = f"{SUBJECT_PREFIXES[notice.kind][recipient.locale]}: {notice.title}"
+    subject = f"{SUBJECT_PREFIXES[notice.kind][recipient.locale]}: {_clean_text(notice.title)}"
     time_range = f"{start:%Y-%m-%d %H:%M} – {end:{end_format}} ({time_zone.key})"
     body = f"{subject}\n{time_range}\n\n{_build_details(notice)}"
     message = build_message(recipient.name, recipient.email, subject, body)

@@ -86,6 +86,14 @@ def test_user_text_adds_no_calendar_property(mail_sink, organiser, member):
     assert event["attendee"] == f"mailto:{member.email}"
 
 
+def test_pasted_control_characters_become_spaces(mail_sink, organiser, member):
+    create_meeting(organiser, member, title="Budget\x07review", agenda=["Costs\x0bHiring"])
+
+    event = load_calendars(mail_sink, member)[0].events[0]
+
+    assert (event["summary"], event["description"]) == ("Budget review", "1. Costs Hiring")
+
+
 def test_subject_follows_recipient_language(mail_sink, organiser, member):
     member.patch("/me", json={"locale": "es"})
     create_meeting(organiser, member, title="Presupuesto")
