@@ -1445,6 +1445,8 @@ export type ErrorBody = {
 export type ApprovalRequest = {
   /** The version of the minutes that the approver read. */
   version: number;
+  /** The meeting's `revision` that the approver read. If it is omitted, it is not checked. */
+  revision?: number | null;
 };
 export type ReopenRequest = {
   reason: string;
@@ -1455,6 +1457,7 @@ export type ApprovalPage = {
 };
 export type Attendance = "unknown" | "present" | "absent";
 export type ApprovedAttendance = {
+  memberId: string;
   name: string;
   attendance: Attendance;
 };
@@ -1903,6 +1906,8 @@ export type MeetingDetail = {
   agenda: string[];
   participants: MeetingParticipant[];
   minutesApprovedAt: string | null;
+  /** Rises with each change to the details, attendance, decisions or discussion points. */
+  revision: number;
   /** The other meetings of its tree that the caller may see. */
   connectedCount: number;
 };
