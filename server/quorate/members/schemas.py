@@ -51,8 +51,10 @@ class MemberReference(Schema):
 
 
 class MemberDetail(MemberReference):
+    org_id: str
     email: str
     role: Role
+    locale: Locale
     invitation_pending: bool | None
     """Null unless the caller is an admin."""
     two_factor_enabled: bool | None
@@ -85,6 +87,8 @@ class MemberUpdate(RequestBody):
 
 class Me(MemberReference):
     org_id: str
+    auth_uid: str
+    """The subject of the member's tokens."""
     email: str
     role: Role
     locale: Locale

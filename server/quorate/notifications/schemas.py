@@ -25,6 +25,7 @@ class TargetType(StrEnum):
 
 class NotificationItem(Schema):
     id: str
+    member_id: str
     kind: NotificationKind
     target_type: TargetType
     target_id: str

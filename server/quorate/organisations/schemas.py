@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from pydantic import Field
 
 from quorate.core.schemas import Omittable, RequestBody, Schema, Title
@@ -10,6 +12,7 @@ class OrganisationDetail(Schema):
     ai_enabled: bool
     require_2fa: bool = Field(alias="require2fa")
     mask_screens: bool
+    created_at: datetime
 
 
 class OrganisationUpdate(RequestBody):

@@ -63,6 +63,7 @@ def _load_transcript(session: Session, recording: Recording) -> Transcript | Non
     if not segments:
         return None
     return Transcript(
+        recording_id=recording.id,
         text=join_segment_text(segments),
         segments=[TranscriptSegmentDetail.model_validate(segment) for segment in segments],
         is_complete=recording.transcribed_at is not None,
@@ -88,6 +89,7 @@ def _load_summary(
         ]
 
     return Summary(
+        recording_id=recording.id,
         summary="\n".join(list_texts(SummaryItemKind.SUMMARY)),
         discussion_points=list_texts(SummaryItemKind.DISCUSSION_POINT),
         proposed_decisions=list_texts(SummaryItemKind.DECISION),

@@ -65,6 +65,7 @@ class TranscriptSegmentDetail(Schema):
 
 
 class Transcript(Schema):
+    recording_id: str
     text: str
     segments: list[TranscriptSegmentDetail]
     is_complete: bool
@@ -87,6 +88,7 @@ class SummaryItemDetail(SummaryItemFields):
 class Summary(Schema):
     """The three text fields are derived from the `items` that are not dismissed."""
 
+    recording_id: str
     summary: str
     discussion_points: list[str]
     proposed_decisions: list[str]

@@ -1855,6 +1855,7 @@ export type NotificationParameters = {
 };
 export type NotificationItem = {
   id: string;
+  memberId: string;
   kind: NotificationKind;
   targetType: TargetType;
   targetId: string;
@@ -1943,12 +1944,15 @@ export type OrganisationDetail = {
   aiEnabled: boolean;
   require2fa: boolean;
   maskScreens: boolean;
+  createdAt: string;
 };
 export type Me = {
   id: string;
   name: string;
   active: boolean;
   orgId: string;
+  /** The subject of the member's tokens. */
+  authUid: string;
   email: string;
   role: Role;
   locale: Locale;
@@ -1964,8 +1968,10 @@ export type MemberDetail = {
   id: string;
   name: string;
   active: boolean;
+  orgId: string;
   email: string;
   role: Role;
+  locale: Locale;
   /** Null unless the caller is an admin. */
   invitationPending: boolean | null;
   /** Null unless the caller is an admin. */
@@ -2071,6 +2077,7 @@ export type TranscriptSegmentDetail = {
   text: string;
 };
 export type Transcript = {
+  recordingId: string;
   text: string;
   segments: TranscriptSegmentDetail[];
   /** False if part of the speech failed or AI was switched off during transcription. */
@@ -2090,6 +2097,7 @@ export type SummaryItemDetail = {
   allowedActions: SummaryItemAction[];
 };
 export type Summary = {
+  recordingId: string;
   summary: string;
   discussionPoints: string[];
   proposedDecisions: string[];
