@@ -12,12 +12,14 @@ export const MAX_RETAINED_ENTRY_COUNT = 200;
 
 const ROLE_RANKS: Record<Role, number> = { member: 0, organiser: 1, admin: 2 };
 
-const { getMe, getMeeting, getRecording, getRisk, getTask } = generatedApi.endpoints;
+const { getMe, getMeeting, getRecording, getRecordingMetadata, getRisk, getTask } =
+  generatedApi.endpoints;
 const { invalidateTags, resetApiState } = baseApi.util;
 
 const isRecordRejected = isAnyOf(
   getMeeting.matchRejected,
   getRecording.matchRejected,
+  getRecordingMetadata.matchRejected,
   getRisk.matchRejected,
   getTask.matchRejected,
 );

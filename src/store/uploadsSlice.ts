@@ -40,17 +40,12 @@ export interface LocalRecording {
   problem: UploadProblem | null;
 }
 
-interface UploadedRecording {
-  recordingId: string;
-  meetingId: string;
-}
-
 interface UploadsState {
   /** The only persisted field. */
   recordings: LocalRecording[];
   transfer: { id: string; progress: number } | null;
   /** The server's ids, by the id of each local recording uploaded since start-up. */
-  uploaded: Record<string, UploadedRecording>;
+  uploadedIds: Record<string, string>;
 }
 
 export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
@@ -62,7 +57,7 @@ export const QUEUED = {
   problem: null,
 } as const;
 
-const initialState: UploadsState = { recordings: [], transfer: null, uploaded: {} };
+const initialState: UploadsState = { recordings: [], transfer: null, uploadedIds: {} };
 
 function findRecording(state: UploadsState, id: string | undefined) {
   return state.recordings.find((recording) => recording.id === id);
@@ -84,9 +79,8 @@ export const uploadsSlice = createSlice({
     transferProgressed(state, action: PayloadAction<UploadsState["transfer"]>) {
       state.transfer = action.payload;
     },
-    uploadConfirmed(state, action: PayloadAction<{ id: string } & UploadedRecording>) {
-      const { id, ...uploaded } = action.payload;
-      state.uploaded[id] = uploaded;
+    uploadConfirmed(state, action: PayloadAction<{ id: string; recordingId: string }>) {
+      state.uploadedIds[action.payload.id] = action.payload.recordingId;
     },
     uploadFailed(
       state,
@@ -111,8 +105,8 @@ export const uploadsSlice = createSlice({
     selectIsTransferring: (state) => state.transfer !== null,
     selectUploadProgress: ({ transfer }, id: string) =>
       transfer?.id === id ? transfer.progress : null,
-    selectUploadedRecording: (state, id: string | undefined) =>
-      id ? state.uploaded[id] : undefined,
+    selectUploadedRecordingId: (state, id: string | undefined) =>
+      id ? state.uploadedIds[id] : undefined,
   },
 });
 
@@ -131,7 +125,7 @@ export const {
   selectLocalRecording,
   selectIsTransferring,
   selectUploadProgress,
-  selectUploadedRecording,
+  selectUploadedRecordingId,
 } = uploadsSlice.selectors;
 
 /** The signed-in member's local recordings. Those of other members stay hidden and unsent. */

@@ -71,6 +71,14 @@ def get_recording(session: DatabaseSession, member: CurrentMember, id: str) -> R
     return service.get_recording_detail(session, member, id)
 
 
+@router.get("/recordings/{id}/metadata")
+def get_recording_metadata(
+    session: DatabaseSession, member: CurrentMember, id: str
+) -> RecordingListItem:
+    """Get a recording without its transcript and summary. It works with AI off."""
+    return service.get_recording_metadata(session, member, id)
+
+
 @router.delete("/recordings/{id}", status_code=204)
 def delete_recording(session: DatabaseSession, member: CurrentMember, id: str) -> None:
     service.delete_recording(session, member, id)

@@ -127,6 +127,14 @@ def list_recordings(
     return RecordingPage(items=items, next_cursor=next_cursor)
 
 
+def get_recording_metadata(
+    session: Session, member: Member, recording_id: str
+) -> RecordingListItem:
+    recording = load_recording(session, member, recording_id)
+    meeting = session.get_one(Meeting, recording.meeting_id)
+    return build_recording_list_item(member, meeting, recording)
+
+
 def get_recording_detail(session: Session, member: Member, recording_id: str) -> RecordingDetail:
     recording = load_recording(session, member, recording_id)
     require_ai_enabled(member.organisation)

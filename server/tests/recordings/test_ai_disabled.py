@@ -25,6 +25,12 @@ def test_detail_and_retry_are_forbidden(organiser, path):
         assert (response.status_code, response.json()["code"]) == (403, "ai_disabled")
 
 
+def test_metadata_equals_the_list_item(member, meeting_id, path):
+    [list_item] = member.get(f"/meetings/{meeting_id}/recordings").json()["items"]
+
+    assert member.get(f"{path}/metadata").json() == list_item
+
+
 def test_audio_is_seekable(member, path):
     assert member.get(f"{path}/audio").headers["Content-Type"] == "audio/mp4"
 

@@ -46,8 +46,7 @@ export type SignedInParams = {
   ApprovedVersion: { approvalId: string };
 
   Recorder: { meetingId: string };
-  /** With AI off, only `meetingId` lets the page find the recording. */
-  Recording: { recordingId: string; meetingId?: string };
+  Recording: { recordingId: string };
   UnsentRecordings: undefined;
 
   FilteredTasks: {

@@ -85,10 +85,7 @@ describe("Recorder page", () => {
     await capture(services, 1, "b");
     await pressButton("Stop");
     expect(uploads).toEqual(["aab"]);
-    expect(onNavigate).toHaveBeenCalledWith("Recording", {
-      recordingId: "recording-1",
-      meetingId: "meeting-1",
-    });
+    expect(onNavigate).toHaveBeenCalledWith("Recording", { recordingId: "recording-1" });
   });
 
   test("10 minutes, a phone call and 5 more minutes keep 15 minutes", async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
-import { buildMember, renderPage } from "../../../test";
+import { buildMember, createErrorResponse, renderPage } from "../../../test";
 import { buildRecording } from "../../../test/recordings";
 import * as textSearch from "../../shared/utils/textSearch";
 import { segmentStarted } from "../../store/recorderSlice";
@@ -45,11 +45,11 @@ function openRecording(overrides = {}, { routes = {}, member = buildMember() } =
     ...overrides,
   });
   return renderPage(RecordingPage, {
-    params: { recordingId: "recording-1", meetingId: "meeting-1" },
+    params: { recordingId: "recording-1" },
     member,
     routes: {
       "GET /recordings/recording-1": recording,
-      "GET /meetings/meeting-1/recordings": { items: [recording] },
+      "GET /recordings/recording-1/metadata": buildRecording(),
       ...routes,
     },
   });
@@ -133,6 +133,12 @@ test("with AI off only the player is shown", async () => {
   await openRecording({}, { member: buildMember({ organisation: { aiEnabled: false } }) });
   expect(await screen.findByRole("button", { name: "Play" })).toBeOnTheScreen();
   expect(screen.queryByText(/transcri|summar|Friday/i)).toBeNull();
+});
+
+test("a recording still plays when the server has just switched AI off", async () => {
+  const routes = { "GET /recordings/recording-1": createErrorResponse(403, "ai_disabled") };
+  await openRecording({}, { routes });
+  expect(await screen.findByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
 
 test("an item's time plays its speech", async () => {

@@ -36,6 +36,11 @@ export const recordingsApi = generatedApi.enhanceEndpoints({
         { type: "Task", id: LIST },
       ],
     },
+    getRecordingMetadata: {
+      providesTags: (recording, _error, { id }) => [
+        { type: "Recording", id: recording?.meetingId ?? id },
+      ],
+    },
     retryRecording: {
       invalidatesTags: (_recording, error) => (error && error.status !== 409 ? [] : ["Recording"]),
     },
@@ -54,6 +59,7 @@ export const recordingsApi = generatedApi.enhanceEndpoints({
 export const {
   useListRecordingsQuery,
   useGetRecordingQuery,
+  useGetRecordingMetadataQuery,
   useRetryRecordingMutation,
   useDeleteRecordingMutation,
   useConfirmSummaryItemMutation,

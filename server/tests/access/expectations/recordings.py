@@ -14,6 +14,7 @@ ROUTES = [
     ),
     Route("GET /meetings/{}/recordings", RECORD_VIEWERS, "meeting_id"),
     Route("GET /recordings/{}", RECORD_VIEWERS, "recording_id"),
+    Route("GET /recordings/{}/metadata", RECORD_VIEWERS, "recording_id"),
     Route("DELETE /recordings/{}", RECORD_ORGANISERS, "recording_id"),
     Route("POST /recordings/{}/retry", RECORD_ORGANISERS, "failed_recording_id"),
     Route("GET /recordings/{}/audio", RECORD_VIEWERS, "recording_id"),

@@ -108,7 +108,7 @@ function RecordingRow({ recording }: { recording: RecordingListItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { aiEnabled } = useCurrentMember().organisation;
-  const { id, meetingId, state, isProcessing } = recording;
+  const { id, state, isProcessing } = recording;
   const settledTone = state === "failed" ? "error" : "success";
 
   return (
@@ -130,7 +130,7 @@ function RecordingRow({ recording }: { recording: RecordingListItem }) {
           )}
         </>
       }
-      onPress={() => navigation.navigate("Recording", { recordingId: id, meetingId })}
+      onPress={() => navigation.navigate("Recording", { recordingId: id })}
     />
   );
 }

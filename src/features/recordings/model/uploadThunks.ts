@@ -68,7 +68,7 @@ function sendRecording(
       return "checksum";
     }
 
-    dispatch(uploadConfirmed({ id, recordingId: stored.id, meetingId }));
+    dispatch(uploadConfirmed({ id, recordingId: stored.id }));
     dispatch(
       recordingsApi.util.invalidateTags(getAffectedTags({ type: "meeting", id: meetingId })),
     );

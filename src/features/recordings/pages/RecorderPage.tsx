@@ -8,7 +8,7 @@ import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { Button, EmptyState, Screen, ScrollContent } from "../../../shared/components";
 import { useAppSelector } from "../../../store";
 import { selectActiveRecordingId } from "../../../store/recorderSlice";
-import { selectUnsentRecordings, selectUploadedRecording } from "../../../store/uploadsSlice";
+import { selectUnsentRecordings, selectUploadedRecordingId } from "../../../store/uploadsSlice";
 import { ActiveRecorder } from "../components/ActiveRecorder";
 import { LocalRecordingCard } from "../components/LocalRecordingCard";
 import { ReadyRecorder } from "../components/ReadyRecorder";
@@ -29,15 +29,15 @@ export function RecorderPage({ navigation, route }: PageProps<"Recorder">) {
   const [shownId, setShownId] = useState(active?.id);
   if (active && active.id !== shownId) setShownId(active.id);
   const stopped = active ? undefined : recordings.find(({ id }) => id === shownId);
-  const uploaded = useAppSelector((state) => selectUploadedRecording(state, shownId));
+  const recordingId = useAppSelector((state) => selectUploadedRecordingId(state, shownId));
 
   useEffect(() => {
-    if (uploaded && isFocused) navigation.replace("Recording", uploaded);
-  }, [isFocused, navigation, uploaded]);
+    if (recordingId && isFocused) navigation.replace("Recording", { recordingId });
+  }, [isFocused, navigation, recordingId]);
 
   function renderContent() {
     if (active) return <ActiveRecorder title={active.meetingTitle} />;
-    if (uploaded) return null;
+    if (recordingId) return null;
     if (!stopped && !activeId) return <ReadyRecorder meetingId={meetingId} />;
     return (
       <ScrollContent isPadded={false}>

@@ -30,7 +30,7 @@ const TABS = ["summary", "transcript"] as const;
 
 export function RecordingPage({ route }: PageProps<"Recording">) {
   const { t } = useTranslation();
-  const { query, isAiEnabled } = useRecording(route.params.recordingId, route.params.meetingId);
+  const { query, isAiEnabled } = useRecording(route.params.recordingId);
   const menuItems = useRecordingMenu(getVisibleData(query));
   useScreenMasking();
 
