@@ -1,7 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
-import { type PropsWithChildren, useEffect, useState } from "react";
+import { type PropsWithChildren, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { persistStore } from "redux-persist";
 
 import { AppProviders } from "./AppProviders";
 import { linking } from "./core/navigation/linking";
@@ -11,8 +10,7 @@ import { TaskSwitcherMask } from "./features/auth/components/TaskSwitcherMask";
 import { RecordingsHost } from "./features/recordings/components/RecordingsHost";
 import { CrashPage } from "./navigators/CrashPage";
 import { RootNavigator } from "./navigators/RootNavigator";
-import { createStore } from "./store";
-import { restoreSession } from "./store/sessionThunks";
+import { startStore } from "./store/startStore";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -20,16 +18,11 @@ const navigationProps = { linking, documentTitle: { enabled: false } };
 
 /** `children` are mounted beside the screens, inside every provider. */
 export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
-  const [store] = useState(() => createStore(services));
+  const { store, restoration } = startStore(services);
 
-  // The session is restored after the cache, so that a signed-out start purges what was stored.
   useEffect(() => {
-    persistStore(
-      store,
-      null,
-      () => void store.dispatch(restoreSession()).finally(SplashScreen.hide),
-    );
-  }, [store]);
+    void restoration.finally(SplashScreen.hide);
+  }, [restoration]);
 
   return (
     <AppProviders services={services} store={store} navigationProps={navigationProps}>
