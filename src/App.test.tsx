@@ -6,6 +6,8 @@ import { App } from "./App";
 import { HomePage } from "./features/home/pages/HomePage";
 import { MeetingsPage } from "./features/meetings/pages/MeetingsPage";
 import { NotificationsPage } from "./features/notifications/pages/NotificationsPage";
+import { startRecording } from "./features/recordings/model/recorderThunks";
+import { startStore } from "./store/startStore";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en", regionCode: "IN" }],
@@ -101,3 +103,17 @@ test.each([HomePage, MeetingsPage, NotificationsPage])(
     expect(services.screenCapture.blockCapture).toHaveBeenCalledTimes(1);
   },
 );
+
+test("a recording continues when Android recreates the activity", async () => {
+  const { services } = renderApp();
+  await findHomeTab();
+  const target = { memberId: "member-1", meetingId: "meeting-1", meetingTitle: "Budget review" };
+  await act(() => startStore(services).store.dispatch(startRecording(target)));
+  screen.unmount();
+  services.recorder.capture(65);
+
+  render(<App services={services} />);
+  await findHomeTab();
+
+  expect(screen.getByText("Recording · 1:05")).toBeOnTheScreen();
+});

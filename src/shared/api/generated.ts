@@ -687,6 +687,14 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    getRecordingMetadata: build.query<
+      GetRecordingMetadataApiResponse,
+      GetRecordingMetadataApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings/${encodeURIComponent(String(queryArg.id))}/metadata`,
+      }),
+    }),
     retryRecording: build.mutation<
       RetryRecordingApiResponse,
       RetryRecordingApiArg
@@ -1288,6 +1296,11 @@ export type GetRecordingApiArg = {
 };
 export type DeleteRecordingApiResponse = unknown;
 export type DeleteRecordingApiArg = {
+  id: string;
+};
+export type GetRecordingMetadataApiResponse =
+  /** status 200 Successful Response */ RecordingListItem;
+export type GetRecordingMetadataApiArg = {
   id: string;
 };
 export type RetryRecordingApiResponse =
