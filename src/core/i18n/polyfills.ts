@@ -1,4 +1,4 @@
-// Hermes lacks Intl.Locale, Intl.PluralRules and Intl.RelativeTimeFormat. The order matters.
+// Hermes lacks Intl.Locale and Intl.PluralRules, which i18next needs for plurals. The order matters.
 import "@formatjs/intl-locale/polyfill.js";
 import "@formatjs/intl-pluralrules/polyfill.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
@@ -6,9 +6,3 @@ import "@formatjs/intl-pluralrules/locale-data/es.js";
 import "@formatjs/intl-pluralrules/locale-data/hi.js";
 import "@formatjs/intl-pluralrules/locale-data/kn.js";
 import "@formatjs/intl-pluralrules/locale-data/te.js";
-import "@formatjs/intl-relativetimeformat/polyfill.js";
-import "@formatjs/intl-relativetimeformat/locale-data/en.js";
-import "@formatjs/intl-relativetimeformat/locale-data/es.js";
-import "@formatjs/intl-relativetimeformat/locale-data/hi.js";
-import "@formatjs/intl-relativetimeformat/locale-data/kn.js";
-import "@formatjs/intl-relativetimeformat/locale-data/te.js";
