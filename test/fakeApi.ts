@@ -49,3 +49,8 @@ export function createFakeApi(initialRoutes: FakeRoutes) {
     getRequests: (route: string) => requests.filter((request) => request.route === route),
   };
 }
+
+/** Returns the response of a list that has only `items`. */
+export function buildPage(...items) {
+  return { items, nextCursor: null, totalCount: items.length };
+}

@@ -8,7 +8,7 @@ import { createFakeSocket } from "./fakeSocket";
 import { createFakeRecorder, createFakeStartPlayer } from "./fakeAudio";
 import { createFakeFiles } from "./fakeFiles";
 
-export function createFakeConnectivity() {
+function createFakeConnectivity() {
   const listeners = new Set<() => void>();
   let isOnline = true;
   return {

@@ -1,3 +1,4 @@
+export * from "./actions";
 export * from "./environment";
 export * from "./fakeApi";
 export * from "./renderPage";

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-export const ORGANISER_MEETING_ACTIONS = [
+const ORGANISER_MEETING_ACTIONS = [
   "edit",
   "cancel",
   "complete",

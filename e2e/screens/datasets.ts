@@ -45,8 +45,11 @@ async function createMinimalDataset(apiUrl: string): Promise<Dataset> {
 async function createLongDataset(apiUrl: string): Promise<Dataset> {
   const organisation = await createOrganisation(apiUrl, {});
   const viewer = await organisation.addMember(LONG_NAME, "admin");
-  const colleague = await organisation.addMember(`María de los Ángeles ${LONG_NAME}`, "organiser");
-  const { api } = colleague;
+  const otherMember = await organisation.addMember(
+    `María de los Ángeles ${LONG_NAME}`,
+    "organiser",
+  );
+  const { api } = otherMember;
   const title = LONG_TITLE;
   const meetingFields = { title, participantIds: [viewer.id], agenda: [title, title] };
   const link = `https://${"conference-".repeat(4)}bridge.example.com/room`;
@@ -67,7 +70,7 @@ async function createLongDataset(apiUrl: string): Promise<Dataset> {
       ...taskFields,
       priority: "critical",
       description: LONG_TEXT,
-      reviewerId: colleague.id,
+      reviewerId: otherMember.id,
     },
   });
   await api.createTask({ taskCreate: { ...taskFields, priority: "high", parentTaskId: taskId } });
@@ -82,7 +85,7 @@ async function createLongDataset(apiUrl: string): Promise<Dataset> {
       meetingId,
     },
   });
-  const ids = { meetingId, heldMeetingId: meetingId, taskId, riskId, memberId: colleague.id };
+  const ids = { meetingId, heldMeetingId: meetingId, taskId, riskId, memberId: otherMember.id };
   return { viewer, ids };
 }
 

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { Step } from "./types";
 
-const QUIET_PERIOD_MS = 150;
+const IDLE_PERIOD_MS = 150;
 const MAX_SETTLE_TIME_MS = 3_000;
 const SEARCH_DEBOUNCE_MS = 400;
 const WILDCARD = "WILDCARD";
@@ -11,11 +11,11 @@ const PLACEHOLDER_VALUES = { name: WILDCARD, text: WILDCARD, title: WILDCARD, la
 /** Waits until no request is pending and no element has been added or moved for a moment. */
 export async function waitUntilSettled(page: Page, { awaitsRequests = true } = {}): Promise<void> {
   await page.evaluate(
-    async ({ awaitsRequests, quietPeriodMs, maxTimeMs }) => {
+    async ({ awaitsRequests, idlePeriodMs, maxTimeMs }) => {
       const startTime = performance.now();
       let changeTime = startTime;
       let previousLayout = "";
-      while (performance.now() - changeTime < quietPeriodMs) {
+      while (performance.now() - changeTime < idlePeriodMs) {
         await new Promise(requestAnimationFrame);
         const headings = Array.from(document.querySelectorAll("[role=heading]"));
         const layout = [
@@ -29,7 +29,7 @@ export async function waitUntilSettled(page: Page, { awaitsRequests = true } = {
         previousLayout = layout;
       }
     },
-    { awaitsRequests, quietPeriodMs: QUIET_PERIOD_MS, maxTimeMs: MAX_SETTLE_TIME_MS },
+    { awaitsRequests, idlePeriodMs: IDLE_PERIOD_MS, maxTimeMs: MAX_SETTLE_TIME_MS },
   );
 }
 

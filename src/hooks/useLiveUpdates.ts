@@ -1,14 +1,10 @@
 import { useEffect, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
+import { subscribeToAppState } from "../core/appState";
 import { useIsOnline } from "../core/connectivity";
 import { useAppDispatch } from "../store";
 import { startLiveUpdates } from "../store/liveUpdates";
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
 
 /** Holds the event socket while online and in the foreground: a suspended socket can die unnoticed. */
 export function useLiveUpdates(): void {

@@ -4,15 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { useIsOrganiser } from "../hooks/useCurrentMember";
 import { IconButton, MenuDrawer } from "../shared/components";
-import { getScreens } from "./screens";
 
 const ENTRIES = [
   { routeName: "MeetingEditor", kind: "meeting", icon: "calendar-days", tone: "accent" },
   { routeName: "TaskEditor", kind: "task", icon: "square-check-big", tone: "success" },
   { routeName: "RiskEditor", kind: "risk", icon: "shield-alert", tone: "warning" },
 ] as const;
-
-const entries = ENTRIES.filter(({ routeName }) => routeName in getScreens("signedIn"));
 
 /** The header's plus button and the create drawer that it opens. Only organisers see it. */
 export function CreateButton() {
@@ -21,7 +18,7 @@ export function CreateButton() {
   const isOrganiser = useIsOrganiser();
   const [isOpen, setIsOpen] = useState(false);
 
-  if (!isOrganiser || entries.length === 0) return null;
+  if (!isOrganiser) return null;
   return (
     <>
       <IconButton
@@ -35,7 +32,7 @@ export function CreateButton() {
         onClose={() => setIsOpen(false)}
         title={t("navigation.create.title")}
         hasChevrons
-        items={entries.map(({ routeName, kind, icon, tone }) => ({
+        items={ENTRIES.map(({ routeName, kind, icon, tone }) => ({
           label: t(`navigation.create.${kind}`),
           description: t(`navigation.create.${kind}Hint`),
           icon,

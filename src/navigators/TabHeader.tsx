@@ -9,9 +9,6 @@ import { useCurrentMember } from "../hooks/useCurrentMember";
 import { Avatar, Text, Touchable } from "../shared/components";
 import { CreateButton } from "./CreateButton";
 import { NotificationsButton } from "./NotificationsButton";
-import { getScreens } from "./screens";
-
-const pages = getScreens("signedIn");
 
 export function TabHeader({ tabName }: { tabName: keyof TabParams }) {
   const { t } = useTranslation();
@@ -38,16 +35,15 @@ export function TabHeader({ tabName }: { tabName: keyof TabParams }) {
           {t(`navigation.tabs.${tabName}`)}
         </Text>
         <View style={[styles.side, styles.trailingSide]}>
-          {pages.Notifications && <NotificationsButton />}
-          {pages.Settings && (
-            <Touchable
-              aria-label={t("navigation.openSettings")}
-              onPress={() => navigation.navigate("Settings")}
-              style={styles.avatar}
-            >
-              <Avatar name={member.name} size="large" />
-            </Touchable>
-          )}
+          <NotificationsButton />
+
+          <Touchable
+            aria-label={t("navigation.openSettings")}
+            onPress={() => navigation.navigate("Settings")}
+            style={styles.avatar}
+          >
+            <Avatar name={member.name} size="large" />
+          </Touchable>
         </View>
       </View>
     </View>

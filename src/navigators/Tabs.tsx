@@ -1,14 +1,15 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import type { TabParams } from "../core/navigation/routes";
-import { getScreens } from "./screens";
+import { DashboardPage } from "../features/dashboard/pages/DashboardPage";
+import { HomePage } from "../features/home/pages/HomePage";
+import { MeetingsPage } from "../features/meetings/pages/MeetingsPage";
+import { RisksPage } from "../features/risks/pages/RisksPage";
+import { TasksPage } from "../features/tasks/pages/TasksPage";
 import { TabBar } from "./TabBar";
 import { TabHeader } from "./TabHeader";
 
-const TAB_ORDER: (keyof TabParams)[] = ["Home", "Meetings", "Tasks", "Risks", "Dashboard"];
-
 const Tab = createBottomTabNavigator<TabParams>();
-const pages = getScreens("tabs");
 
 export function Tabs() {
   return (
@@ -16,9 +17,11 @@ export function Tabs() {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={({ route }) => ({ header: () => <TabHeader tabName={route.name} /> })}
     >
-      {TAB_ORDER.map(
-        (name) => pages[name] && <Tab.Screen key={name} name={name} component={pages[name]} />,
-      )}
+      <Tab.Screen name="Home" component={HomePage} />
+      <Tab.Screen name="Meetings" component={MeetingsPage} />
+      <Tab.Screen name="Tasks" component={TasksPage} />
+      <Tab.Screen name="Risks" component={RisksPage} />
+      <Tab.Screen name="Dashboard" component={DashboardPage} />
     </Tab.Navigator>
   );
 }

@@ -41,7 +41,7 @@ async function pressButton(name) {
 }
 
 /** Makes the upload stop half way, until it is aborted. */
-function stallUpload(files) {
+function suspendUpload(files) {
   files.uploadFile.mockImplementation((_url, _uri, { onProgress, signal }) => {
     onProgress(0.5);
     return new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
@@ -73,7 +73,7 @@ test.each([
 
 test("a running upload shows its progress until it is cancelled", async () => {
   const { files } = await renderSection();
-  stallUpload(files);
+  suspendUpload(files);
   await pressButton("Add a file");
   expect(await screen.findByText("1 KB of 2 KB")).toBeOnTheScreen();
 

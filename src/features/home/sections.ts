@@ -3,7 +3,7 @@ import type { DateTime } from "luxon";
 import type { Home, HomeTasks, MeetingListItem } from "../../shared/api/generated";
 import { getDayOffset, parseDateTime } from "../../shared/utils/dates";
 
-export interface TodaysMeetings {
+interface TodaysMeetings {
   current: MeetingListItem[];
   later: MeetingListItem[];
   earlier: MeetingListItem[];

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Settings } from "luxon";
 
-import { buildMember, createErrorResponse, renderPage } from "../../../test";
+import { buildMember, buildPage, createErrorResponse, renderPage } from "../../../test";
 import { buildMeeting } from "../../../test/meetings";
 import { meetingsApi } from "../../shared/api/meetings";
 import { ConnectedViewPage } from "./pages/ConnectedViewPage";
@@ -17,8 +17,6 @@ const MEET_LINK = {
   linkHost: "meet.google.com",
 };
 const DECISION = { id: "decision-1", meetingId: "meeting-1", text: "Sell the depot" };
-
-const buildPage = (...items) => ({ items, nextCursor: null });
 
 function setNow(instant: string) {
   Settings.now = () => Date.parse(instant);

@@ -2,7 +2,7 @@ import { Parser } from "htmlparser2";
 
 import { isAllowedUrl } from "./links";
 
-export interface SpanFormat {
+interface SpanFormat {
   isBold?: boolean;
   isItalic?: boolean;
   isUnderlined?: boolean;

@@ -5,7 +5,7 @@ import type { MinutesDraft } from "../../store/minutesDraftsSlice";
 export const MAX_MINUTES_LENGTH = 200_000;
 
 /** Why the server would refuse a draft. */
-export type DraftProblem = "unavailable" | "locked" | "conflict" | "tooLong";
+type DraftProblem = "unavailable" | "locked" | "conflict" | "tooLong";
 
 /** The server counts code points, of which a string has at most `length`. */
 function isTooLong(html: string): boolean {

@@ -4,7 +4,13 @@ import { setStringAsync } from "expo-clipboard";
 import { AppState } from "react-native";
 import { persistStore } from "redux-persist";
 
-import { buildMember, createErrorResponse, createTestStore, renderPage } from "../../../test";
+import {
+  advanceTime,
+  buildMember,
+  createErrorResponse,
+  createTestStore,
+  renderPage,
+} from "../../../test";
 import { meApi } from "../../shared/api/me";
 import { minutesApi } from "../../shared/api/minutes";
 import { draftDiscarded, draftEdited, selectMinutesDrafts } from "../../store/minutesDraftsSlice";
@@ -59,7 +65,6 @@ async function openEditor(overrides = {}) {
   return { ...page, server, getDrafts: () => selectMinutesDrafts(page.store.getState()) };
 }
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const runAutosave = () => advanceTime(AUTOSAVE_INTERVAL_MS + 100);
 const getEditor = () => screen.getByTestId("rich-text-editor");
 const typeHtml = (html) => fireEvent(getEditor(), "change", html);

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildMember, createErrorResponse, renderPage } from "../../../test";
+import { buildMember, createErrorResponse, pressButton, renderPage } from "../../../test";
 import { buildMeeting } from "../../../test/meetings";
 import { buildTask } from "../../../test/tasks";
 import { tasksApi } from "../../shared/api/tasks";
@@ -17,8 +17,6 @@ async function enterText(text) {
   fireEvent.changeText(screen.getByRole("searchbox"), text);
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 describe("page", () => {
   beforeEach(() => jest.useFakeTimers());

@@ -1,7 +1,13 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { DateTime, Settings } from "luxon";
 
-import { buildMember, createErrorResponse, renderPage } from "../../../test";
+import {
+  buildMember,
+  buildPage,
+  createErrorResponse,
+  pressButton,
+  renderPage,
+} from "../../../test";
 import { buildTask, VIKRAM } from "../../../test/tasks";
 import { MeetingTasksSection } from "./components/MeetingTasksSection";
 import { ReassignWorkDrawer } from "./components/ReassignWorkDrawer";
@@ -9,8 +15,6 @@ import { FilteredTasksPage } from "./pages/FilteredTasksPage";
 import { TasksPage } from "./pages/TasksPage";
 import { getOverdueDayCount } from "./status";
 
-const buildPage = (...items) => ({ items, nextCursor: null, totalCount: items.length });
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const getLastQuery = (api) => api.getRequests("GET /tasks").at(-1).query;
 
 describe("Tasks tab", () => {

@@ -1,6 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { buildMember, createErrorResponse, renderPage } from "../../../test";
+import {
+  buildMember,
+  buildPage,
+  createErrorResponse,
+  pressButton,
+  renderPage,
+} from "../../../test";
 import { ASHA, buildTask, VIKRAM } from "../../../test/tasks";
 import { tasksApi } from "../../shared/api/tasks";
 import { TaskDetailPage } from "./pages/TaskDetailPage";
@@ -9,8 +15,6 @@ import { TaskEditorPage } from "./pages/TaskEditorPage";
 const TRANSITIONS = "POST /tasks/task-1/transitions";
 const COMMENTS = "POST /tasks/task-1/comments";
 
-const buildPage = (...items) => ({ items, nextCursor: null, totalCount: items.length });
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const enterText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

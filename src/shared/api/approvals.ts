@@ -4,7 +4,7 @@ import { invalidateChanges, LIST } from "./tags";
 
 const invalidateMeeting = invalidateChanges(({ id }: { id: string }) => ({ type: "meeting", id }));
 
-export const approvalsApi = generatedApi
+const approvalsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       // Every meeting change invalidates `LIST`, and any of them can alter `changedFields`.

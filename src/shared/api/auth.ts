@@ -3,7 +3,7 @@ import { invalidateChanges } from "./tags";
 
 const invalidateMember = invalidateChanges(() => ({ type: "member" }));
 
-export const authApi = generatedApi.enhanceEndpoints({
+const authApi = generatedApi.enhanceEndpoints({
   endpoints: {
     confirmTwoFactor: { invalidatesTags: invalidateMember },
     disableTwoFactor: { invalidatesTags: invalidateMember },

@@ -5,7 +5,7 @@ import { LIST } from "./tags";
 /** The lists sit above the participants, so they start short. */
 const params = { limit: 10 };
 
-export const carryOverApi = generatedApi.injectEndpoints({
+const carryOverApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     listCarriedTaskPages: build.infiniteQuery<TaskPage, { id: string }, Cursor>({
       ...paginate(({ id }) => ({ url: `/meetings/${id}/carried-over/tasks`, params })),

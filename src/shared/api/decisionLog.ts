@@ -2,7 +2,7 @@ import { type DecisionLogPage, generatedApi } from "./generated";
 import { type Cursor, paginate } from "./pagination";
 import { LIST } from "./tags";
 
-export const decisionLogApi = generatedApi.injectEndpoints({
+const decisionLogApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     listDecisionLogPages: build.infiniteQuery<DecisionLogPage, void, Cursor>({
       ...paginate(() => ({ url: "/decisions" })),

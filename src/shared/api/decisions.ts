@@ -22,7 +22,7 @@ const invalidateMeeting = invalidateChanges(({ meetingId }: OutcomeList) => ({
   id: meetingId,
 }));
 
-export const decisionsApi = generatedApi.injectEndpoints({
+const decisionsApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     listOutcomePages: build.infiniteQuery<DecisionPage | DiscussionPointPage, OutcomeList, Cursor>({
       ...paginate(({ kind, meetingId }) => ({ url: `/meetings/${meetingId}/${kind}` })),

@@ -9,7 +9,7 @@ export interface HistorySubject {
   subjectId: string;
 }
 
-export const historyApi = generatedApi.injectEndpoints({
+const historyApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     listHistoryPages: build.infiniteQuery<HistoryPage, HistorySubject, Cursor>({
       ...paginate(({ subjectType, subjectId }) => ({

@@ -1,6 +1,6 @@
 import { generatedApi } from "./generated";
 
-export const homeApi = generatedApi.enhanceEndpoints({
+const homeApi = generatedApi.enhanceEndpoints({
   endpoints: { getHome: { providesTags: ["Home"] } },
 });
 

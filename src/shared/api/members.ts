@@ -4,7 +4,7 @@ import { invalidateChanges } from "./tags";
 
 const invalidateMembers = invalidateChanges(() => ({ type: "member" }));
 
-export const membersApi = generatedApi
+const membersApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getMember: { providesTags: ["Member"] },

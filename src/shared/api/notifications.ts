@@ -4,7 +4,7 @@ import { invalidateChanges } from "./tags";
 
 const invalidateNotifications = invalidateChanges(() => ({ type: "notification" }));
 
-export const notificationsApi = generatedApi
+const notificationsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       markNotificationRead: { invalidatesTags: invalidateNotifications },

@@ -10,7 +10,7 @@ const cacheRisk = cacheResult((risk: RiskDetail) =>
   generatedApi.util.updateQueryData("getRisk", { id: risk.id }, () => risk),
 );
 
-export const risksApi = generatedApi
+const risksApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getRisk: {

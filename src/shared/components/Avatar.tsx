@@ -13,7 +13,7 @@ const AVATAR_SIZES = {
   huge: { side: 64, fontSize: 24, borderRadius: 16 },
 };
 
-export type AvatarSize = keyof typeof AVATAR_SIZES;
+type AvatarSize = keyof typeof AVATAR_SIZES;
 
 interface InitialsTileProps {
   text: string;

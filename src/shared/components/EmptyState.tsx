@@ -7,7 +7,7 @@ import { IconCircle } from "./IconCircle";
 import type { IconName } from "./icons";
 import { Text } from "./Text";
 
-export interface EmptyStateProps extends PropsWithChildren {
+interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   description?: string;

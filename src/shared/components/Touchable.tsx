@@ -8,7 +8,7 @@ import {
 
 import { sizes, useTheme } from "../../core/theme";
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
+interface TouchableProps extends Omit<PressableProps, "style"> {
   /** `highlight` fills the background while pressed and suits rows; `opacity` suits controls. */
   feedback?: "opacity" | "highlight";
   style?: StyleProp<ViewStyle>;

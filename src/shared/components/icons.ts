@@ -4,7 +4,6 @@ import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import Ban from "lucide-react-native/icons/ban";
 import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
 import Bold from "lucide-react-native/icons/bold";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
@@ -21,12 +20,10 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDot from "lucide-react-native/icons/circle-dot";
-import CircleX from "lucide-react-native/icons/circle-x";
 import Clock from "lucide-react-native/icons/clock";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Copy from "lucide-react-native/icons/copy";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
-import Download from "lucide-react-native/icons/download";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Eye from "lucide-react-native/icons/eye";
@@ -34,7 +31,6 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import File from "lucide-react-native/icons/file";
 import FileText from "lucide-react-native/icons/file-text";
 import FileX from "lucide-react-native/icons/file-x";
-import Flag from "lucide-react-native/icons/flag";
 import Gavel from "lucide-react-native/icons/gavel";
 import GitFork from "lucide-react-native/icons/git-fork";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
@@ -96,7 +92,6 @@ export const icons = {
   "audio-lines": AudioLines,
   ban: Ban,
   bell: Bell,
-  "bell-off": BellOff,
   bold: Bold,
   "calendar-clock": CalendarClock,
   "calendar-days": CalendarDays,
@@ -113,12 +108,10 @@ export const icons = {
   "circle-alert": CircleAlert,
   "circle-check": CircleCheck,
   "circle-dot": CircleDot,
-  "circle-x": CircleX,
   clock: Clock,
   "cloud-upload": CloudUpload,
   copy: Copy,
   "corner-down-right": CornerDownRight,
-  download: Download,
   ellipsis: Ellipsis,
   "external-link": ExternalLink,
   eye: Eye,
@@ -126,7 +119,6 @@ export const icons = {
   file: File,
   "file-text": FileText,
   "file-x": FileX,
-  flag: Flag,
   gavel: Gavel,
   "git-fork": GitFork,
   "grip-vertical": GripVertical,

@@ -2,14 +2,10 @@ import { useEffect, useSyncExternalStore } from "react";
 import { AppState, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
+import { subscribeToAppState } from "../../../core/appState";
 import { useServices } from "../../../core/services";
 import { useTheme } from "../../../core/theme";
 import { useIsMaskingEnabled } from "../../../hooks/useScreenMasking";
-
-function subscribeToAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
 
 function isAppHidden(): boolean {
   return AppState.currentState === "inactive" || AppState.currentState === "background";

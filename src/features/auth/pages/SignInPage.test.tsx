@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { createErrorResponse, renderPage, TOKENS } from "../../../../test";
+import { createErrorResponse, pressButton, renderPage, TOKENS } from "../../../../test";
 import { selectLanguage, selectOrgCode } from "../../../store/preferencesSlice";
 import { selectSessionStatus } from "../../../store/sessionSlice";
 import { endSession } from "../../../store/sessionThunks";
@@ -14,8 +14,6 @@ const ENROLMENT_ROUTES = {
   "POST /auth/2fa/setup": { secret: "ABCDEFGH", otpauthUri: "otpauth://totp/a?secret=ABCDEFGH" },
   "POST /auth/2fa/confirm": { recoveryCodes: ["7K2QX-M9TBD"], ...TOKENS },
 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 async function fillField(label, text) {
   const field = await screen.findByLabelText(label);

@@ -20,7 +20,7 @@ import { useRecoveryOffer } from "../hooks/useRecoveryOffer";
 import { useUploadQueue } from "../hooks/useUploadQueue";
 import { ActiveRecordingBanner } from "./ActiveRecordingBanner";
 
-function selectStalledCount(state: RootState): number {
+function selectBlockedUploadCount(state: RootState): number {
   return selectUnsentRecordings(state).filter(
     ({ status }) => status !== "recording" && status !== "queued",
   ).length;
@@ -43,14 +43,14 @@ export function RecordingsHost({ children }: PropsWithChildren) {
     () => (navigation?.isReady() ? navigation.getCurrentRoute()?.name : undefined),
   );
   const isRecording = useAppSelector(selectActiveRecordingId) !== undefined;
-  const stalledCount = useAppSelector(selectStalledCount);
+  const blockedUploadCount = useAppSelector(selectBlockedUploadCount);
   useRecorderMonitor();
   useRecoveryOffer();
   useUploadQueue();
 
   const showsRecorder = isRecording && routeName !== "Recorder";
-  const showsStalled = !isRecording && stalledCount > 0 && routeName === "Home";
-  const hasBanner = showsRecorder || showsStalled;
+  const showsBlockedUploads = !isRecording && blockedUploadCount > 0 && routeName === "Home";
+  const hasBanner = showsRecorder || showsBlockedUploads;
   const contentInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
@@ -59,11 +59,11 @@ export function RecordingsHost({ children }: PropsWithChildren) {
   return (
     <View style={styles.fill}>
       {showsRecorder && <ActiveRecordingBanner />}
-      {showsStalled && (
+      {showsBlockedUploads && (
         <View style={{ paddingTop: insets.top, backgroundColor: colors.warningTint }}>
           <Banner
             icon="cloud-upload"
-            message={t("recordings.banner.unsent", { count: stalledCount })}
+            message={t("recordings.banner.unsent", { count: blockedUploadCount })}
             action={{
               label: t("recordings.banner.review"),
               onPress: () => navigation?.navigate("UnsentRecordings"),

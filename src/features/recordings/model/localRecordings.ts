@@ -39,7 +39,7 @@ export function flushQueue(): AppThunk<Promise<void>> {
   };
 }
 
-export function getFileExtension(fileName: string): string {
+function getFileExtension(fileName: string): string {
   return /\.\w{1,5}$/.exec(fileName)?.[0].toLowerCase() ?? "";
 }
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildMember, createErrorResponse, renderPage } from "../../../../test";
+import { buildMember, createErrorResponse, pressButton, renderPage } from "../../../../test";
 import { useLanguageReport } from "../../../hooks/useLanguageReport";
 import { minutesDraftsSlice } from "../../../store/minutesDraftsSlice";
 import { languageSelected, selectLanguage } from "../../../store/preferencesSlice";
@@ -10,7 +10,6 @@ import { PasswordEditorPage } from "./PasswordEditorPage";
 import { SettingsPage } from "./SettingsPage";
 import { TwoFactorSettingsPage } from "./TwoFactorSettingsPage";
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const fillField = (label, text) =>
   act(async () => void fireEvent.changeText(screen.getByLabelText(label), text));
 
@@ -42,9 +41,12 @@ test("sign-out ends the session on the server", async () => {
 });
 
 test("sign-out does not wait for the server", async () => {
-  const hangRequest = () => new Promise(() => {});
+  const createPendingResponse = () => new Promise(() => {});
   const { store } = await renderPage(SettingsPage, {
-    routes: { "POST /auth/refresh": hangRequest, "POST /auth/sign-out": hangRequest },
+    routes: {
+      "POST /auth/refresh": createPendingResponse,
+      "POST /auth/sign-out": createPendingResponse,
+    },
   });
   await pressAndConfirm("Sign out");
   await waitFor(() => expect(selectSessionStatus(store.getState())).toBe("signedOut"));

@@ -18,7 +18,7 @@ interface Submission {
   isSaved: boolean;
 }
 
-export interface FormOptions<Values, Result> extends Pick<
+interface FormOptions<Values, Result> extends Pick<
   FormikConfig<Values>,
   "initialValues" | "validationSchema" | "validate"
 > {

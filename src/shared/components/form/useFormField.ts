@@ -3,7 +3,7 @@ import { getIn, useField, useFormikContext } from "formik";
 import { getFieldErrors } from "../../api/errors";
 import type { SubmitFailure } from "./useForm";
 
-export interface FormField<Value> {
+interface FormField<Value> {
   value: Value;
   /** The validation error once the field is touched, else the server's error for this value. */
   error: string | undefined;

@@ -1,0 +1,10 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+/** Needs fake timers. */
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
