@@ -1,4 +1,4 @@
-"""The API calls that the demo's story is made of. Days are counted from today."""
+"""The API calls that create the demo's records. Days are counted from today."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta

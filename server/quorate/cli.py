@@ -19,7 +19,7 @@ from quorate.migrations.runner import apply_migrations
 from quorate.organisations.service import NewOrganisation, create_organisation
 
 
-def _run_migrate(arguments: argparse.Namespace) -> None:
+def _run_migrations(arguments: argparse.Namespace) -> None:
     apply_migrations()
 
 
@@ -51,7 +51,7 @@ def _build_parser() -> argparse.ArgumentParser:
     commands = parser.add_subparsers(required=True, metavar="COMMAND")
 
     migrate = commands.add_parser("migrate", help="apply the database migrations")
-    migrate.set_defaults(run_command=_run_migrate)
+    migrate.set_defaults(run_command=_run_migrations)
 
     create = commands.add_parser(
         "create-organisation", help="create an organisation; print its admin's invitation code"

@@ -25,12 +25,16 @@ class FieldChange:
     new: Any
 
 
+def get_changed_values(record: object, values: Mapping[str, Any]) -> dict[str, Any]:
+    """Return the `values` that differ from the attributes of `record`."""
+    return {name: value for name, value in values.items() if getattr(record, name) != value}
+
+
 def apply_changes(record: object, values: Mapping[str, Any]) -> dict[str, FieldChange]:
     """Set the attributes of `record` to `values`, and return those that differed."""
     changes = {
         name: FieldChange(getattr(record, name), value)
-        for name, value in values.items()
-        if getattr(record, name) != value
+        for name, value in get_changed_values(record, values).items()
     }
     for name, change in changes.items():
         setattr(record, name, change.new)
@@ -38,7 +42,7 @@ def apply_changes(record: object, values: Mapping[str, Any]) -> dict[str, FieldC
 
 
 def get_initial_values(record: object, *names: str) -> dict[str, FieldChange]:
-    """Return the attributes `names` of a new record as changes, so that history starts whole."""
+    """Return the attributes `names` of a new record as changes, for its first audit event."""
     return {name: FieldChange(None, getattr(record, name)) for name in names}
 
 

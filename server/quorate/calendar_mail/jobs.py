@@ -17,7 +17,7 @@ FIRST_PERMANENT_SMTP_CODE = 500
 
 
 def _send_unless_refused(notice: CalendarNotice, recipient: Member) -> None:
-    """An address that the SMTP server rejects for good must not block the other recipients."""
+    """An address that the SMTP server rejects permanently must not block the other recipients."""
     try:
         send_message(build_calendar_message(notice, recipient))
     except SMTPNotSupportedError as error:

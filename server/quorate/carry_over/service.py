@@ -9,7 +9,8 @@ from quorate.meetings.hierarchy import select_connected_meetings
 from quorate.meetings.models import Meeting
 from quorate.members.models import Member
 from quorate.risks.access import select_visible_risks
-from quorate.risks.models import Risk, RiskStatus
+from quorate.risks.filters import IS_UNCLOSED
+from quorate.risks.models import Risk
 from quorate.risks.queries import load_risk_page
 from quorate.risks.schemas import RiskPage
 from quorate.tasks.access import select_visible_tasks
@@ -37,7 +38,5 @@ def list_carried_risks(
     session: Session, viewer: Member, meeting_id: str, query: PageQuery
 ) -> RiskPage:
     meeting_ids = _load_earlier_meeting_ids(session, viewer, meeting_id)
-    statement = select_visible_risks(viewer).where(
-        Risk.meeting_id.in_(meeting_ids), Risk.status != RiskStatus.CLOSED
-    )
+    statement = select_visible_risks(viewer).where(Risk.meeting_id.in_(meeting_ids), IS_UNCLOSED)
     return load_risk_page(session, statement, query)

@@ -13,8 +13,8 @@ from quorate.connected.schemas import (
 from quorate.connected.tree import TreeNode, select_shown_nodes
 from quorate.core.errors import NotFoundError
 from quorate.core.lookup import get_record
+from quorate.decisions.access import select_visible_outcomes
 from quorate.decisions.models import Decision
-from quorate.decisions.service import select_visible_outcomes
 from quorate.meetings.access import select_visible_meeting_ids, select_visible_meetings
 from quorate.meetings.hierarchy import select_connected_meetings
 from quorate.meetings.models import Meeting

@@ -32,10 +32,12 @@ def _group_children(nodes: Iterable[TreeNode]) -> dict[str | None, list[TreeNode
     return children
 
 
-def _connect_nodes(nodes: Mapping[str, TreeNode], ends: Iterable[TreeNode]) -> dict[str, TreeNode]:
-    """Return the smallest subtree that contains `ends`, which are visible."""
+def _connect_nodes(
+    nodes: Mapping[str, TreeNode], endpoints: Iterable[TreeNode]
+) -> dict[str, TreeNode]:
+    """Return the smallest subtree that contains `endpoints`, which are visible."""
     subtree: dict[str, TreeNode] = {}
-    for end in ends:
+    for end in endpoints:
         for node in _walk_ancestors(nodes, end):
             if node.id in subtree:
                 break

@@ -3,9 +3,9 @@
 from sqlalchemy.orm import Session
 
 from quorate.core.pagination import PageQuery, SortKey, load_page
+from quorate.decisions.access import select_visible_outcomes
 from quorate.decisions.models import Decision
 from quorate.decisions.schemas import DecisionDetail, DecisionLogEntry, DecisionLogPage
-from quorate.decisions.service import select_visible_outcomes
 from quorate.meetings.references import load_meeting_titles
 from quorate.members.models import Member
 
@@ -18,7 +18,7 @@ NEWEST_FIRST = [
 def load_decision_log(session: Session, viewer: Member, query: PageQuery) -> DecisionLogPage:
     statement = select_visible_outcomes(viewer, Decision).where(Decision.org_id == viewer.org_id)
     decisions, next_cursor = load_page(session, statement, NEWEST_FIRST, query)
-    titles = load_meeting_titles(session, viewer, (each.meeting_id for each in decisions))
+    titles = load_meeting_titles(session, viewer, (decision.meeting_id for decision in decisions))
     items = [
         DecisionLogEntry(
             **dict(DecisionDetail.model_validate(decision)),

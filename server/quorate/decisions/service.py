@@ -1,19 +1,17 @@
 """Decisions and discussion points: the typed outcomes of a meeting, which share their rules."""
 
-from typing import TypeVar
-
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from quorate.audit.service import FieldChange, record_change
 from quorate.core.idempotency import create_once
 from quorate.core.lookup import get_record
 from quorate.core.pagination import PageQuery, SortKey, load_page
+from quorate.decisions.access import Outcome, select_visible_outcomes
 from quorate.decisions.models import Decision, DiscussionPoint
 from quorate.decisions.schemas import OutcomeCreate
 from quorate.meetings.access import (
     build_meeting_subject,
-    select_visible_meeting_ids,
     select_visible_meetings,
 )
 from quorate.meetings.actions import MeetingAction, lock_meeting
@@ -22,16 +20,10 @@ from quorate.members.models import Member
 from quorate.search.index import SearchText
 from quorate.search.models import SearchSource
 
-Outcome = TypeVar("Outcome", Decision, DiscussionPoint)
-
 _ACTION_BY_MODEL = {
     Decision: MeetingAction.EDIT_DECISIONS,
     DiscussionPoint: MeetingAction.EDIT_DISCUSSION_POINTS,
 }
-
-
-def select_visible_outcomes(member: Member, model: type[Outcome]) -> Select[Outcome]:
-    return select(model).where(model.meeting_id.in_(select_visible_meeting_ids(member)))
 
 
 def list_outcomes(

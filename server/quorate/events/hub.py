@@ -106,7 +106,7 @@ class EventHub:
             while True:
                 message = await pubsub.get_message(timeout=REDIS_PING_INTERVAL_SECONDS)
                 if message is None:
-                    # Publishers give up on a stalled Redis, although this connection stays open.
+                    # Publishers time out on an unresponsive Redis, although this connection stays open.
                     await pubsub.ping()
                     message = await pubsub.get_message(timeout=REDIS_TIMEOUT_SECONDS)
                 if message is None:
@@ -120,7 +120,11 @@ class EventHub:
         subscribers = list(self._subscribers_by_org.get(message.org_id, ()))
         if isinstance(message, SessionCheck):
             await self._check_sessions(
-                [each for each in subscribers if each.member_id == message.checked_member_id]
+                [
+                    subscriber
+                    for subscriber in subscribers
+                    if subscriber.member_id == message.checked_member_id
+                ]
             )
             return
         for subscriber in subscribers:
@@ -133,7 +137,9 @@ class EventHub:
         if not subscribers:
             return
         try:
-            open_sessions = await self._load_sessions([each.session_id for each in subscribers])
+            open_sessions = await self._load_sessions(
+                [subscriber.session_id for subscriber in subscribers]
+            )
             close_code = CLOSE_UNAUTHORISED
         except (SQLAlchemyError, UnavailableError):
             open_sessions, close_code = {}, CLOSE_TRY_AGAIN

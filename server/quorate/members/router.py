@@ -48,7 +48,9 @@ def invite_member(
 
 @router.get("/members/{id}")
 def get_member(session: DatabaseSession, viewer: CurrentMember, id: str) -> MemberDetail:
-    return service.describe_member(viewer, get_record(session, select_visible_members(viewer), id))
+    return service.build_member_detail(
+        viewer, get_record(session, select_visible_members(viewer), id)
+    )
 
 
 @router.patch("/members/{id}")

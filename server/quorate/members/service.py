@@ -29,7 +29,7 @@ from quorate.organisations.access import lock_organisation
 SORT_KEYS = [SortKey(Member.normalised_name), SortKey(Member.id)]
 
 
-def describe_member(viewer: Member, member: Member) -> MemberDetail:
+def build_member_detail(viewer: Member, member: Member) -> MemberDetail:
     detail = MemberDetail.model_validate(member)
     if not viewer.is_admin:
         detail.invitation_pending = detail.two_factor_enabled = None
@@ -49,7 +49,7 @@ def list_members(session: Session, viewer: Member, query: MemberQuery) -> Member
         )
     members, next_cursor = load_page(session, statement, SORT_KEYS, query)
     return MemberPage(
-        items=[describe_member(viewer, member) for member in members], next_cursor=next_cursor
+        items=[build_member_detail(viewer, member) for member in members], next_cursor=next_cursor
     )
 
 

@@ -21,7 +21,7 @@ def _build_subject_predicate(
 
 
 def select_visible_notifications(member: Member) -> Select[Notification]:
-    """A notification stays when its subject is deleted, and goes when the member loses access."""
+    """A notification stays when its subject is deleted, and is hidden if access to it is lost."""
     statement = select(Notification).where(Notification.member_id == member.id)
     if member.is_organiser:
         return statement

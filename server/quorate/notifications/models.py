@@ -22,7 +22,7 @@ class NotificationKind(StrEnum):
 
 
 class NotificationVariant(StrEnum):
-    """Tells apart the events that share a kind."""
+    """Distinguishes the events that share a kind."""
 
     AS_REVIEWER = "as_reviewer"  # assignment
     AS_OWNER = "as_owner"  # risk_update

@@ -11,7 +11,8 @@ from quorate.members.access import get_assignable_member, require_admin, select_
 from quorate.members.models import Member
 from quorate.organisations.access import lock_organisation
 from quorate.reassignment.schemas import OpenWork, Reassignment, ReassignmentResult
-from quorate.risks.models import Risk, RiskStatus
+from quorate.risks.filters import IS_UNCLOSED
+from quorate.risks.models import Risk
 from quorate.risks.service import change_risk
 from quorate.tasks.changes import report_task_change
 from quorate.tasks.filters import IS_UNFINISHED
@@ -28,7 +29,7 @@ def _select_open_tasks(role_column: RoleColumn, member: Member) -> Select[Task]:
 
 
 def _select_open_risks(member: Member) -> Select[Risk]:
-    return select(Risk).where(Risk.owner_id == member.id, Risk.status != RiskStatus.CLOSED)
+    return select(Risk).where(Risk.owner_id == member.id, IS_UNCLOSED)
 
 
 def _get_managed_member(session: Session, actor: Member, member_id: str) -> Member:

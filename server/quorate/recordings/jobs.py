@@ -24,7 +24,7 @@ from quorate.recordings.pipeline import (
     is_ai_enabled,
     lock_recording,
     plan_next_steps,
-    set_state,
+    set_recording_state,
 )
 from quorate.recordings.transcripts import load_segments
 from quorate.summaries import Segment, get_summariser
@@ -63,7 +63,7 @@ def advance_processing(session: Session, recording: Recording) -> None:
 def _fail_recording(session: Session, recording_id: str, reason: FailureReason) -> None:
     recording = session.get(Recording, recording_id)
     if recording and lock_recording(session, recording):
-        set_state(session, recording, RecordingState.FAILED, reason)
+        set_recording_state(session, recording, RecordingState.FAILED, reason)
 
 
 def _fail_chunk(session: Session, chunk_id: str, reason: FailureReason) -> None:
@@ -74,7 +74,7 @@ def _fail_chunk(session: Session, chunk_id: str, reason: FailureReason) -> None:
         advance_processing(session, recording)
 
 
-def _load_for_ai_step(session: Session, recording_id: str) -> Recording | None:
+def _load_recording_for_ai_step(session: Session, recording_id: str) -> Recording | None:
     """Return the recording, or None if it was deleted or is suspended because AI is off."""
     recording = session.get(Recording, recording_id)
     if recording is None or is_ai_enabled(session, recording):
@@ -130,7 +130,7 @@ def prepare_audio(session: Session, recording_id: str) -> None:
     on_failure=partial(_fail_recording, reason=FailureReason.TRANSCRIPTION_FAILED),
 )
 def split_recording(session: Session, recording_id: str) -> None:
-    recording = _load_for_ai_step(session, recording_id)
+    recording = _load_recording_for_ai_step(session, recording_id)
     if recording is None:
         return
     try:
@@ -195,7 +195,7 @@ def transcribe_chunk(session: Session, chunk_id: str) -> None:
     on_failure=partial(_fail_recording, reason=FailureReason.SUMMARY_FAILED),
 )
 def summarise_recording(session: Session, recording_id: str) -> None:
-    recording = _load_for_ai_step(session, recording_id)
+    recording = _load_recording_for_ai_step(session, recording_id)
     if recording is None:
         return
     segments = [Segment(row.start_sec, row.text) for row in load_segments(session, recording)]
@@ -210,4 +210,4 @@ def summarise_recording(session: Session, recording_id: str) -> None:
             )
             for line in lines
         )
-        set_state(session, recording, RecordingState.DONE)
+        set_recording_state(session, recording, RecordingState.DONE)

@@ -65,7 +65,7 @@ def is_ai_enabled(session: Session, recording: Recording) -> bool:
     )
 
 
-def set_state(
+def set_recording_state(
     session: Session,
     recording: Recording,
     state: RecordingState,
@@ -80,7 +80,7 @@ def set_state(
 def plan_next_steps(session: Session, recording: Recording) -> list[DueStep]:
     """Update the state of `recording` and return the steps that the caller must enqueue."""
     if not recording.is_audio_ready:
-        set_state(session, recording, RecordingState.UPLOADED)
+        set_recording_state(session, recording, RecordingState.UPLOADED)
         return [DueStep(Step.PREPARE, recording.id)]
     chunks = session.scalars(
         select(TranscriptChunk)
@@ -90,13 +90,13 @@ def plan_next_steps(session: Session, recording: Recording) -> list[DueStep]:
     ).all()
     if not is_ai_enabled(session, recording):
         if not _filter_chunks(chunks, ChunkState.QUEUED):
-            set_state(session, recording, RecordingState.UPLOADED)
+            set_recording_state(session, recording, RecordingState.UPLOADED)
         return []
     if recording.transcribed_at:
-        set_state(session, recording, RecordingState.SUMMARISING)
+        set_recording_state(session, recording, RecordingState.SUMMARISING)
         return [DueStep(Step.SUMMARISE, recording.id)]
     if recording.state != RecordingState.TRANSCRIBING:
-        set_state(session, recording, RecordingState.TRANSCRIBING)
+        set_recording_state(session, recording, RecordingState.TRANSCRIBING)
     if not chunks:
         return [DueStep(Step.SPLIT, recording.id)]
     return _plan_transcription(session, recording, chunks)
@@ -126,11 +126,11 @@ def _finish_transcription(
     text = join_segment_text(load_segments(session, recording))
     index_transcript(session, meeting, recording, text)
     if failed_chunks:
-        set_state(session, recording, RecordingState.FAILED, failed_chunks[0].error)
+        set_recording_state(session, recording, RecordingState.FAILED, failed_chunks[0].error)
         return []
     if not text:
         discard_transcript(session, meeting, recording)
-        set_state(session, recording, RecordingState.FAILED, FailureReason.NO_SPEECH)
+        set_recording_state(session, recording, RecordingState.FAILED, FailureReason.NO_SPEECH)
         return []
     recording.transcribed_at = get_now()
     send_notifications(

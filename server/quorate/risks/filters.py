@@ -9,6 +9,8 @@ from quorate.risks.access import select_visible_risks
 from quorate.risks.models import SCORE_RANGE_BY_LEVEL, Risk, RiskStatus
 from quorate.risks.schemas import RiskFilters
 
+IS_UNCLOSED = Risk.status != RiskStatus.CLOSED
+
 
 def select_filtered_risks(member: Member, filters: RiskFilters) -> Select[Risk]:
     exact_values = filters.model_dump(
@@ -23,7 +25,7 @@ def select_filtered_risks(member: Member, filters: RiskFilters) -> Select[Risk]:
         statement = statement.where(Risk.score.in_(SCORE_RANGE_BY_LEVEL[filters.risk_level]))
     is_dashboard_range = (filters.from_date or filters.to_date) and not filters.status
     if is_dashboard_range or not filters.include_closed:
-        statement = statement.where(Risk.status != RiskStatus.CLOSED)
+        statement = statement.where(IS_UNCLOSED)
     if filters.to_date:
         range_end = get_day_end(filters.to_date, member.get_time_zone(filters.time_zone))
         statement = statement.where(Risk.created_at < range_end)

@@ -10,6 +10,7 @@ from quorate.audit.service import (
     UPDATED,
     FieldChange,
     apply_changes,
+    get_changed_values,
     get_initial_values,
     record_change,
 )
@@ -126,11 +127,7 @@ def update_risk(session: Session, actor: Member, risk_id: str, body: RiskUpdate)
         get_record(session, select_visible_risks(actor), risk_id)
         _check_meeting(session, actor, body.meeting_id)
     risk = get_record(session, select_visible_risks(actor), risk_id, lock=True)
-    values = {
-        name: value
-        for name, value in body.get_sent_values().items()
-        if getattr(risk, name) != value
-    }
+    values = get_changed_values(risk, body.get_sent_values())
     if ORGANISER_FIELDS & values.keys():
         require_organiser(actor)
     if "owner_id" in values:

@@ -6,8 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, and_, func, select, true
 from sqlalchemy.orm import Session, aliased
 
-from quorate.meetings.access import select_visible_meetings
-from quorate.meetings.models import Meeting
+from quorate.meetings.access import select_visible_meeting_ids
 from quorate.members.models import Member
 from quorate.risks.access import select_visible_risks
 from quorate.risks.models import Risk
@@ -39,7 +38,7 @@ def _build_visibility_predicate(member: Member, group: SearchGroup) -> ColumnEle
     elif group == SearchGroup.RISKS:
         subject_ids = select_visible_risks(member).with_only_columns(Risk.id)
     else:
-        subject_ids = select_visible_meetings(member).with_only_columns(Meeting.id)
+        subject_ids = select_visible_meeting_ids(member)
     return SearchDocument.subject_id.in_(subject_ids)
 
 

@@ -58,7 +58,9 @@ class ExtractiveSummariser:
         summary = _select_summary(informative)
         return {
             "summary": summary,
-            "discussion_point": _select_discussion(informative, [*summary, *decisions, *tasks]),
+            "discussion_point": _select_discussion_points(
+                informative, [*summary, *decisions, *tasks]
+            ),
             "decision": decisions,
             "task": tasks,
         }
@@ -114,7 +116,7 @@ def _select_summary(candidates: Sequence[_Candidate]) -> list[Clause]:
     return selected
 
 
-def _select_discussion(
+def _select_discussion_points(
     candidates: Sequence[_Candidate], excluded: Sequence[Clause]
 ) -> list[Clause]:
     """Return the best new clause of each equal section, so the whole meeting is covered."""

@@ -14,7 +14,7 @@ from quorate.tasks.access import can_add_subtask, can_edit_task, select_visible_
 from quorate.tasks.filters import SORT_KEYS
 from quorate.tasks.models import Comment, Task, TaskStatus
 from quorate.tasks.schemas import TaskDetail, TaskPage, TaskSort, TaskSummary
-from quorate.tasks.state_machine import get_allowed_actions
+from quorate.tasks.state_machine import list_allowed_actions
 from quorate.tasks.subtasks import load_subtasks
 
 
@@ -48,8 +48,8 @@ def build_task_summaries(
     session: Session, member: Member, tasks: Sequence[Task]
 ) -> list[TaskSummary]:
     """Return the list rows of `tasks`, which `member` must be allowed to see, in four queries."""
-    count_rows = session.execute(_COUNTS.where(Task.id.in_([task.id for task in tasks])))
-    counts = {row.id: row for row in count_rows}
+    rows = session.execute(_COUNTS.where(Task.id.in_([task.id for task in tasks])))
+    counts = {row.id: row for row in rows}
     members = load_member_references(
         session, (member_id for task in tasks for member_id in (task.assignee_id, task.reviewer_id))
     )
@@ -75,7 +75,7 @@ def build_task_summaries(
             done_subtask_count=counts[task.id].done_subtask_count,
             comment_count=counts[task.id].comment_count,
             attachment_count=counts[task.id].attachment_count,
-            allowed_actions=get_allowed_actions(member, task),
+            allowed_actions=list_allowed_actions(member, task),
             updated_at=task.updated_at,
         )
         for task in tasks

@@ -5,7 +5,13 @@ from typing import Any
 
 from sqlalchemy.orm import Session
 
-from quorate.audit.service import CREATED, UPDATED, apply_changes, get_initial_values
+from quorate.audit.service import (
+    CREATED,
+    UPDATED,
+    apply_changes,
+    get_changed_values,
+    get_initial_values,
+)
 from quorate.core.errors import ForbiddenError, InvalidFieldError
 from quorate.core.idempotency import create_once
 from quorate.core.lookup import get_referenced_record
@@ -109,11 +115,7 @@ def update_task(session: Session, actor: Member, task_id: str, body: TaskUpdate)
         raise ForbiddenError(
             "forbidden", "Only an organiser, or the assignee who added this sub-task, may edit it."
         )
-    values = {
-        name: value
-        for name, value in body.get_sent_values().items()
-        if value != getattr(task, name)
-    }
+    values = get_changed_values(task, body.get_sent_values())
     if any(name in values and getattr(task, name) for name in ORGANISER_FIELDS):
         require_organiser(actor)
     if values.get("parent_task_id") and (

@@ -98,7 +98,7 @@ TRANSITIONS = {
 }
 
 
-def get_allowed_actions(member: Member, task: Task) -> list[TaskAction]:
+def list_allowed_actions(member: Member, task: Task) -> list[TaskAction]:
     """An action that another task blocks is included: its refusal names the blockers."""
     return [
         action

@@ -46,7 +46,7 @@ def create_callers(organisation):
     }
 
 
-def _post(actor, path, **options):
+def _post_record(actor, path, **options):
     response = actor.post(path, **options)
     assert response.is_success, response.text
     return response.json()
@@ -80,13 +80,13 @@ class Scenario:
 
     def start_caller_enrolment(self):
         """Return the code that confirms the caller's pending secret."""
-        setup = _post(self.caller, "/auth/2fa/setup", json={"password": PASSWORD})
+        setup = _post_record(self.caller, "/auth/2fa/setup", json={"password": PASSWORD})
         return TOTP(setup["secret"]).now()
 
     def enrol_caller(self):
         """Return one of the caller's recovery codes."""
         body = {"otpCode": self.start_caller_enrolment()}
-        return _post(self.caller, "/auth/2fa/confirm", json=body)["recoveryCodes"][0]
+        return _post_record(self.caller, "/auth/2fa/confirm", json=body)["recoveryCodes"][0]
 
     def _create_meeting(self, start_hours, **values):
         values.update(title=CONFIDENTIAL_TEXT, start_hours=start_hours, duration_hours=2)
@@ -103,13 +103,13 @@ class Scenario:
 
     @cached_property
     def completed_meeting_id(self):
-        _post(self.author, f"/meetings/{self.meeting_id}/complete")
+        _post_record(self.author, f"/meetings/{self.meeting_id}/complete")
         return self.meeting_id
 
     @cached_property
     def approval_id(self):
         path = f"/meetings/{self.completed_meeting_id}/minutes/approve"
-        return _post(self.author, path, json={"version": 0})["id"]
+        return _post_record(self.author, path, json={"version": 0})["id"]
 
     @property
     def approved_meeting_id(self):
@@ -118,7 +118,7 @@ class Scenario:
 
     def _create_outcome(self, collection_name):
         path = f"/meetings/{self.meeting_id}/{collection_name}"
-        return _post(self.author, path, json={"text": CONFIDENTIAL_TEXT})["id"]
+        return _post_record(self.author, path, json={"text": CONFIDENTIAL_TEXT})["id"]
 
     @cached_property
     def decision_id(self):
@@ -132,13 +132,13 @@ class Scenario:
     def attachment_id(self):
         params = {"parentType": "meeting", "parentId": self.meeting_id}
         files = {"file": build_text_file()}
-        return _post(self.author, "/attachments", params=params, files=files)["id"]
+        return _post_record(self.author, "/attachments", params=params, files=files)["id"]
 
     @cached_property
     def recording_id(self):
         params = {"meetingId": self.meeting_id}
         files = {"file": build_audio_file()}
-        return _post(self.author, "/recordings", params=params, files=files)["id"]
+        return _post_record(self.author, "/recordings", params=params, files=files)["id"]
 
     @cached_property
     def failed_recording_id(self):

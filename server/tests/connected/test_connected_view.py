@@ -10,7 +10,7 @@ from tests.support.meetings import (
 )
 
 
-def get_view(viewer, meeting_id):
+def load_connected_view(viewer, meeting_id):
     return viewer.get(f"/meetings/{meeting_id}/connected").json()
 
 
@@ -28,7 +28,7 @@ def test_tree_is_in_pre_order_with_siblings_by_start(organiser):
     early = create_meeting(organiser, title="Early", parentId=root["id"], start_hours=30)
     create_meeting(organiser, title="Follow-up", parentId=early["id"])
 
-    view = get_view(organiser, late["id"])
+    view = load_connected_view(organiser, late["id"])
 
     assert list_nodes(view) == [(0, "Root"), (1, "Early"), (2, "Follow-up"), (1, "Late")]
 
@@ -40,7 +40,7 @@ def test_tree_is_in_pre_order_with_siblings_by_start(organiser):
 def test_view_spans_five_levels_from_at_most_four_above(
     organiser, length, opened_index, expected_first_index, expected_truncated
 ):
-    view = get_view(organiser, insert_meeting_chain(organiser, length)[opened_index])
+    view = load_connected_view(organiser, insert_meeting_chain(organiser, length)[opened_index])
 
     assert list_nodes(view) == [(depth, str(expected_first_index + depth)) for depth in range(5)]
     assert view["truncated"] is expected_truncated
@@ -54,7 +54,7 @@ def test_wide_tree_keeps_the_meetings_nearest_in_time(organiser, monkeypatch):
         for hours in (10, 20, 30)
     ]
 
-    view = get_view(organiser, children[-1]["id"])
+    view = load_connected_view(organiser, children[-1]["id"])
 
     assert (list_nodes(view), view["truncated"]) == ([(0, "Root"), (1, "20"), (1, "30")], True)
 
@@ -63,21 +63,21 @@ def test_hidden_meeting_between_visible_ones_has_no_contents(organiser, member):
     meeting_ids = insert_meeting_chain(organiser, 3)
     add_participant(member, meeting_ids[0], meeting_ids[2])
 
-    assert get_view(member, meeting_ids[0])["nodes"][1] == {"depth": 1, "meeting": None}
+    assert load_connected_view(member, meeting_ids[0])["nodes"][1] == {"depth": 1, "meeting": None}
 
 
 def test_hidden_parent_of_two_visible_meetings_is_restricted(organiser, member):
     root = create_meeting(organiser)
     first, _second = (create_meeting(organiser, member, title=x, parentId=root["id"]) for x in "AB")
 
-    assert list_nodes(get_view(member, first["id"])) == [(0, None), (1, "A"), (1, "B")]
+    assert list_nodes(load_connected_view(member, first["id"])) == [(0, None), (1, "A"), (1, "B")]
 
 
 def test_hidden_ancestors_and_leaves_leave_no_trace(organiser, member):
     meeting_ids = insert_meeting_chain(organiser, 9)
     add_participant(member, *meeting_ids[5:7])
 
-    view = get_view(member, meeting_ids[5])
+    view = load_connected_view(member, meeting_ids[5])
 
     assert (list_nodes(view), view["truncated"]) == ([(0, "5"), (1, "6")], False)
 
@@ -98,7 +98,7 @@ def test_outcomes_are_grouped_by_meeting(organiser):
     insert_meeting_task(child, organiser)
     insert_meeting_risk(child, organiser)
 
-    meetings = [node["meeting"] for node in get_view(organiser, child["id"])["nodes"]]
+    meetings = [node["meeting"] for node in load_connected_view(organiser, child["id"])["nodes"]]
 
     counts = [[len(row[kind]) for kind in ("decisions", "tasks", "risks")] for row in meetings]
     assert counts == [[1, 0, 0], [0, 1, 1]]
@@ -110,7 +110,7 @@ def test_member_sees_only_their_own_tasks_and_risks(organiser, member):
         insert_meeting_task(meeting, holder, title=holder.name)
         insert_meeting_risk(meeting, holder, title=holder.name)
 
-    shown = get_view(member, meeting["id"])["nodes"][0]["meeting"]
+    shown = load_connected_view(member, meeting["id"])["nodes"][0]["meeting"]
 
     assert [row["title"] for row in shown["tasks"] + shown["risks"]] == [member.name] * 2
 
@@ -122,7 +122,7 @@ def test_open_counts_omit_finished_tasks_and_closed_risks(organiser):
     for status in ("monitoring", "closed"):
         insert_meeting_risk(meeting, organiser, status=status)
 
-    view = get_view(organiser, meeting["id"])
+    view = load_connected_view(organiser, meeting["id"])
 
     assert (view["openTaskCount"], view["openRiskCount"]) == (1, 1)
 

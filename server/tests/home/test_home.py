@@ -9,7 +9,7 @@ from tests.support.tasks import create_task, insert_task
 
 
 @pytest.fixture(autouse=True)
-def set_clock():
+def fixed_clock():
     with time_machine.travel("2027-03-09T19:00:00+00:00"):
         yield
 

@@ -19,7 +19,7 @@ def run_reminder_job():
         send_due_reminders(session)
 
 
-def get_kinds(member):
+def list_notification_kinds(member):
     return [item["kind"] for item in load_feed(member)["items"]]
 
 
@@ -85,7 +85,7 @@ def test_due_soon_starts_day_before_in_member_zone(organisation, time_zone, expe
 
     run_reminder_job()
 
-    assert get_kinds(assignee) == expected_kinds
+    assert list_notification_kinds(assignee) == expected_kinds
 
 
 @time_machine.travel("2031-03-09T19:00:00+00:00")
@@ -94,7 +94,7 @@ def test_concurrent_runs_send_due_soon_once(member):
 
     run_concurrently(*[run_reminder_job] * 3)
 
-    assert get_kinds(member) == ["due_soon"]
+    assert list_notification_kinds(member) == ["due_soon"]
 
 
 @time_machine.travel("2031-03-09T19:00:00+00:00")
@@ -105,7 +105,7 @@ def test_new_due_date_gets_new_reminder(organiser, member):
     organiser.patch(f"/tasks/{task_id}", json={"dueDate": "2031-03-10"})
     run_reminder_job()
 
-    assert get_kinds(member).count("due_soon") == 2
+    assert list_notification_kinds(member).count("due_soon") == 2
 
 
 @time_machine.travel("2031-03-09T19:00:00+00:00")
@@ -114,4 +114,4 @@ def test_finished_task_gets_no_reminder(member):
 
     run_reminder_job()
 
-    assert get_kinds(member) == []
+    assert list_notification_kinds(member) == []

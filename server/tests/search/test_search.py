@@ -16,7 +16,7 @@ def search_records(member, text, **query):
     return member.get("/search", params={"q": text, **query}).json()
 
 
-def find_ids(member, text, group="meetings"):
+def find_result_ids(member, text, group="meetings"):
     return [hit["id"] for hit in search_records(member, text)[group]]
 
 
@@ -44,14 +44,14 @@ def index_transcript(meeting, text):
 def test_title_is_found(organiser, title, text):
     meeting = create_meeting(organiser, title=title)
 
-    assert find_ids(organiser, text) == [meeting["id"]]
+    assert find_result_ids(organiser, text) == [meeting["id"]]
 
 
 @pytest.mark.parametrize("text", ["%%", "b_dget", "budget plan", "चिता", "\u200b\u200b"])
 def test_different_text_is_not_found(organiser, text):
     create_meeting(organiser, title="Budget चिंता")
 
-    assert find_ids(organiser, text) == []
+    assert find_result_ids(organiser, text) == []
 
 
 def test_one_character_is_refused(member):
@@ -62,13 +62,13 @@ def test_words_may_span_title_agenda_and_minutes(organiser):
     meeting = create_meeting(organiser, title="Board", agenda=["Hiring"])
     save_minutes(organiser, meeting, "<p>Free<b>ze</b> lifted</p>")
 
-    assert find_ids(organiser, "freeze board hiring") == [meeting["id"]]
+    assert find_result_ids(organiser, "freeze board hiring") == [meeting["id"]]
 
 
 def test_markup_is_not_searched(organiser):
     save_minutes(organiser, create_meeting(organiser), "<blockquote>Plan</blockquote>")
 
-    assert find_ids(organiser, "blockquote") == []
+    assert find_result_ids(organiser, "blockquote") == []
 
 
 def test_excerpt_shows_words_around_match(organiser):
@@ -90,7 +90,7 @@ def test_decision_names_its_meeting(organiser, member):
 def test_task_description_is_searched(organiser, member):
     task = create_task(organiser, member, description="Call the carrier")
 
-    assert find_ids(member, "carrier", "tasks") == [task["id"]]
+    assert find_result_ids(member, "carrier", "tasks") == [task["id"]]
 
 
 @pytest.mark.parametrize(("ai_enabled", "expected_count"), [(True, 1), (False, 0)])
@@ -98,7 +98,7 @@ def test_transcript_is_searched_only_with_ai(organisation, organiser, ai_enabled
     organisation.update(ai_enabled=ai_enabled)
     index_transcript(create_meeting(organiser, title="Steering"), "the merger is off")
 
-    assert len(find_ids(organiser, "steering merger")) == expected_count
+    assert len(find_result_ids(organiser, "steering merger")) == expected_count
 
 
 def test_edited_text_replaces_old_text(organiser):
@@ -106,7 +106,7 @@ def test_edited_text_replaces_old_text(organiser):
 
     organiser.patch(f"/risks/{risk['id']}", json={"mitigation": "Insurance"})
 
-    assert find_ids(organiser, "carrier", "risks") == []
+    assert find_result_ids(organiser, "carrier", "risks") == []
 
 
 def test_cursor_continues_group(organiser):

@@ -5,9 +5,9 @@ import pytest
 def write_file(tmp_path):
     """Return a function that stores bytes under a name without an extension, as storage does."""
 
-    def write(content):
+    def write_content(content):
         path = tmp_path / "upload"
         path.write_bytes(content)
         return path
 
-    return write
+    return write_content
