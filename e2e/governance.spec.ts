@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { DateTime } from "luxon";
 
-import { expect, expectAccessible, test } from "./harness";
+import { chooseMenuItem, expect, expectAccessible, test } from "./harness";
 
 const TITLE = "Steering committee";
 const DECISION = "Move the cut-over to March";
@@ -15,11 +15,6 @@ test.use({ reducedMotion: "reduce" });
 
 const getButton = (scope, name) => scope.getByRole("button", { name, exact: true });
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
-
-async function chooseMenuItem(page, name) {
-  await getButton(page, "More actions").click();
-  await getButton(page.getByRole("dialog"), name).click();
-}
 
 async function captureDownload(page, startDownload) {
   const [download] = await Promise.all([page.waitForEvent("download"), startDownload()]);

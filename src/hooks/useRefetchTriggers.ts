@@ -1,7 +1,7 @@
 import { setupListeners } from "@reduxjs/toolkit/query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 
+import { subscribeToAppState } from "../core/appState";
 import { useServices } from "../core/services";
 import { useAppDispatch } from "../store";
 
@@ -13,15 +13,15 @@ export function useRefetchTriggers(): void {
   useEffect(
     () =>
       setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
-        const subscription = AppState.addEventListener("change", (appState) =>
+        const unsubscribeFromAppState = subscribeToAppState((appState) =>
           dispatch(appState === "active" ? onFocus() : onFocusLost()),
         );
-        const unsubscribe = connectivity.subscribe(() =>
+        const unsubscribeFromConnectivity = connectivity.subscribe(() =>
           dispatch(connectivity.isOnline() ? onOnline() : onOffline()),
         );
         return () => {
-          subscription.remove();
-          unsubscribe();
+          unsubscribeFromAppState();
+          unsubscribeFromConnectivity();
         };
       }),
     [connectivity, dispatch],

@@ -7,7 +7,7 @@ import type { AppThunk } from "./sessionThunks";
 
 export const INACTIVITY_TIMEOUT_MS = 60_000;
 
-const WATCHDOG_INTERVAL_MS = 5_000;
+const IDLE_CHECK_INTERVAL_MS = 5_000;
 
 interface TransferRequest {
   /** The API path, such as "/attachments". */
@@ -28,22 +28,22 @@ type Transfer<Result> = (url: string, options: TransferOptions) => Promise<Resul
 
 async function runWithInactivityTimeout<Result>(
   { signal, onProgress }: TransferRequest,
-  run: (options: Omit<TransferOptions, "headers">) => Promise<Result>,
+  runRequest: (options: Omit<TransferOptions, "headers">) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  if (signal?.aborted) abort();
-  signal?.addEventListener("abort", abort);
+  const abortTransfer = () => controller.abort();
+  if (signal?.aborted) abortTransfer();
+  signal?.addEventListener("abort", abortTransfer);
 
   // Counting intervals excludes the time during which iOS suspends the app but not the transfer.
   let idleMs = 0;
-  const watchdog = setInterval(() => {
-    idleMs += WATCHDOG_INTERVAL_MS;
-    if (idleMs >= INACTIVITY_TIMEOUT_MS) abort();
-  }, WATCHDOG_INTERVAL_MS);
+  const idleTimer = setInterval(() => {
+    idleMs += IDLE_CHECK_INTERVAL_MS;
+    if (idleMs >= INACTIVITY_TIMEOUT_MS) abortTransfer();
+  }, IDLE_CHECK_INTERVAL_MS);
 
   try {
-    return await run({
+    return await runRequest({
       signal: controller.signal,
       onProgress(fraction) {
         idleMs = 0;
@@ -53,8 +53,8 @@ async function runWithInactivityTimeout<Result>(
   } catch {
     throw idleMs >= INACTIVITY_TIMEOUT_MS ? TIMEOUT_ERROR : OFFLINE_ERROR;
   } finally {
-    clearInterval(watchdog);
-    signal?.removeEventListener("abort", abort);
+    clearInterval(idleTimer);
+    signal?.removeEventListener("abort", abortTransfer);
   }
 }
 
@@ -67,14 +67,16 @@ async function runTransfer<Result extends { status: number }>(
   if (!services.connectivity.isOnline()) throw OFFLINE_ERROR;
   const query = new URLSearchParams(request.params).toString();
   const url = `${services.apiUrl}${request.path}${query && `?${query}`}`;
-  const send = (token: string) =>
+  const sendWithToken = (token: string) =>
     runWithInactivityTimeout(request, (options) =>
       transfer(url, { ...options, headers: { Authorization: `Bearer ${token}` } }),
     );
 
   const accessToken = await tokenManager.getValidAccessToken();
-  const result = await send(accessToken);
-  return result.status === 401 ? send(await tokenManager.replaceAccessToken(accessToken)) : result;
+  const result = await sendWithToken(accessToken);
+  return result.status === 401
+    ? sendWithToken(await tokenManager.replaceAccessToken(accessToken))
+    : result;
 }
 
 function parseResponse<Body>({ status, body }: { status: number; body: string }): Body {

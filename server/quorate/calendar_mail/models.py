@@ -14,7 +14,7 @@ class NoticeKind(StrEnum):
 
 
 class CalendarNotice(Record):
-    """Unsent calendar mail. It copies the meeting, which may be changed or deleted before it is sent."""
+    """Unsent calendar mail. It copies the meeting, which may be changed or deleted first."""
 
     __tablename__ = "calendar_notices"
 

@@ -106,7 +106,7 @@ class EventHub:
             while True:
                 message = await pubsub.get_message(timeout=REDIS_PING_INTERVAL_SECONDS)
                 if message is None:
-                    # Publishers time out on an unresponsive Redis, although this connection stays open.
+                    # Publishers time out on an unresponsive Redis, but this socket stays open.
                     await pubsub.ping()
                     message = await pubsub.get_message(timeout=REDIS_TIMEOUT_SECONDS)
                 if message is None:

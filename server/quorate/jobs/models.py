@@ -7,7 +7,7 @@ from quorate.core.models import Record
 
 
 class Job(Record):
-    """Unfinished background work. The row is authoritative; Redis only carries its id to a worker."""
+    """Unfinished background work. The row is authoritative; Redis only carries its id."""
 
     __tablename__ = "jobs"
 

@@ -13,6 +13,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   es: "Español",
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
+  value: language,
+  label: LANGUAGE_NAMES[language],
+}));
+
 function isLanguage(languageCode: string | null): languageCode is Language {
   return LANGUAGES.some((language) => language === languageCode);
 }

@@ -20,12 +20,12 @@ const STATUS_KEY_PREFIXES: Partial<Record<SubjectType, string>> = {
 };
 
 /** Translates a key that contains a server value, which an older app may not know. */
-function translateOr(key: string, fallbackKey: ParseKeys, values: object = {}): string {
+function translateWithFallback(key: string, fallbackKey: ParseKeys, values: object = {}): string {
   return i18n.t(i18n.exists(key) ? (key as ParseKeys) : fallbackKey, { replace: values });
 }
 
 function translateEnum(keyPrefix: string | undefined, value: Value): string {
-  return translateOr(`${keyPrefix}.${value}`, "history.values.other");
+  return translateWithFallback(`${keyPrefix}.${value}`, "history.values.other");
 }
 
 function formatValue(subjectType: SubjectType, field: string, value: Value): string {
@@ -88,7 +88,7 @@ function describeParticipants(change: HistoryChange): string[] {
 
 function describeChange({ subjectType, action }: HistoryEntry, change: HistoryChange): string[] {
   if (change.field === "participants") return describeParticipants(change);
-  const field = translateOr(`history.fields.${change.field}`, "history.otherField");
+  const field = translateWithFallback(`history.fields.${change.field}`, "history.otherField");
   const [oldValue, newValue] = [change.old, change.new].map((value) =>
     hasValue(change.field, value) ? formatValue(subjectType, change.field, value) : undefined,
   );
@@ -123,5 +123,9 @@ export function summariseEntry({ actor, action, subjectType, changes }: HistoryE
     const isRaised = Number(score.new) > Number(score.old);
     return i18n.t(isRaised ? "history.scoreRaised" : "history.scoreLowered", values);
   }
-  return translateOr(`history.actions.${subjectType}.${action}`, "history.otherAction", values);
+  return translateWithFallback(
+    `history.actions.${subjectType}.${action}`,
+    "history.otherAction",
+    values,
+  );
 }

@@ -2,9 +2,8 @@ import type { TFunction } from "i18next";
 import { number, object, string } from "yup";
 
 import type { RiskDetail, RiskStatus } from "../../shared/api/generated";
-import { buildTextSchema } from "../../shared/utils/forms";
+import { buildTextSchema, MAX_TITLE_LENGTH } from "../../shared/utils/forms";
 
-const MAX_TITLE_LENGTH = 200;
 export const MAX_PLAN_LENGTH = 10_000;
 
 export const PLAN_NAMES = ["mitigation", "contingency"] as const;
@@ -52,6 +51,6 @@ export function getDefaultValues(meetingId = ""): RiskFormValues {
   };
 }
 
-export function toRequestBody(values: RiskFormValues) {
+export function buildRequestBody(values: RiskFormValues) {
   return { ...values, meetingId: values.meetingId || null };
 }

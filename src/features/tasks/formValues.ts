@@ -4,9 +4,8 @@ import { object, string } from "yup";
 
 import type { SignedInParams } from "../../core/navigation/routes";
 import type { TaskDetail, TaskPriority } from "../../shared/api/generated";
-import { buildTextSchema } from "../../shared/utils/forms";
+import { buildTextSchema, MAX_TITLE_LENGTH } from "../../shared/utils/forms";
 
-const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 10_000;
 const DEFAULT_DURATION = { days: 7 };
 
@@ -65,6 +64,6 @@ export function getDefaultValues(
   };
 }
 
-export function toRequestBody(values: TaskFormValues) {
+export function buildRequestBody(values: TaskFormValues) {
   return { ...values, reviewerId: values.reviewerId || null, meetingId: values.meetingId || null };
 }

@@ -112,7 +112,7 @@ describe("reassignment drawer", () => {
   async function renderDrawer(openWork, results = []) {
     const onClose = jest.fn();
     const { api } = await renderPage(
-      () => <ReassignWorkDrawer memberId="member-3" memberName="Lucía" visible onClose={onClose} />,
+      () => <ReassignWorkDrawer memberId="member-3" memberName="Lucía" isOpen onClose={onClose} />,
       {
         routes: {
           "GET /members": buildPage({ ...VIKRAM, email: "vikram@example.com" }),

@@ -16,7 +16,6 @@ export * from "./form/FormError";
 export * from "./form/PeopleChips";
 export * from "./form/PickerField";
 export * from "./form/SelectField";
-export * from "./form/SwitchField";
 export * from "./form/TextEditDrawer";
 export * from "./form/TextField";
 export * from "./form/useDiscardConfirmation";

@@ -1,6 +1,9 @@
 import type { TFunction } from "i18next";
 import { string } from "yup";
 
+/** The server's limit for the title of a meeting, task or risk. */
+export const MAX_TITLE_LENGTH = 200;
+
 /** Returns the schema of a trimmed text of at most `maxLength` characters. */
 export function buildTextSchema(t: TFunction, maxLength: number) {
   // The server counts code points; yup's `max` counts UTF-16 units.

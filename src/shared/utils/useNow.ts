@@ -1,6 +1,7 @@
 import { DateTime } from "luxon";
 import { useEffect, useState, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+
+import { subscribeToAppState } from "../../core/appState";
 
 const INTERVALS_MS = { second: 1000, minute: 60_000 };
 
@@ -22,12 +23,12 @@ function subscribeToClock(listener: () => void, unit: ClockUnit = "minute"): () 
   }
 
   scheduleTick();
-  const subscription = AppState.addEventListener("change", (state) => {
+  const unsubscribe = subscribeToAppState((state) => {
     if (state === "active") emitTick();
   });
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    unsubscribe();
   };
 }
 

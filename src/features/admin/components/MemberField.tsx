@@ -19,10 +19,10 @@ export function MemberField({
   name,
   knownMembers = [],
   excludedIds,
-  optional = false,
+  isOptional = false,
   includesInactive,
   ...fieldProps
-}: MemberFieldProps & { optional?: boolean; disabled?: boolean; includesInactive?: boolean }) {
+}: MemberFieldProps & { isOptional?: boolean; disabled?: boolean; includesInactive?: boolean }) {
   const { value: memberId, error, setValue } = useFormField<string>(name);
   const { getMemberName, rememberMember } = useMemberNames(knownMembers);
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
@@ -34,9 +34,9 @@ export function MemberField({
         text={memberName}
         leading={memberName ? <Avatar name={memberName} size="tiny" /> : undefined}
         error={error}
-        isOptional={optional}
+        isOptional={isOptional}
         onPress={() => setIsDrawerOpen(true)}
-        onClear={optional ? () => setValue("") : undefined}
+        onClear={isOptional ? () => setValue("") : undefined}
         {...fieldProps}
       />
       <MemberDrawer

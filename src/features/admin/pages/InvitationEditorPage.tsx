@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
+import { LANGUAGE_OPTIONS } from "../../../core/i18n/languages";
 import type { PageProps } from "../../../core/navigation/routes";
 import { useLanguage } from "../../../hooks/useLanguagePreference";
 import type { Role } from "../../../shared/api/generated";
@@ -14,7 +15,6 @@ import {
 } from "../../../shared/components";
 import { EmailField, NEXT_FIELD_PROPS } from "../../auth/components/CredentialFields";
 import { emailSchema, requiredTextSchema } from "../../auth/components/credentialSchemas";
-import { LANGUAGE_OPTIONS } from "../../auth/components/LanguageDrawer";
 import { MAX_NAME_LENGTH } from "../components/NameDrawer";
 import { useRoleOptions } from "../hooks/useRoleOptions";
 

@@ -111,7 +111,7 @@ function MemberSettings({ member }: { member: MemberDetail }) {
       <ReassignWorkDrawer
         memberId={member.id}
         memberName={member.name}
-        visible={openDrawer === "reassignment"}
+        isOpen={openDrawer === "reassignment"}
         onClose={closeDrawer}
       />
       <SelectDrawer

@@ -31,7 +31,7 @@ export function AuditFilterFields() {
 
   return (
     <View style={styles.fields}>
-      <MemberField name="actorId" label={t("history.audit.actor")} optional includesInactive />
+      <MemberField name="actorId" label={t("history.audit.actor")} isOptional includesInactive />
       <SelectField
         name="action"
         label={t("history.audit.action")}

@@ -4,14 +4,13 @@ import { array, object, string } from "yup";
 
 import type { MeetingCreate, MeetingDetail } from "../../../shared/api/generated";
 import { parseDateTime } from "../../../shared/utils/dates";
-import { buildTextSchema } from "../../../shared/utils/forms";
+import { buildTextSchema, MAX_TITLE_LENGTH } from "../../../shared/utils/forms";
 import { getDurationSeconds } from "./phase";
 
 export const MAX_AGENDA_ITEM_COUNT = 100;
 const MAX_AGENDA_ITEM_LENGTH = 500;
 const MAX_LINK_LENGTH = 2000;
 const MAX_PARTICIPANT_COUNT = 500;
-const MAX_TITLE_LENGTH = 200;
 const DEFAULT_DURATION_SECONDS = 3600;
 const START_STEP_MINUTES = 30;
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 
+import { subscribeToAppState } from "../../../core/appState";
 import { useServices } from "../../../core/services";
 import { showToast } from "../../../shared/components";
 import { useAppDispatch } from "../../../store";
@@ -42,14 +42,14 @@ export function useAutosave(draftId: DraftId, isPaused: boolean) {
 
   useEffect(() => {
     const timer = setInterval(() => saveUnlessPaused(), AUTOSAVE_INTERVAL_MS);
-    const subscription = AppState.addEventListener("change", (appState) => {
+    const unsubscribeFromAppState = subscribeToAppState((appState) => {
       if (appState !== "active") saveUnlessPaused();
     });
-    const unsubscribe = connectivity.subscribe(() => saveUnlessPaused());
+    const unsubscribeFromConnectivity = connectivity.subscribe(() => saveUnlessPaused());
     return () => {
       clearInterval(timer);
-      subscription.remove();
-      unsubscribe();
+      unsubscribeFromAppState();
+      unsubscribeFromConnectivity();
       saveOnUnmount();
     };
   }, [connectivity]);

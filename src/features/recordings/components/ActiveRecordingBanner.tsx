@@ -21,7 +21,7 @@ export function ActiveRecordingBanner() {
   const navigation = useNavigation();
   const runCommand = useRecorderCommand();
   const active = useAppSelector(selectActiveRecording);
-  const own = useAppSelector(selectUnsentRecordings).find(({ id }) => id === active?.id);
+  const ownRecording = useAppSelector(selectUnsentRecordings).find(({ id }) => id === active?.id);
   if (!active) return null;
 
   const warning = getRecorderWarning(active);
@@ -34,18 +34,18 @@ export function ActiveRecordingBanner() {
         {`${t(`recordings.recorder.phases.${active.phase}`)} · ${formatTimecode(active.durationSec)}`}
       </Text>
       <Text variant="bodySmall" color={tone} numberOfLines={1} style={styles.title}>
-        {own?.meetingTitle}
+        {ownRecording?.meetingTitle}
       </Text>
     </>
   );
 
   return (
     <View style={{ paddingTop: insets.top, backgroundColor: colors[`${tone}Tint`] }}>
-      {own ? (
+      {ownRecording ? (
         <Touchable
           accessibilityHint={t("recordings.banner.return")}
           onPress={() =>
-            navigation.navigate("Recorder", { meetingId: own.meetingId }, { pop: true })
+            navigation.navigate("Recorder", { meetingId: ownRecording.meetingId }, { pop: true })
           }
           style={styles.row}
         >

@@ -1,7 +1,5 @@
-import { type Language, LANGUAGE_NAMES, LANGUAGES } from "../../../core/i18n/languages";
+import { type Language, LANGUAGE_OPTIONS } from "../../../core/i18n/languages";
 import { type DrawerProps, SelectDrawer } from "../../../shared/components";
-
-const OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
 
 interface LanguageDrawerProps extends Pick<DrawerProps, "isOpen" | "onClose" | "title"> {
   value: Language | null;
@@ -9,5 +7,5 @@ interface LanguageDrawerProps extends Pick<DrawerProps, "isOpen" | "onClose" | "
 }
 
 export function LanguageDrawer(props: LanguageDrawerProps) {
-  return <SelectDrawer options={OPTIONS} {...props} />;
+  return <SelectDrawer options={LANGUAGE_OPTIONS} {...props} />;
 }

@@ -59,10 +59,10 @@ export function LocalRecordingCard({ recording, showsMeeting, style }: LocalReco
   const duration =
     durationSec === null ? t("recordings.upload.importedFile") : formatTimecode(durationSec);
 
-  const queue = (changes?: Partial<LocalRecording>) =>
+  const queueRecording = (changes?: Partial<LocalRecording>) =>
     dispatch(localRecordingChanged({ id, ...QUEUED, ...changes }));
 
-  async function share() {
+  async function shareRecording() {
     try {
       await files.shareFile(await dispatch(joinSegments(id)));
     } catch {
@@ -80,12 +80,12 @@ export function LocalRecordingCard({ recording, showsMeeting, style }: LocalReco
     if (isConfirmed) await dispatch(deleteLocalRecording(id));
   }
 
-  const retryAction = { label: t("common.retry"), onPress: () => queue() };
+  const retryAction = { label: t("common.retry"), onPress: () => queueRecording() };
   const moveAction = {
     label: t("recordings.upload.move"),
     onPress: () => setOpenDrawer("meetings"),
   };
-  const shareAction = { label: t("recordings.upload.share"), onPress: share };
+  const shareAction = { label: t("recordings.upload.share"), onPress: shareRecording };
   const menuItems: MenuItem[] = [
     { ...retryAction, label: t("recordings.upload.upload"), icon: "cloud-upload" },
     // An attempt whose response was lost may have stored it in the first meeting already.
@@ -161,7 +161,7 @@ export function LocalRecordingCard({ recording, showsMeeting, style }: LocalReco
         onClose={() => setOpenDrawer(null)}
         excludedId={meetingId}
         onSelect={(meeting) =>
-          queue({
+          queueRecording({
             meetingId: meeting.id,
             meetingTitle: meeting.title,
             idempotencyKey: randomUUID(),

@@ -17,7 +17,7 @@ export function ProcessingStatus({ recording }: { recording: RecordingListItem }
   const stateLabel = t(`recordings.states.${state}`);
   const chooseLanguage = () => setIsChoosingLanguage(true);
 
-  function retry(nextLanguage?: Language) {
+  function retryProcessing(nextLanguage?: Language) {
     retryRecording({ id: recordingId, body: { language: nextLanguage } })
       .unwrap()
       .catch(showErrorToast);
@@ -55,7 +55,7 @@ export function ProcessingStatus({ recording }: { recording: RecordingListItem }
                 size="small"
                 label={t("common.retry")}
                 isLoading={isLoading}
-                onPress={() => retry()}
+                onPress={() => retryProcessing()}
               />
               {(error === "language_unsupported" || error === "no_speech") && (
                 <Button
@@ -86,7 +86,7 @@ export function ProcessingStatus({ recording }: { recording: RecordingListItem }
         isOpen={isChoosingLanguage}
         onClose={() => setIsChoosingLanguage(false)}
         value={language}
-        onSelect={retry}
+        onSelect={retryProcessing}
       />
     </>
   );

@@ -19,11 +19,11 @@ import {
   Text,
   TextEditDrawer,
 } from "../../../shared/components";
+import { MAX_TITLE_LENGTH } from "../../../shared/utils/forms";
 import type { Playback } from "../model/Playback";
 import { TimeButton } from "./TimeButton";
 
 const MAX_TEXT_LENGTH = 2000;
-const MAX_TASK_TITLE_LENGTH = 200;
 
 interface SummaryItemCardProps {
   item: SummaryItemDetail;
@@ -47,13 +47,13 @@ export function SummaryItemCard({ item, meetingId, playback }: SummaryItemCardPr
     size: "small" as const,
   });
 
-  async function confirm(editedText?: string) {
+  async function confirmProposal(editedText?: string) {
     await confirmItem({ id: itemId, body: { text: editedText } }).unwrap();
     haptics.playSuccess();
   }
 
   function createTask() {
-    const title = [...text].slice(0, MAX_TASK_TITLE_LENGTH).join("");
+    const title = [...text].slice(0, MAX_TITLE_LENGTH).join("");
     navigation.navigate("TaskEditor", { meetingId, summaryItemId: itemId, title });
   }
 
@@ -102,7 +102,7 @@ export function SummaryItemCard({ item, meetingId, playback }: SummaryItemCardPr
               {...describeAction(t("common.confirm"))}
               variant={kind === "decision" ? "primary" : "secondary"}
               isLoading={isConfirming}
-              onPress={() => confirm().catch(showErrorToast)}
+              onPress={() => confirmProposal().catch(showErrorToast)}
             />
           )}
           {allowedActions.includes("create_task") && (
@@ -118,7 +118,7 @@ export function SummaryItemCard({ item, meetingId, playback }: SummaryItemCardPr
         initialText={text}
         maxLength={MAX_TEXT_LENGTH}
         submitLabel={t("common.confirm")}
-        onSubmit={confirm}
+        onSubmit={confirmProposal}
       />
     </Card>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 
+import { subscribeToAppState } from "../../../core/appState";
 import { useServices } from "../../../core/services";
 
 /** Asks on mount, and checks again on return from Settings. Undefined until the user answers. */
@@ -10,10 +10,9 @@ export function useMicrophonePermission(): boolean | undefined {
 
   useEffect(() => {
     void recorder.requestPermission().then(setIsGranted);
-    const subscription = AppState.addEventListener("change", (state) => {
+    return subscribeToAppState((state) => {
       if (state === "active") void recorder.hasPermission().then(setIsGranted);
     });
-    return () => subscription.remove();
   }, [recorder]);
 
   return isGranted;

@@ -38,7 +38,8 @@ export class Playback {
 
   play = async (): Promise<void> => {
     if (!this.options.canPlay()) return;
-    if (this.state.state === "paused") this.update({ state: this.player ? "playing" : "loading" });
+    if (this.state.state === "paused")
+      this.updateState({ state: this.player ? "playing" : "loading" });
     this.player?.play();
     await this.authorisePlayer();
   };
@@ -50,23 +51,23 @@ export class Playback {
 
   pause = (): void => {
     this.player?.pause();
-    this.update({ state: "paused" });
+    this.updateState({ state: "paused" });
   };
 
   seekTo = (positionSec: number): void => {
     this.player?.seekTo(positionSec);
-    this.update({ positionSec });
+    this.updateState({ positionSec });
   };
 
   setRate = (rate: number): void => {
     this.player?.setRate(rate);
-    this.update({ rate });
+    this.updateState({ rate });
   };
 
   /** Frees the player and keeps the position. */
   release = (): void => {
     this.releasePlayer();
-    this.update({ state: "paused" });
+    this.updateState({ state: "paused" });
   };
 
   /** Starts a player unless one has the current token: its range requests repeat the header. */
@@ -76,7 +77,7 @@ export class Playback {
       if (this.state.state === "paused" || accessToken === this.playerToken) return;
       await this.loadPlayer(accessToken);
     } catch (error) {
-      this.fail(error);
+      this.reportFailure(error);
     }
   };
 
@@ -102,13 +103,14 @@ export class Playback {
   }
 
   private applyStatus({ state, positionSec }: PlayerStatus): void {
-    if (state === "failed") return this.fail(new Error(`Playing ${this.options.url} failed.`));
-    if (state !== "ended") return this.update({ state, positionSec });
+    if (state === "failed")
+      return this.reportFailure(new Error(`Playing ${this.options.url} failed.`));
+    if (state !== "ended") return this.updateState({ state, positionSec });
     this.pause();
     this.seekTo(0);
   }
 
-  private fail(error: unknown): void {
+  private reportFailure(error: unknown): void {
     this.release();
     this.options.onError(error);
   }
@@ -120,7 +122,7 @@ export class Playback {
     this.playerToken = null;
   }
 
-  private update(changes: Partial<PlaybackState>): void {
+  private updateState(changes: Partial<PlaybackState>): void {
     this.state = { ...this.state, ...changes };
     this.listeners.forEach((listener) => listener());
   }

@@ -14,7 +14,12 @@ import {
 import { EditorScreen, QueryView, Screen, showToast, useForm } from "../../../shared/components";
 import { getChangedFields } from "../../../shared/utils/forms";
 import { RiskFields } from "../components/RiskFields";
-import { buildRiskSchema, getDefaultValues, getStoredValues, toRequestBody } from "../formValues";
+import {
+  buildRequestBody,
+  buildRiskSchema,
+  getDefaultValues,
+  getStoredValues,
+} from "../formValues";
 
 export function RiskEditorPage(pageProps: PageProps<"RiskEditor">) {
   const { t } = useTranslation();
@@ -52,9 +57,9 @@ function RiskEditor({ title, risk, navigation, route }: RiskEditorProps) {
     initialValues,
     validationSchema: buildRiskSchema(t),
     onSubmit(values, idempotencyKey) {
-      const body = toRequestBody(values);
+      const body = buildRequestBody(values);
       if (!risk) return createRisk({ riskCreate: { ...body, idempotencyKey } }).unwrap();
-      const riskUpdate = getChangedFields(toRequestBody(initialValues), body);
+      const riskUpdate = getChangedFields(buildRequestBody(initialValues), body);
       return updateRisk({ id: risk.id, riskUpdate }).unwrap();
     },
     onSuccess(savedRisk) {

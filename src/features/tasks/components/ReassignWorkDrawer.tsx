@@ -32,11 +32,8 @@ export function hasOpenWork({ taskCount, reviewCount, riskCount }: OpenWork): bo
 }
 
 /** Offers to reassign a member's work. If there is none, it calls `onClose` without appearing. */
-export function ReassignWorkDrawer({
-  visible,
-  ...props
-}: ReassignmentProps & { visible: boolean }) {
-  return visible ? <OpenWorkDrawer {...props} /> : null;
+export function ReassignWorkDrawer({ isOpen, ...props }: ReassignmentProps & { isOpen: boolean }) {
+  return isOpen ? <OpenWorkDrawer {...props} /> : null;
 }
 
 function OpenWorkDrawer({ memberId, memberName, onClose }: ReassignmentProps) {

@@ -55,7 +55,7 @@ export function TaskFields({ task, parent }: TaskFieldsProps) {
         hint={getReviewerHint()}
         knownMembers={knownMembers}
         excludedIds={[values.assigneeId]}
-        optional
+        isOptional
         disabled={isReviewerLocked}
       />
       <DateField name="dueDate" label={t("tasks.fields.dueDate")} />

@@ -13,7 +13,12 @@ import {
 import { EditorScreen, QueryView, Screen, showToast, useForm } from "../../../shared/components";
 import { getChangedFields } from "../../../shared/utils/forms";
 import { TaskFields } from "../components/TaskFields";
-import { buildTaskSchema, getDefaultValues, getStoredValues, toRequestBody } from "../formValues";
+import {
+  buildRequestBody,
+  buildTaskSchema,
+  getDefaultValues,
+  getStoredValues,
+} from "../formValues";
 
 export function TaskEditorPage(pageProps: PageProps<"TaskEditor">) {
   const { t } = useTranslation();
@@ -64,9 +69,14 @@ function TaskEditor({ title, task, parent, navigation, route }: TaskEditorProps)
       if (task)
         return updateTask({
           id: task.id,
-          taskUpdate: getChangedFields(toRequestBody(initialValues), toRequestBody(values)),
+          taskUpdate: getChangedFields(buildRequestBody(initialValues), buildRequestBody(values)),
         }).unwrap();
-      const taskCreate = { ...toRequestBody(values), parentTaskId, summaryItemId, idempotencyKey };
+      const taskCreate = {
+        ...buildRequestBody(values),
+        parentTaskId,
+        summaryItemId,
+        idempotencyKey,
+      };
       return createTask({ taskCreate }).unwrap();
     },
     onSuccess(savedTask) {
