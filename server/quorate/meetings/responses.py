@@ -41,6 +41,8 @@ def _build_base(
         start=meeting.start,
         end=meeting.end,
         status=meeting.status,
+        org_id=meeting.org_id,
+        created_by=meeting.created_by_id,
         link=meeting.link,
         link_kind=meeting.link_kind,
         link_host=host,
@@ -139,7 +141,6 @@ def build_meeting_detail(session: Session, viewer: Member, meeting: Meeting) -> 
     )
     return MeetingDetail(
         **dict(_build_base(viewer, meeting, parent_titles)),
-        created_by=meeting.created_by_id,
         agenda=load_agenda(session, meeting),
         participants=[
             MeetingParticipant.model_validate(participant)

@@ -74,6 +74,9 @@ class MeetingHeader(MeetingReference):
 
 
 class MeetingBase(MeetingHeader):
+    org_id: str
+    created_by: str
+    """The creator's member id."""
     link: str | None
     link_kind: LinkKind | None
     link_host: str | None
@@ -96,6 +99,7 @@ class MeetingPage(Page[MeetingListItem]):
 
 
 class MeetingParticipant(Schema):
+    meeting_id: str
     member_id: str
     member: MemberReference
     invited_at: datetime
@@ -103,8 +107,6 @@ class MeetingParticipant(Schema):
 
 
 class MeetingDetail(MeetingBase):
-    created_by: str
-    """The creator's member id."""
     agenda: list[str]
     participants: list[MeetingParticipant]
     minutes_approved_at: datetime | None
