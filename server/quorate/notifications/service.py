@@ -1,9 +1,9 @@
-"""Creation of notifications, within the caller's transaction."""
+"""Changes to notifications, within the caller's transaction."""
 
 from collections.abc import Iterable
 from datetime import date, datetime
 
-from sqlalchemy import insert
+from sqlalchemy import insert, select, update
 from sqlalchemy.orm import Session
 
 from quorate.audit.subject import Subject
@@ -49,3 +49,19 @@ def send_notifications(
         [{**shared_values, "member_id": member_id} for member_id in sorted(member_ids)],
     )
     publish_notification_change(session, subject.org_id, member_ids, recording_id or subject.id)
+
+
+def mark_requests_read(session: Session, actor: Member, subject: Subject) -> None:
+    """Mark `actor`'s notifications about `subject` read, except comments, once they act on it."""
+    # Updating by primary key locks none of the member's other notifications.
+    notification_ids = session.scalars(
+        select(Notification.id)
+        .filter_by(member_id=actor.id, read=False, subject_id=subject.id)
+        .where(Notification.kind != NotificationKind.COMMENT)
+    ).all()
+    if not notification_ids:
+        return
+    session.execute(
+        update(Notification).where(Notification.id.in_(notification_ids)).values(read=True)
+    )
+    publish_notification_change(session, subject.org_id, [actor.id], subject.id)

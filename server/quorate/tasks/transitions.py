@@ -7,7 +7,7 @@ from quorate.core.clock import get_now
 from quorate.core.errors import ConflictError, ForbiddenError
 from quorate.members.models import Member
 from quorate.notifications.models import NotificationKind
-from quorate.notifications.service import send_notifications
+from quorate.notifications.service import mark_requests_read, send_notifications
 from quorate.tasks.access import build_task_subject, lock_task
 from quorate.tasks.changes import report_task_change
 from quorate.tasks.comments import insert_comment
@@ -49,6 +49,7 @@ def transition_task(session: Session, actor: Member, task_id: str, body: TaskTra
             if not subtask.is_finished:
                 _apply_transition(session, actor, subtask, transition)
 
+    mark_requests_read(session, actor, build_task_subject(task))
     notified_id = None
     if transition.review_variant:
         notified_id = task.reviewer_id if task.status == TaskStatus.IN_REVIEW else task.assignee_id
