@@ -14,6 +14,9 @@ const MAX_PAGE_SIZE = 100;
  */
 export const RESTART_AT_FIRST_PAGE = { refetchCachedPages: false };
 
+/** `refetch` options that renew every loaded page, which keeps the scroll position. */
+export const KEEP_LOADED_PAGES = { refetchCachedPages: true };
+
 /** Returns the options of an `infiniteQuery` over a route that answers `{items, nextCursor}`. */
 export function paginate<Filters>(buildRequest: (filters: Filters) => FetchArgs) {
   return {

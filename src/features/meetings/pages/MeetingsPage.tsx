@@ -9,7 +9,7 @@ import {
   useListMeetingPagesInfiniteQuery,
   useListMeetingsQuery,
 } from "../../../shared/api/meetings";
-import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
+import { KEEP_LOADED_PAGES, RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import {
   EmptyState,
   FloatingButton,
@@ -19,6 +19,7 @@ import {
   PillTabs,
   Screen,
 } from "../../../shared/components";
+import { useClockRefetch } from "../../../shared/utils/useClockRefetch";
 import { useNow } from "../../../shared/utils/useNow";
 import { DecisionLog } from "../components/DecisionLog";
 import { MeetingList } from "../components/MeetingList";
@@ -42,7 +43,8 @@ export function MeetingsPage({ navigation, route }: TabPageProps<"Meetings">) {
         onChange={(value) => navigation.setParams({ view: value })}
       />
       {view === "upcoming" && <UpcomingMeetings />}
-      {(view === "past" || view === "completed") && <EarlierMeetings key={view} view={view} />}
+      {view === "past" && <PastMeetings />}
+      {view === "completed" && <CompletedMeetings />}
       {view === "decisions" && <DecisionLog />}
     </Screen>
   );
@@ -52,9 +54,15 @@ function UpcomingMeetings() {
   return <MeetingsOfView view="upcoming" query={useUpcomingMeetings(useNow())} />;
 }
 
-function EarlierMeetings({ view }: { view: View }) {
-  const query = useListMeetingPagesInfiniteQuery({ view }, RESTART_AT_FIRST_PAGE);
-  return <MeetingsOfView view={view} query={query} />;
+function PastMeetings() {
+  const query = useListMeetingPagesInfiniteQuery({ view: "past" }, RESTART_AT_FIRST_PAGE);
+  useClockRefetch(() => query.refetch(KEEP_LOADED_PAGES), "minute");
+  return <MeetingsOfView view="past" query={query} />;
+}
+
+function CompletedMeetings() {
+  const query = useListMeetingPagesInfiniteQuery({ view: "completed" }, RESTART_AT_FIRST_PAGE);
+  return <MeetingsOfView view="completed" query={query} />;
 }
 
 function MeetingsOfView({ view, query }: { view: View; query: ListQueryResult<MeetingListItem> }) {

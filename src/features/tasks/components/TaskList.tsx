@@ -5,9 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { spacing, useTheme } from "../../../core/theme";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import type { TaskSort } from "../../../shared/api/generated";
-import { RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
+import { KEEP_LOADED_PAGES, RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import { type TaskCriteria, useListTaskPagesInfiniteQuery } from "../../../shared/api/tasks";
 import { Button, QueryList, SelectDrawer, Text } from "../../../shared/components";
+import { useClockRefetch } from "../../../shared/utils/useClockRefetch";
 import { CsvExportButton } from "../../exports/components/CsvExportButton";
 import { TaskRow } from "./TaskRow";
 
@@ -30,6 +31,8 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
   const [isSortDrawerOpen, setIsSortDrawerOpen] = useState(false);
   const listCriteria = { ...criteria, sort, timeZone };
   const query = useListTaskPagesInfiniteQuery(listCriteria, RESTART_AT_FIRST_PAGE);
+  // The overdue and upcoming filters depend on the date.
+  useClockRefetch(() => query.refetch(KEEP_LOADED_PAGES), "day");
   const totalCount = query.currentData?.pages[0]?.totalCount ?? undefined;
   const sortLabel = t(`tasks.sorts.${sort}`);
 
