@@ -1,11 +1,13 @@
 import type { MeetingTab } from "../../../core/navigation/routes";
 import type { MeetingDetail } from "../../../shared/api/generated";
+import { useClockValue } from "../../../shared/utils/useNow";
 import { ApprovalFrame } from "../../approvals/components/ApprovalFrame";
 import { AttachmentsSection } from "../../attachments/components/AttachmentsSection";
 import { MinutesSection } from "../../minutes/components/MinutesSection";
 import { RecordingsSection } from "../../recordings/components/RecordingsSection";
 import { MeetingRisksSection } from "../../risks/components/MeetingRisksSection";
 import { MeetingTasksSection } from "../../tasks/components/MeetingTasksSection";
+import { getMeetingPhase } from "../utils/phase";
 import { AgendaSection } from "./AgendaSection";
 import { CarriedOverSections } from "./CarriedOverSections";
 import { OutcomeSection } from "./OutcomeSection";
@@ -17,13 +19,7 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
 
   switch (tab) {
     case "overview":
-      return (
-        <>
-          <AgendaSection agenda={meeting.agenda} />
-          <CarriedOverSections meeting={meeting} />
-          <ParticipantsSection meeting={meeting} />
-        </>
-      );
+      return <OverviewSections meeting={meeting} />;
     case "minutes":
       return (
         <ApprovalFrame meeting={meeting}>
@@ -59,4 +55,20 @@ export function MeetingSections({ meeting, tab }: { meeting: MeetingDetail; tab:
         </>
       );
   }
+}
+
+/** Attendance precedes the carried-over work for whoever marks it, once the meeting has started. */
+function OverviewSections({ meeting }: { meeting: MeetingDetail }) {
+  const phase = useClockValue((now) => getMeetingPhase(meeting, now));
+  const isAttendanceFirst =
+    phase !== "upcoming" && meeting.allowedActions.includes("mark_attendance");
+
+  return (
+    <>
+      <AgendaSection agenda={meeting.agenda} />
+      {isAttendanceFirst && <ParticipantsSection meeting={meeting} />}
+      <CarriedOverSections meeting={meeting} />
+      {!isAttendanceFirst && <ParticipantsSection meeting={meeting} />}
+    </>
+  );
 }
