@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Settings } from "luxon";
 
-import { renderPage } from "../../../test";
+import { buildMember, renderPage } from "../../../test";
 import { buildMeeting } from "../../../test/meetings";
 import { MeetingSections } from "./components/MeetingSections";
 
@@ -35,4 +35,13 @@ test.each([
   await screen.findByText("No open risks from earlier meetings.");
 
   expect(screen.getAllByRole("heading")[1]).toHaveTextContent(expectedHeading);
+});
+
+test("a member's empty carried-over lists say that they show only the member's work", async () => {
+  const member = buildMember({ role: "member" });
+
+  await renderSections("overview", { allowedActions: [] }, { member });
+
+  expect(await screen.findByText("Tasks assigned to you appear here.")).toBeOnTheScreen();
+  expect(await screen.findByText("Risks that you own appear here.")).toBeOnTheScreen();
 });

@@ -1828,6 +1828,9 @@ export type MeetingListItem = {
   start: string;
   end: string;
   status: MeetingStatus;
+  orgId: string;
+  /** The creator's member id. */
+  createdBy: string;
   link: string | null;
   linkKind: LinkKind | null;
   linkHost: string | null;
@@ -1895,6 +1898,7 @@ export type MeetingPage = {
 };
 export type MeetingView = "now" | "upcoming" | "past" | "completed";
 export type MeetingParticipant = {
+  meetingId: string;
   memberId: string;
   member: MemberReference;
   invitedAt: string;
@@ -1906,6 +1910,9 @@ export type MeetingDetail = {
   start: string;
   end: string;
   status: MeetingStatus;
+  orgId: string;
+  /** The creator's member id. */
+  createdBy: string;
   link: string | null;
   linkKind: LinkKind | null;
   linkHost: string | null;
@@ -1915,8 +1922,6 @@ export type MeetingDetail = {
   /** Null, like `parentId`, when the caller may not see the parent. */
   parent: MeetingReference | null;
   allowedActions: MeetingAction[];
-  /** The creator's member id. */
-  createdBy: string;
   agenda: string[];
   participants: MeetingParticipant[];
   minutesApprovedAt: string | null;

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useIsOrganiser } from "../../../hooks/useCurrentMember";
 import {
   useListCarriedRiskPagesInfiniteQuery,
   useListCarriedTaskPagesInfiniteQuery,
@@ -12,6 +13,7 @@ import { TaskRow } from "../../tasks/components/TaskRow";
 /** The open work of the earlier connected meetings. */
 export function CarriedOverSections({ meeting }: { meeting: MeetingDetail }) {
   const { t } = useTranslation();
+  const isOrganiser = useIsOrganiser();
   const tasksQuery = useListCarriedTaskPagesInfiniteQuery({ id: meeting.id });
   const risksQuery = useListCarriedRiskPagesInfiniteQuery({ id: meeting.id });
   const taskCount = tasksQuery.currentData?.pages[0]?.totalCount;
@@ -25,14 +27,14 @@ export function CarriedOverSections({ meeting }: { meeting: MeetingDetail }) {
         title={t("meetings.carriedOver.tasks")}
         count={taskCount || undefined}
         query={tasksQuery}
-        emptyText={t("meetings.carriedOver.noTasks")}
+        emptyText={t(isOrganiser ? "meetings.carriedOver.noTasks" : "tasks.empty.mine.description")}
         renderItem={(task, rowProps) => <TaskRow task={task} {...rowProps} />}
       />
       <PagedSection
         title={t("meetings.carriedOver.risks")}
         count={riskCount || undefined}
         query={risksQuery}
-        emptyText={t("meetings.carriedOver.noRisks")}
+        emptyText={t(isOrganiser ? "meetings.carriedOver.noRisks" : "risks.empty.memberHint")}
         renderItem={(risk, rowProps) => <RiskRow risk={risk} {...rowProps} />}
       />
     </>
