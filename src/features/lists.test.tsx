@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
-import { renderPage } from "../../test";
+import { advanceTime, renderPage } from "../../test";
 import { buildMeeting } from "../../test/meetings";
 import { buildNotification } from "../../test/notifications";
 import { buildRisk } from "../../test/risks";
@@ -37,7 +37,6 @@ const NOTIFICATIONS = {
     buildNotification({ id, parameters: { title }, ...fields }),
 };
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getRenderedTitles = () => [...new Set(ListRow.mock.calls.map(([{ title }]) => title))];
 const getList = () => screen.UNSAFE_getByType(FlashList);
 

@@ -48,7 +48,7 @@ interface UploadsState {
   uploadedIds: Record<string, string>;
 }
 
-export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
 export const QUEUED = {
   status: "queued",

@@ -74,7 +74,7 @@ def test_route_answers_each_caller_as_expected(organisation, route):
 @pytest.mark.parametrize(
     "route", [route for route in ROUTES if route.listed_id], ids=lambda route: route.signature
 )
-def test_list_hides_records_from_outsiders(organisation, route):
+def test_list_hides_records_from_unauthorised_callers(organisation, route):
     callers = create_callers(organisation)
     scenario = Scenario(organisation, callers)
     getattr(scenario, route.listed_id)

@@ -96,7 +96,7 @@ def test_subtask_assignee_does_not_see_the_parent(member, other_member):
     assert other_member.get(f"/tasks/{parent_id}").status_code == 404
 
 
-def test_race_between_completing_a_parent_and_adding_a_subtask_has_one_winner(member):
+def test_race_between_completing_a_parent_and_adding_a_subtask_commits_one_request(member):
     for _ in range(RACE_COUNT):
         parent_id = insert_task(member, "in_progress")
         completion, addition = run_concurrently(
@@ -107,7 +107,7 @@ def test_race_between_completing_a_parent_and_adding_a_subtask_has_one_winner(me
     assert_no_finished_parent_has_an_open_subtask(member.org_id)
 
 
-def test_race_between_completing_a_parent_and_reopening_a_subtask_has_one_winner(organiser):
+def test_race_between_completing_a_parent_and_reopening_a_subtask_commits_one_request(organiser):
     for _ in range(RACE_COUNT):
         parent_id = insert_task(organiser, "in_progress")
         subtask_id = insert_task(organiser, "done", parent_task_id=parent_id)
@@ -118,7 +118,7 @@ def test_race_between_completing_a_parent_and_reopening_a_subtask_has_one_winner
         assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-def test_race_between_opposite_moves_has_one_winner(organiser):
+def test_race_between_opposite_moves_commits_one_request(organiser):
     first_id, second_id = insert_task(organiser), insert_task(organiser)
     responses = run_concurrently(
         lambda: organiser.patch(f"/tasks/{first_id}", json={"parentTaskId": second_id}),

@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { DateTime } from "luxon";
 import { useState } from "react";
 
-import { renderPage } from "../../../test";
+import { pressButton, renderPage } from "../../../test";
 import { Button } from "../../shared/components";
 import { CustomRangeForm } from "./components/CustomRangeForm";
 import { resolveRange } from "./dateRange";
@@ -24,8 +24,6 @@ const DASHBOARD = {
   riskMatrix: [{ probability: 4, severity: 5, riskLevel: "critical", count: 3 }],
 };
 const routes = { "GET /dashboard": DASHBOARD };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 test.each([
   ["last7Days", "2028-02-04", "2028-02-10"],

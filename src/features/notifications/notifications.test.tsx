@@ -1,6 +1,6 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { renderPage } from "../../../test";
+import { pressButton, renderPage } from "../../../test";
 import { buildNotification } from "../../../test/notifications";
 import { usePushMessages } from "../../hooks/usePushMessages";
 import { NotificationsPage } from "./pages/NotificationsPage";
@@ -15,8 +15,6 @@ function renderFeed(...items) {
   const routes = { "GET /notifications": buildFeed(...items), [READ_ROUTE]: {} };
   return renderPage(NotificationsPage, { routes });
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(() => jest.useFakeTimers());
 

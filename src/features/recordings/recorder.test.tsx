@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { persistStore } from "redux-persist";
 
-import { buildMember, createEnvironment, renderPage, TOKENS } from "../../../test";
+import { advanceTime, buildMember, createEnvironment, renderPage, TOKENS } from "../../../test";
 import { acceptUploads } from "../../../test/recordings";
 import { AppProviders } from "../../AppProviders";
 import { meApi } from "../../shared/api/me";
@@ -26,8 +26,6 @@ const TARGET = {
   meetingTitle: "Budget review",
   language: "en",
 };
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const rehydrateStore = (store) => new Promise((resolve) => persistStore(store, null, resolve));
 

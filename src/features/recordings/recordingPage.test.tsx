@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
-import { buildMember, createErrorResponse, renderPage } from "../../../test";
+import { buildMember, createErrorResponse, pressButton, renderPage } from "../../../test";
 import { buildRecording } from "../../../test/recordings";
 import * as textSearch from "../../shared/utils/textSearch";
 import { segmentStarted } from "../../store/recorderSlice";
@@ -53,10 +53,6 @@ function openRecording(overrides = {}, { routes = {}, member = buildMember() } =
       ...routes,
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function openTranscript() {
@@ -241,7 +237,7 @@ describe("import", () => {
   });
 });
 
-describe("a recording whose meeting is gone", () => {
+describe("a recording whose meeting is deleted", () => {
   async function openUnsentRecordings() {
     const meeting = { id: "meeting-2", title: "Follow-up", start: "2020-01-06T09:00:00Z" };
     const page = await renderPage(UnsentRecordingsPage, {

@@ -6,7 +6,7 @@ interface RangeDashboardArg {
   preset?: string;
 }
 
-export const dashboardApi = generatedApi.injectEndpoints({
+const dashboardApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     getRangeDashboard: build.query<Dashboard, RangeDashboardArg>({
       query: ({ params }) => ({ url: "/dashboard", params }),
