@@ -20,6 +20,10 @@
       #root * {
         font-family: -apple-system, BlinkMacSystemFont, Inter, system-ui, sans-serif;
       }
+      /* Yoga lets text shrink below its longest word; CSS does so only with this. */
+      :where([dir="auto"]) {
+        min-width: 0;
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,5 @@
 export * from "./colors";
 export * from "./metrics";
 export * from "./ThemeProvider";
+export * from "./textScale";
 export type { Theme } from "./themes";

@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { type ColorName, radius, sizes, spacing, useTheme } from "../../core/theme";
+import { type ColorName, MAX_FONT_SCALE, radius, sizes, spacing, useTheme } from "../../core/theme";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { Spinner } from "./Spinner";
@@ -31,6 +31,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Replaces `label` for screen readers, where `label` alone does not name the object. */
   "aria-label"?: string;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -43,6 +44,7 @@ export function Button({
   isLoading = false,
   disabled = false,
   "aria-label": ariaLabel = label,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -66,11 +68,20 @@ export function Button({
         <View
           style={[styles.labelRow, isSmall && styles.smallLabelRow, isLoading && styles.hidden]}
         >
-          {icon && <Icon name={icon} size={isSmall ? 16 : 18} color={labelColor} strokeWidth={2} />}
+          {icon && (
+            <Icon
+              name={icon}
+              isScaled
+              size={isSmall ? 16 : 18}
+              color={labelColor}
+              strokeWidth={2}
+            />
+          )}
           <Text
             variant={isSmall ? "labelStrong" : "sectionTitle"}
             color={labelColor}
             align="center"
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.label}
           >
             {label}

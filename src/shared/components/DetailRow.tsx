@@ -25,6 +25,7 @@ export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
           <Text
             variant={onPress ? "labelStrong" : "bodySmall"}
             color={onPress ? "accent" : "text"}
+            numberOfLines={onPress && 3}
             style={styles.value}
           >
             {value}

@@ -1,19 +1,32 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { type ColorName, useTheme } from "../../core/theme";
 import { type IconName, icons } from "./icons";
 
+const MAX_ICON_SCALE = 1.5;
+
 interface IconProps {
   name: IconName;
   size?: number;
+  /** Grows with the text size setting, for an icon within a line of text. */
+  isScaled?: boolean;
   color?: ColorName;
   strokeWidth?: number;
   /** Without `label` the icon is decorative and hidden from screen readers. */
   label?: string;
 }
 
-export function Icon({ name, size = 20, color = "text", strokeWidth = 1.8, label }: IconProps) {
+export function Icon({
+  name,
+  size = 20,
+  isScaled = false,
+  color = "text",
+  strokeWidth = 1.8,
+  label,
+}: IconProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const scale = isScaled ? Math.min(fontScale, MAX_ICON_SCALE) : 1;
   const Glyph = icons[name];
   return (
     <View
@@ -22,7 +35,7 @@ export function Icon({ name, size = 20, color = "text", strokeWidth = 1.8, label
       aria-label={label}
       aria-hidden={!label}
     >
-      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+      <Glyph size={size * scale} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function IconText({
       aria-label={ariaLabel}
       style={styles.row}
     >
-      <Icon name={icon} size={variant === "caption" ? 14 : 16} color={color} />
+      <Icon name={icon} isScaled size={variant === "caption" ? 14 : 16} color={color} />
       <Text variant={variant} color={color} numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { type ColorName, sizes, spacing, useTheme } from "../../core/theme";
+import { type ColorName, sizes, spacing, useIsLargeText, useTheme } from "../../core/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -26,6 +26,8 @@ export interface ListRowProps {
   onPress?: () => void;
   disabled?: boolean;
   "aria-label"?: string;
+  /** Makes the row a switch with this value. */
+  isChecked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,9 +46,11 @@ export function ListRow({
   onPress,
   disabled,
   "aria-label": ariaLabel,
+  isChecked,
   style,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const lineCount = useIsLargeText() ? 2 * titleLineCount : titleLineCount;
   const contentStyle = [
     styles.content,
     align === "top" && styles.topAligned,
@@ -57,7 +61,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={titleLineCount}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
         {typeof subtitle === "string" ? (
@@ -77,7 +81,9 @@ export function ListRow({
       {onPress ? (
         <Touchable
           feedback="highlight"
+          role={isChecked === undefined ? "button" : "switch"}
           aria-label={ariaLabel}
+          aria-checked={isChecked}
           disabled={disabled}
           onPress={() => onPress()}
           style={contentStyle}

@@ -34,7 +34,7 @@ export function OptionRow({
     >
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={isSelected ? "accent" : "text"}>
+        <Text variant="rowTitle" color={isSelected ? "accent" : "text"} numberOfLines={3}>
           {label}
         </Text>
         {!!description && (

@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { radius, spacing, useTheme } from "../../core/theme";
 import { Text } from "./Text";
@@ -24,10 +25,15 @@ export function PillTabs<Value extends string>({
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const tabOffsetsRef = useRef(new Map<Value, number>());
+  const isReducedMotion = useReducedMotion();
+
+  function scrollToTab(tabValue: Value, animated: boolean) {
+    const tabOffset = tabOffsetsRef.current.get(tabValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, tabOffset - SCROLL_MARGIN), animated });
+  }
 
   function selectTab(tabValue: Value) {
-    const tabOffset = tabOffsetsRef.current.get(tabValue) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, tabOffset - SCROLL_MARGIN) });
+    scrollToTab(tabValue, !isReducedMotion);
     onChange(tabValue);
   }
 
@@ -47,9 +53,10 @@ export function PillTabs<Value extends string>({
                 key={tab.value}
                 role="tab"
                 aria-selected={isSelected}
-                onLayout={(event) =>
-                  tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)
-                }
+                onLayout={(event) => {
+                  tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x);
+                  if (isSelected) scrollToTab(tab.value, false);
+                }}
                 onPress={() => selectTab(tab.value)}
               >
                 <View style={[styles.pill, isSelected && { backgroundColor: colors.accentTint }]}>

@@ -9,6 +9,7 @@ import { IconButton } from "./IconButton";
 import { MenuDrawer, type MenuItem } from "./MenuDrawer";
 import { Text } from "./Text";
 
+const MAX_HEADER_FONT_SCALE = 1.4;
 const BACK_ICONS = { back: "chevron-left", close: "x", minimise: "chevron-down" } as const;
 
 export interface ScreenHeaderProps {
@@ -56,7 +57,8 @@ export function ScreenHeader({
             variant="sectionTitle"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Text>
@@ -67,7 +69,14 @@ export function ScreenHeader({
         onLayout={(event) => setRightWidth(event.nativeEvent.layout.width)}
       >
         {headerRight}
-        {action && <Button variant="text" style={styles.action} {...action} />}
+        {action && (
+          <Button
+            variant="text"
+            maxFontScale={MAX_HEADER_FONT_SCALE}
+            style={styles.action}
+            {...action}
+          />
+        )}
         {menuItems.length > 0 && (
           <IconButton
             icon="ellipsis"

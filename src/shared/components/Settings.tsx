@@ -2,7 +2,7 @@ import { Children, Fragment, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { radius, spacing, useTheme } from "../../core/theme";
+import { radius, spacing, useIsLargeText, useTheme } from "../../core/theme";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { ListRow } from "./ListRow";
@@ -62,15 +62,17 @@ export function SettingRow({
   disabled,
   onPress,
 }: SettingRowProps) {
+  const isValueBelow = useIsLargeText() && !description;
   return (
     <ListRow
       title={label}
       titleColor={isDestructive ? "error" : "text"}
       titleLineCount={0}
-      subtitle={description}
+      subtitle={isValueBelow ? value : description}
       leading={icon && <Icon name={icon} color={isDestructive ? "error" : "textSecondary"} />}
       trailing={
-        !!value && (
+        !!value &&
+        !isValueBelow && (
           <Text variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
             {value}
           </Text>
@@ -105,7 +107,11 @@ export function SwitchRow({
       titleLineCount={0}
       subtitle={description}
       leading={icon && <Icon name={icon} color="textSecondary" />}
-      action={<Switch label={label} value={value} onChange={onChange} disabled={disabled} />}
+      trailing={<Switch value={value} disabled={disabled} />}
+      aria-label={label}
+      isChecked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
       hasDivider={false}
       hasGutter={hasGutter}
     />

@@ -1,25 +1,28 @@
-import { Switch as PaperSwitch } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
 
-import { useTheme } from "../../core/theme";
+import { radius, useTheme } from "../../core/theme";
 
-interface SwitchProps {
-  label: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-export function Switch({ label, value, onChange, disabled }: SwitchProps) {
+/** The track and thumb of a `SwitchRow`, which is itself the control. */
+export function Switch({ value, disabled }: { value: boolean; disabled?: boolean }) {
   const { colors } = useTheme();
+  const trackColor = value ? colors.accentSolid : colors.textMuted;
   return (
-    <PaperSwitch
-      // The native switch, unlike `View`, does not translate `aria-label`.
-      accessibilityLabel={label}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      color={colors.accentSolid}
-      hitSlop={12}
-    />
+    <View
+      style={[
+        styles.track,
+        { backgroundColor: trackColor },
+        value && styles.checked,
+        disabled && styles.disabled,
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: colors.onSolid }]} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 46, padding: 3, borderRadius: radius.pill },
+  checked: { alignItems: "flex-end" },
+  disabled: { opacity: 0.4 },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill },
+});

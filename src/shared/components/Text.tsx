@@ -1,7 +1,13 @@
 import type { TextProps as NativeTextProps, TextStyle } from "react-native";
 import { Text as NativeText } from "react-native";
 
-import { type ColorName, type TextVariant, typography, useTheme } from "../../core/theme";
+import {
+  type ColorName,
+  getMaxFontScale,
+  type TextVariant,
+  typography,
+  useTheme,
+} from "../../core/theme";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +19,7 @@ export function Text({ variant = "body", color = "text", align, style, ...textPr
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

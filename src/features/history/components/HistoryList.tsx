@@ -37,7 +37,7 @@ function SubjectLabel({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const label = t(`history.subjects.${entry.subjectType}`);
   return (
-    <Text variant="captionStrong" color="textMuted">
+    <Text variant="captionStrong" color="textMuted" numberOfLines={2}>
       {t("common.labelledValue", { label, value: entry.subjectTitle })}
     </Text>
   );

@@ -20,7 +20,7 @@ export function HistoryPage({ route }: PageProps<"History">) {
         query={query}
         header={
           title ? (
-            <Text role="heading" variant="cardTitle" style={styles.title}>
+            <Text role="heading" variant="cardTitle" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
           ) : null

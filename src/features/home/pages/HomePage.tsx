@@ -38,5 +38,5 @@ export function HomePage({ navigation }: TabPageProps<"Home">) {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
-  search: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  search: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

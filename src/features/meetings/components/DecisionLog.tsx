@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useScreenMasking } from "../../../hooks/useScreenMasking";
 import { useListDecisionLogPagesInfiniteQuery } from "../../../shared/api/decisionLog";
-import { EmptyState, Icon, ListRow, QueryList } from "../../../shared/components";
+import { EmptyState, Icon, IconText, ListRow, QueryList } from "../../../shared/components";
 import { formatDayHeading } from "../../../shared/utils/dates";
 import { useNow } from "../../../shared/utils/useNow";
 
@@ -26,7 +26,7 @@ export function DecisionLog() {
           align="top"
           title={text}
           titleLineCount={TEXT_LINE_COUNT}
-          subtitle={meetingTitle}
+          subtitle={<IconText icon="calendar-days" text={meetingTitle} numberOfLines={1} />}
           leading={<Icon name="gavel" color="textSecondary" />}
           onPress={() => navigation.navigate("MeetingDetail", { meetingId, tab: "outcomes" })}
         />

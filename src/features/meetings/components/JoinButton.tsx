@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../../core/services";
 import { Button, type ButtonProps, showToast } from "../../../shared/components";
 
-interface JoinButtonProps extends Pick<ButtonProps, "size" | "icon"> {
+interface JoinButtonProps extends Pick<ButtonProps, "size" | "icon" | "variant" | "maxFontScale"> {
   link: string;
   title: string;
 }

@@ -3,10 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import type { MeetingListItem } from "../../../shared/api/generated";
 import { Button, ButtonRow } from "../../../shared/components";
+import { useNow } from "../../../shared/utils/useNow";
+import { getMeetingPhase } from "../utils/phase";
 import { JoinButton } from "./JoinButton";
 
 interface MeetingButtonsProps {
-  meeting: Pick<MeetingListItem, "id" | "title" | "status" | "link" | "allowedActions">;
+  meeting: Pick<
+    MeetingListItem,
+    "id" | "title" | "start" | "end" | "status" | "link" | "allowedActions"
+  >;
 }
 
 /** Join and Record, where each applies. */
@@ -15,12 +20,20 @@ export function MeetingButtons({ meeting }: MeetingButtonsProps) {
   const navigation = useNavigation();
   const { id, title } = meeting;
   const link = meeting.status === "cancelled" ? null : meeting.link;
+  const hasEnded = ["past", "completed"].includes(getMeetingPhase(meeting, useNow()));
   const canRecord = meeting.allowedActions.includes("record");
 
   if (!link && !canRecord) return null;
   return (
     <ButtonRow>
-      {link && <JoinButton icon="video" link={link} title={title} />}
+      {link && (
+        <JoinButton
+          variant={hasEnded ? "secondary" : "primary"}
+          icon="video"
+          link={link}
+          title={title}
+        />
+      )}
       {canRecord && (
         <Button
           variant="secondary"

@@ -27,6 +27,7 @@ export function OutcomeSection({ kind, meetingId, isEditable }: OutcomeSectionPr
   const addLabel = t(`meetings.outcomes.${kind}.add`);
   const addAction = {
     label: t("common.add"),
+    icon: "plus" as const,
     "aria-label": addLabel,
     onPress: () => setIsAdding(true),
   };

@@ -7,7 +7,7 @@ import { useUpdateAttendanceMutation } from "../../../shared/api/meetings";
 import { Avatar, Badge, SegmentedControl, showErrorToast, Text } from "../../../shared/components";
 
 /** With less width for the avatar and name, the attendance control wraps under them. */
-const MIN_PERSON_WIDTH = 112;
+const MIN_PERSON_WIDTH = 140;
 const CONTROL_WIDTH = 168;
 
 const ATTENDANCE_OPTIONS = [

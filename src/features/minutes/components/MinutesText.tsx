@@ -93,7 +93,12 @@ const styles = StyleSheet.create({
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3 },
   rule: { marginVertical: spacing.md, borderTopWidth: 1 },
   emptyLine: { height: spacing.sm },
-  marker: { minWidth: LIST_INDENT, paddingRight: spacing.sm, fontVariant: ["tabular-nums"] },
+  marker: {
+    flexShrink: 0,
+    minWidth: LIST_INDENT,
+    paddingRight: spacing.sm,
+    fontVariant: ["tabular-nums"],
+  },
   text: { flex: 1 },
   bold: { fontWeight: "700" },
   italic: { fontStyle: "italic" },

@@ -14,6 +14,7 @@ export function MeetingRisksSection({ meetingId }: { meetingId: string }) {
   const query = useListRiskPagesInfiniteQuery({ meetingId });
   const addAction = {
     label: t("common.add"),
+    icon: "plus" as const,
     "aria-label": t("risks.addRisk"),
     onPress: () => navigation.navigate("RiskEditor", { meetingId }),
   };

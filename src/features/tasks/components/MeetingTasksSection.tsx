@@ -14,6 +14,7 @@ export function MeetingTasksSection({ meetingId }: { meetingId: string }) {
   const query = useListTaskPagesInfiniteQuery({ meetingId });
   const addAction = {
     label: t("common.add"),
+    icon: "plus" as const,
     "aria-label": t("tasks.addTask"),
     onPress: () => navigation.navigate("TaskEditor", { meetingId }),
   };
