@@ -21,7 +21,7 @@ export const HOME_SCREENS: Screen[] = [
   {
     name: "search-results",
     route: ["Search"],
-    steps: [{ fill: "search.placeholder", text: "cold" }],
+    steps: [{ fill: "search.placeholder", text: "generator" }],
     states: LIST_STATES,
   },
   { name: "dashboard", route: dashboard, states: LIST_STATES, isScrolled: true },

@@ -65,7 +65,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  modal: { alignItems: "center", padding: spacing.xl },
+  modal: { alignItems: "center", padding: spacing.lg },
   surface: { width: "100%", maxWidth: 400, maxHeight: "100%", borderRadius: radius.drawer },
   dialog: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl },
   texts: { gap: spacing.sm },

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../core/theme";
+import { spacing, useIsLargeText } from "../../core/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -15,12 +15,14 @@ interface DetailRowProps extends PropsWithChildren {
 
 /** A label beside its value. `children` follow `value` in a wrapping row. */
 export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
+  const isStacked = useIsLargeText();
+  const rowStyle = isStacked ? styles.stack : styles.row;
   const content = (
     <>
-      <Text variant="bodySmall" color="textMuted" style={styles.label}>
+      <Text variant="bodySmall" color="textMuted" style={!isStacked && styles.label}>
         {label}
       </Text>
-      <View style={styles.values}>
+      <View style={[styles.values, !isStacked && styles.fill]}>
         {!!value && (
           <Text
             variant={onPress ? "labelStrong" : "bodySmall"}
@@ -35,9 +37,9 @@ export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
       </View>
     </>
   );
-  if (!onPress) return <View style={[styles.row, styles.staticRow]}>{content}</View>;
+  if (!onPress) return <View style={[rowStyle, styles.staticRow]}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -46,9 +48,10 @@ export function DetailRow({ label, value, onPress, children }: DetailRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xs },
   staticRow: { minHeight: 38 },
-  label: { minWidth: "28%", maxWidth: "50%" },
+  label: { minWidth: "31%", maxWidth: "50%" },
+  stack: { paddingVertical: spacing.xs },
+  fill: { flex: 1 },
   values: {
-    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

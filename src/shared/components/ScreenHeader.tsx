@@ -56,8 +56,7 @@ export function ScreenHeader({
             role="heading"
             variant="sectionTitle"
             align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}

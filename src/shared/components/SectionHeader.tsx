@@ -5,6 +5,8 @@ import { Badge, type BadgeTone } from "./Badge";
 import { Button, type ButtonProps } from "./Button";
 import { Text } from "./Text";
 
+const MAX_ACTION_FONT_SCALE = 1.5;
+
 interface SectionHeaderProps {
   title: string;
   count?: number;
@@ -34,12 +36,20 @@ export function SectionHeader({
         </Text>
         {count !== undefined && <Badge label={count} tone={countTone} />}
         {!!detail && (
-          <Text variant="bodySmall" color="textSecondary">
+          <Text variant="bodySmall" color="textSecondary" style={styles.title}>
             {detail}
           </Text>
         )}
       </View>
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          size="small"
+          maxFontScale={MAX_ACTION_FONT_SCALE}
+          style={styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }
@@ -55,7 +65,6 @@ const styles = StyleSheet.create({
   titleRow: {
     flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
   },

@@ -2,7 +2,7 @@ import { Children, Fragment, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { radius, spacing, useIsLargeText, useTheme } from "../../core/theme";
+import { radius, spacing, useIsNarrow, useTheme } from "../../core/theme";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { ListRow } from "./ListRow";
@@ -62,7 +62,7 @@ export function SettingRow({
   disabled,
   onPress,
 }: SettingRowProps) {
-  const isValueBelow = useIsLargeText() && !description;
+  const isValueBelow = useIsNarrow() && !description;
   return (
     <ListRow
       title={label}

@@ -8,7 +8,7 @@ import { Text, Touchable } from "../../../shared/components";
 const BAR_HEIGHT = 14;
 const BAR_RADIUS = 4;
 const DIGIT_WIDTH = 10;
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 96;
 
 export interface Bar {
   label: string;
@@ -38,7 +38,7 @@ export function BarChart({ bars }: { bars: Bar[] }) {
       <Text
         variant="bodySmall"
         color="textSecondary"
-        style={{ width: LABEL_WIDTH * fontScale, maxWidth: "55%" }}
+        style={{ width: LABEL_WIDTH * fontScale, maxWidth: "60%" }}
       >
         {label}
       </Text>

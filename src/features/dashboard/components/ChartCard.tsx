@@ -26,7 +26,7 @@ export function ChartCard({ title, headerActions, total, children }: ChartCardPr
         <Text role="heading" variant="sectionTitle" style={styles.title}>
           {title}
         </Text>
-        {headerActions}
+        <View style={styles.actions}>{headerActions}</View>
       </View>
       {children}
       {total && <TotalRow {...total} />}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", columnGap: spacing.sm },
   total: {
     flexDirection: "row",
     alignItems: "center",

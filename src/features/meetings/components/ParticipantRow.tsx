@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { spacing } from "../../../core/theme";
+import { spacing, useIsNarrow } from "../../../core/theme";
 import type { Attendance, MeetingDetail, MeetingParticipant } from "../../../shared/api/generated";
 import { useUpdateAttendanceMutation } from "../../../shared/api/meetings";
 import { Avatar, Badge, SegmentedControl, showErrorToast, Text } from "../../../shared/components";
 
 /** With less width for the avatar and name, the attendance control wraps under them. */
-const MIN_PERSON_WIDTH = 140;
+const MIN_PERSON_WIDTH = 112;
 const CONTROL_WIDTH = 168;
 
 const ATTENDANCE_OPTIONS = [
@@ -23,6 +23,7 @@ interface ParticipantRowProps {
 export function ParticipantRow({ meeting, participant }: ParticipantRowProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [updateAttendance] = useUpdateAttendanceMutation();
   const { memberId, member, attendance } = participant;
   const segments = ATTENDANCE_OPTIONS.map((option) => ({
@@ -39,7 +40,7 @@ export function ParticipantRow({ meeting, participant }: ParticipantRowProps) {
   return (
     <View style={styles.row}>
       <View style={[styles.person, { flexBasis: MIN_PERSON_WIDTH * fontScale }]}>
-        <Avatar name={member.name} />
+        {!isNarrow && <Avatar name={member.name} />}
         <View style={styles.names}>
           <Text variant="rowTitle" numberOfLines={2}>
             {member.name}

@@ -39,6 +39,8 @@ export function StatusSteps({ task }: { task: TaskSummary }) {
           <Text
             variant={index === currentIndex ? "captionStrong" : "caption"}
             color={index === currentIndex ? "text" : "textMuted"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.4}
           >
             {t(`tasks.statuses.${step}`)}
