@@ -1,4 +1,5 @@
 import { type ClipboardEvent, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { Dimensions } from "react-native";
 
 import {
   buildEditorCss,
@@ -87,7 +88,7 @@ export function BrowserRichTextEditor({
 
   return (
     <>
-      <style>{buildEditorCss(colors, 1)}</style>
+      <style>{buildEditorCss(colors, Dimensions.get("window").fontScale)}</style>
       <div
         id="content"
         ref={elementRef}

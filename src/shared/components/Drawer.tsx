@@ -104,7 +104,7 @@ function DrawerSheet({
         />
         <View
           pointerEvents="box-none"
-          style={[styles.fill, { marginTop: insets.top + spacing.xxxl }]}
+          style={[styles.fill, { marginTop: insets.top + spacing.md }]}
         >
           <BottomSheet
             accessible={false}

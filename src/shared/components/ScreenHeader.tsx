@@ -57,6 +57,7 @@ export function ScreenHeader({
             variant="sectionTitle"
             align="center"
             numberOfLines={2}
+            style={styles.titleText}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
@@ -104,6 +105,8 @@ const styles = StyleSheet.create({
   },
   left: { flexShrink: 1, minWidth: sizes.touchTarget, alignItems: "flex-start" },
   title: { flex: 1, minWidth: "34%" },
+  // A line limit clips to the text box, which would cut Kannada subscripts.
+  titleText: { paddingVertical: spacing.xs },
   right: {
     minWidth: sizes.touchTarget,
     maxWidth: "45%",

@@ -96,6 +96,6 @@ export function RangePicker({ selection, loadedRange, now, onChange }: RangePick
 }
 
 const styles = StyleSheet.create({
-  button: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  button: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
   texts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

@@ -58,5 +58,5 @@ export function DashboardPage() {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: spacing.md },
+  page: { gap: spacing.md, paddingTop: spacing.xs },
 });

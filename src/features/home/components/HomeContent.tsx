@@ -129,5 +129,5 @@ function EmptyHome() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  card: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

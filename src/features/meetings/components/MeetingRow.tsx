@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useIsLargeText } from "../../../core/theme";
 import type { MeetingListItem } from "../../../shared/api/generated";
 import { type IconName, IconText, ListRow, Text } from "../../../shared/components";
 import { formatDuration, formatShortDate, formatTime } from "../../../shared/utils/dates";
@@ -43,6 +44,7 @@ export const MeetingRow = memoiseRow(function MeetingRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const phase = useClockValue((now) => getMeetingPhase(meeting, now));
   const joinLink = phase === "now" ? meeting.link : null;
   const hasDayPeriod = /[^\d:.]/.test(formatTime(meeting.start));
@@ -67,11 +69,20 @@ export const MeetingRow = memoiseRow(function MeetingRow({
         phase === "cancelled" ? (
           <MeetingPhaseBadge meeting={meeting} />
         ) : (
-          <IconText numberOfLines={1} {...getSummary(meeting, t)} />
+          <IconText numberOfLines={isLargeText ? 2 : 1} {...getSummary(meeting, t)} />
         )
       }
-      trailing={!joinLink && <ParticipantAvatars meeting={meeting} />}
-      action={joinLink && <JoinButton size="small" link={joinLink} title={meeting.title} />}
+      trailing={!joinLink && !isLargeText && <ParticipantAvatars meeting={meeting} />}
+      action={
+        joinLink && (
+          <JoinButton
+            size="small"
+            maxFontScale={MAX_TIME_SCALE}
+            link={joinLink}
+            title={meeting.title}
+          />
+        )
+      }
       onPress={() => navigation.navigate("MeetingDetail", { meetingId: meeting.id })}
     />
   );

@@ -44,31 +44,36 @@ export const NotificationRow = memoiseRow(function NotificationRow({
   const { title, actorName, variant, start, dueDate } = notification.parameters;
   const messageKey = variant ?? notification.kind;
   const { icon, tone } = ICONS[messageKey];
+  const message = t(`notifications.messages.${messageKey}`, {
+    actor: actorName,
+    start: start && formatDateTime(start),
+    dueDate: dueDate && formatDate(dueDate),
+  });
 
   return (
     <ListRow
       align="top"
       title={title}
       titleColor={notification.read ? "textSecondary" : "text"}
-      subtitle={t(`notifications.messages.${messageKey}`, {
-        actor: actorName,
-        start: start && formatDateTime(start),
-        dueDate: dueDate && formatDate(dueDate),
-      })}
-      leading={<IconCircle icon={icon} tone={notification.read ? "neutral" : tone} size={36} />}
-      trailing={
-        <View style={styles.trailing}>
-          <Text variant="caption" color="textMuted" align="right">
+      subtitle={
+        <View style={styles.details}>
+          <Text variant="bodySmall" color="textSecondary">
+            {message}
+          </Text>
+          <Text variant="caption" color="textMuted">
             {timeAgo}
           </Text>
-          {!notification.read && (
-            <View
-              role="img"
-              aria-label={t("notifications.unread")}
-              style={[styles.unreadDot, { backgroundColor: colors.accentSolid }]}
-            />
-          )}
         </View>
+      }
+      leading={<IconCircle icon={icon} tone={notification.read ? "neutral" : tone} size={36} />}
+      trailing={
+        !notification.read && (
+          <View
+            role="img"
+            aria-label={t("notifications.unread")}
+            style={[styles.unreadDot, { backgroundColor: colors.accentSolid }]}
+          />
+        )
       }
       onPress={() => openNotification(notification)}
     />
@@ -76,6 +81,6 @@ export const NotificationRow = memoiseRow(function NotificationRow({
 });
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: "25%", alignItems: "flex-end", gap: spacing.sm, paddingTop: 3 },
-  unreadDot: { width: 10, height: 10, borderRadius: radius.pill },
+  details: { flex: 1, gap: 2 },
+  unreadDot: { width: 10, height: 10, marginTop: spacing.sm, borderRadius: radius.pill },
 });

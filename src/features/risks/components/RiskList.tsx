@@ -27,7 +27,7 @@ export function RiskList({ criteria, ...listProps }: RiskListProps) {
         <Text variant="bodySmall" color="textSecondary" style={styles.count}>
           {totalCount !== undefined && t("risks.count", { count: totalCount })}
         </Text>
-        <Text variant="bodySmall" color="textMuted">
+        <Text variant="bodySmall" color="textMuted" align="right" style={styles.sortOrder}>
           {t("risks.sortOrder")}
         </Text>
         <CsvExportButton resource="risks" name={t("risks.risks")} criteria={criteria} />
@@ -45,11 +45,11 @@ export function RiskList({ criteria, ...listProps }: RiskListProps) {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
   },
   count: { flexGrow: 1 },
+  sortOrder: { flexShrink: 1 },
 });

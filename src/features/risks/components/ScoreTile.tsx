@@ -31,7 +31,7 @@ export function ScoreTile({ score, size = "regular", isClosed = false }: ScoreTi
       aria-label={score ? t("risks.score", { score }) : t("risks.editor.unscored")}
       style={[styles.tile, { minWidth: length, minHeight: length, backgroundColor: colors[fill] }]}
     >
-      <Text variant={variant} color={text}>
+      <Text variant={variant} color={text} maxFontSizeMultiplier={1.4}>
         {score ?? "–"}
       </Text>
     </View>

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  target: { maxWidth: "100%" },
+  target: { maxWidth: "100%", paddingVertical: spacing.xs },
   chip: {
     minHeight: sizes.smallControl,
     flexDirection: "row",
