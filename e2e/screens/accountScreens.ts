@@ -55,6 +55,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
     isScrolled: true,
   },
   { name: "member", route: getMemberRoute, states: ["loading", "error", "unavailable", "long"] },
+  { name: "member-rename", route: getMemberRoute, steps: [{ press: "admin.rename" }] },
   { name: "member-role", route: getMemberRoute, steps: [{ press: "admin.role" }] },
   {
     name: "member-deactivate",

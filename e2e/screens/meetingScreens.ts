@@ -57,6 +57,11 @@ export const MEETING_SCREENS: Screen[] = [
     isScrolled: true,
   },
   { name: "meeting-files", route: createTabRoute("files"), states: ["empty"], isScrolled: true },
+  {
+    name: "minutes-approve",
+    route: createTabRoute("minutes"),
+    steps: [{ press: "approvals.approve.action" }],
+  },
   { name: "meeting-approved", route: getApprovedRoute, isScrolled: true },
   {
     name: "minutes-reopen",
@@ -136,6 +141,11 @@ export const RECORDING_SCREENS: Screen[] = [
     name: "recording-transcript",
     route: getRecordingRoute,
     steps: [{ selectTab: "recordings.tabs.transcript" }],
+  },
+  {
+    name: "summary-edit",
+    route: getRecordingRoute,
+    steps: [{ press: "recordings.summary.editLabel" }],
   },
   { name: "recording-menu", route: getRecordingRoute, steps: [OPEN_MENU] },
   {

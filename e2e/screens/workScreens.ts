@@ -38,6 +38,11 @@ export const TASK_SCREENS: Screen[] = [
     states: ["empty"],
   },
   { name: "task", route: getTaskRoute, states: RECORD_STATES, isScrolled: true },
+  {
+    name: "attachment-delete",
+    route: getTaskRoute,
+    steps: [{ press: "attachments.delete.label" }],
+  },
   { name: "task-menu", route: getTaskRoute, steps: [OPEN_MENU] },
   {
     name: "task-cancel",
