@@ -67,7 +67,9 @@ export function Banner({
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  return useIsOnline() ? null : <Banner icon="wifi-off" message={t("common.offline")} />;
+  return useIsOnline() ? null : (
+    <Banner icon="wifi-off" style={styles.offline} message={t("common.offline")} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
+  offline: { marginBottom: spacing.xs },
   rounded: { paddingHorizontal: spacing.md, borderRadius: radius.control },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: { maxWidth: "40%" },

@@ -7,10 +7,10 @@ import {
 } from "../../../shared/api/attachments";
 import {
   Button,
-  EmptyState,
   getVisibleData,
   QuerySection,
   SectionHeader,
+  Text,
 } from "../../../shared/components";
 import { formatFileSize } from "../../../shared/utils/fileSize";
 import { MAX_ATTACHMENT_BYTES, useAttachmentUploads } from "../hooks/useAttachmentUploads";
@@ -50,14 +50,16 @@ export function AttachmentsSection({ parentType, parentId }: AttachmentParent) {
       <QuerySection query={query}>
         {() =>
           attachments.length + uploads.length === 0 ? (
-            <EmptyState
-              isCompact
-              icon="paperclip"
-              title={t("attachments.empty.title")}
-              description={t("attachments.empty.description", {
-                limit: formatFileSize(MAX_ATTACHMENT_BYTES),
-              })}
-            />
+            <>
+              <Text variant="bodySmall" color="textMuted">
+                {t("attachments.empty.title")}
+              </Text>
+              <Text variant="bodySmall" color="textMuted">
+                {t("attachments.empty.description", {
+                  limit: formatFileSize(MAX_ATTACHMENT_BYTES),
+                })}
+              </Text>
+            </>
           ) : (
             attachments.map((attachment, index) => (
               <AttachmentRow

@@ -82,7 +82,7 @@ export function RecordingsSection({ meetingId, meetingTitle, canRecord }: Record
       <QuerySection query={query}>
         {({ items }) =>
           items.length + localRecordings.length === 0 ? (
-            <Text color="textMuted">
+            <Text variant="bodySmall" color="textMuted">
               {t(canRecord ? "recordings.section.emptyForOrganiser" : "recordings.section.empty")}
             </Text>
           ) : (

@@ -26,11 +26,16 @@ export function PlanSection({ risk, name }: PlanSectionProps) {
         title={title}
         action={{
           label: t(`common.${action}`),
+          icon: plan ? undefined : "plus",
           "aria-label": t(`risks.plans.${name}.${action}`),
           onPress: () => setIsDrawerOpen(true),
         }}
       />
-      <Text color={plan ? "textSecondary" : "textMuted"} selectable={!!plan}>
+      <Text
+        variant={plan ? "body" : "bodySmall"}
+        color={plan ? "textSecondary" : "textMuted"}
+        selectable={!!plan}
+      >
         {plan || t(`risks.plans.${name}.empty`)}
       </Text>
       <TextEditDrawer
