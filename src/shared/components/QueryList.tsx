@@ -99,6 +99,7 @@ export function QueryList<Item extends { id: string }>({
         </ScrollContent>
       ) : (
         <FlashList
+          tabIndex={0}
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={renderRow}

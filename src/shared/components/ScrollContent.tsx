@@ -22,6 +22,7 @@ export function ScrollContent({
 }: ScrollContentProps) {
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isPadded && styles.padded, contentContainerStyle]}

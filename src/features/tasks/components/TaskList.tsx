@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing, useTheme } from "../../../core/theme";
+import { spacing, useIsNarrow, useTheme } from "../../../core/theme";
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import type { TaskSort } from "../../../shared/api/generated";
 import { KEEP_LOADED_PAGES, RESTART_AT_FIRST_PAGE } from "../../../shared/api/pagination";
 import { type TaskCriteria, useListTaskPagesInfiniteQuery } from "../../../shared/api/tasks";
-import { Button, QueryList, SelectDrawer, Text } from "../../../shared/components";
+import { Button, IconButton, QueryList, SelectDrawer, Text } from "../../../shared/components";
 import { useClockRefetch } from "../../../shared/utils/useClockRefetch";
 import { CsvExportButton } from "../../exports/components/CsvExportButton";
 import { TaskRow } from "./TaskRow";
@@ -26,6 +26,7 @@ interface TaskListProps {
 export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const timeZone = useTimeZone();
   const [sort, setSort] = useState<TaskSort>("dueDate");
   const [isSortDrawerOpen, setIsSortDrawerOpen] = useState(false);
@@ -35,6 +36,8 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
   useClockRefetch(() => query.refetch(KEEP_LOADED_PAGES), "day");
   const totalCount = query.currentData?.pages[0]?.totalCount ?? undefined;
   const sortLabel = t(`tasks.sorts.${sort}`);
+  const sortDescription = t("common.labelledValue", { label: t("tasks.sortBy"), value: sortLabel });
+  const openSortDrawer = () => setIsSortDrawerOpen(true);
 
   return (
     <>
@@ -42,15 +45,26 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
         <Text variant="bodySmall" color="textSecondary" style={styles.count}>
           {totalCount !== undefined && t("tasks.count", { count: totalCount })}
         </Text>
-        {toolbarAction}
-        <Button
-          variant="subtle"
-          size="small"
-          icon="arrow-up-down"
-          label={sortLabel}
-          aria-label={t("common.labelledValue", { label: t("tasks.sortBy"), value: sortLabel })}
-          onPress={() => setIsSortDrawerOpen(true)}
-        />
+        {toolbarAction && <View style={styles.action}>{toolbarAction}</View>}
+        {isNarrow ? (
+          <IconButton
+            icon="arrow-up-down"
+            iconSize={18}
+            color="textSecondary"
+            label={sortDescription}
+            onPress={openSortDrawer}
+          />
+        ) : (
+          <Button
+            variant="subtle"
+            size="small"
+            icon="arrow-up-down"
+            label={sortLabel}
+            aria-label={sortDescription}
+            onPress={openSortDrawer}
+            style={styles.action}
+          />
+        )}
         <CsvExportButton resource="tasks" name={t("tasks.tasks")} criteria={listCriteria} />
       </View>
       <QueryList
@@ -75,11 +89,10 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
   },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, marginRight: spacing.sm },
+  action: { flexShrink: 1, marginHorizontal: spacing.sm },
 });
