@@ -13,9 +13,10 @@ from quorate.attachments.router import router as attachments_router
 from quorate.auth.router import router as auth_router
 from quorate.carry_over.router import router as carry_over_router
 from quorate.connected.router import router as connected_router
+from quorate.core.body_limit import BodyLimitMiddleware
 from quorate.core.database import POOL_SIZE
 from quorate.core.error_handlers import ErrorBody, add_error_handlers
-from quorate.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from quorate.core.request_context import RequestContextMiddleware
 from quorate.core.response_timeout import ResponseTimeoutMiddleware
 from quorate.core.startup import prepare_process
 from quorate.dashboard.router import router as dashboard_router

@@ -1,13 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 import { DateTime } from "luxon";
 
-import { renderPage } from "../../test";
+import { buildPage, renderPage } from "../../test";
 import { buildMeeting } from "../../test/meetings";
 import { buildTask } from "../../test/tasks";
 import { MeetingsPage } from "./meetings/pages/MeetingsPage";
 import { TasksPage } from "./tasks/pages/TasksPage";
 
-const buildPage = (...items) => ({ items, nextCursor: null, totalCount: items.length });
 const setLocalTime = (time: string) =>
   jest.useFakeTimers({ now: DateTime.fromISO(`2027-03-23T${time}`).toMillis() });
 const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(60_000));

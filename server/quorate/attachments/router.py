@@ -8,9 +8,9 @@ from quorate.attachments import service
 from quorate.attachments.access import select_visible_attachments
 from quorate.attachments.schemas import AttachmentDetail, AttachmentPage, AttachmentUploadQuery
 from quorate.auth.access import AuthSessionId, CurrentMember, authenticate_session
+from quorate.core.body_limit import MEBIBYTE
 from quorate.core.dependencies import DatabaseSession, run_in_transaction
 from quorate.core.lookup import get_record
-from quorate.core.middleware import MEBIBYTE
 from quorate.core.pagination import PageQuery
 from quorate.core.uploads import UPLOAD_OPENAPI_EXTRA, build_download_response, receive_upload
 

@@ -15,8 +15,8 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
 
+from quorate.core.body_limit import build_too_large_error, set_body_limit
 from quorate.core.errors import ApiError, InvalidFieldError, UnavailableError
-from quorate.core.middleware import build_too_large_error, set_body_limit
 from quorate.core.response_timeout import cancel_response_timeout
 from quorate.core.storage import StoredFile, get_file_path, remove_file, store_file
 

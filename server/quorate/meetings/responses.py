@@ -28,7 +28,7 @@ from quorate.members.schemas import MemberReference
 PARTICIPANT_PREVIEW_SIZE = 3
 
 
-def _build_base(
+def _build_meeting_base(
     viewer: Member, meeting: Meeting, parent_titles: dict[str | None, str]
 ) -> MeetingBase:
     parent = None
@@ -106,7 +106,7 @@ def build_meeting_rows(
     counts = {row.id: row for row in session.execute(_COUNTS.where(Meeting.id.in_(meeting_ids)))}
     return [
         MeetingListItem(
-            **dict(_build_base(viewer, meeting, parent_titles)),
+            **dict(_build_meeting_base(viewer, meeting, parent_titles)),
             participant_preview=previews.get(meeting.id, []),
             participant_count=counts[meeting.id].participant_count,
             agenda_count=counts[meeting.id].agenda_count,
@@ -140,7 +140,7 @@ def build_meeting_detail(session: Session, viewer: Member, meeting: Meeting) -> 
         Meeting.id != meeting.id, Meeting.id.in_(select_visible_meeting_ids(viewer))
     )
     return MeetingDetail(
-        **dict(_build_base(viewer, meeting, parent_titles)),
+        **dict(_build_meeting_base(viewer, meeting, parent_titles)),
         agenda=load_agenda(session, meeting),
         participants=[
             MeetingParticipant.model_validate(participant)

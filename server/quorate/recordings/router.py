@@ -6,8 +6,8 @@ from fastapi.responses import FileResponse
 from sqlalchemy.orm import Session
 
 from quorate.auth.access import AuthSessionId, CurrentMember, authenticate_session
+from quorate.core.body_limit import MEBIBYTE
 from quorate.core.dependencies import DatabaseSession, run_in_transaction
-from quorate.core.middleware import MEBIBYTE
 from quorate.core.pagination import PageQuery
 from quorate.core.uploads import UPLOAD_OPENAPI_EXTRA, build_download_response, receive_upload
 from quorate.meetings.models import Meeting

@@ -14,7 +14,8 @@ from quorate.meetings.access import (
     require_minutes_unapproved,
     select_visible_meetings,
 )
-from quorate.meetings.models import Meeting, MeetingStatus
+from quorate.meetings.models import Meeting
+from quorate.meetings.participants import mark_meeting_held
 from quorate.members.access import require_organiser
 from quorate.members.models import Locale, Member
 from quorate.notifications.models import Notification
@@ -44,7 +45,7 @@ def load_recording(session: Session, member: Member, recording_id: str) -> Recor
     return get_record(session, _select_recordings(member), recording_id)
 
 
-def _lock_for_organiser(
+def _lock_recording_as_organiser(
     session: Session, member: Member, recording_id: str
 ) -> tuple[Meeting, Recording]:
     meeting = session.scalar(
@@ -101,8 +102,7 @@ def create_recording(
         session.add(recording)
         session.flush()
         changes = get_initial_values(recording, "duration_sec")
-        if meeting.status == MeetingStatus.SCHEDULED:
-            changes |= apply_changes(meeting, {"status": MeetingStatus.HELD})
+        changes |= mark_meeting_held(meeting)
         record_change(session, member, build_meeting_subject(meeting), "recording_added", changes)
         advance_processing(session, recording)
         return recording
@@ -146,7 +146,7 @@ def retry_recording(
     session: Session, member: Member, recording_id: str, language: Locale | None
 ) -> RecordingDetail:
     """Redo the steps that failed or never ran. While jobs are due, a repeat changes nothing."""
-    meeting, recording = _lock_for_organiser(session, member, recording_id)
+    meeting, recording = _lock_recording_as_organiser(session, member, recording_id)
     require_ai_enabled(member.organisation)
     if recording.state == RecordingState.DONE:
         raise ConflictError("recording_processed", "The recording's state is already done.")
@@ -168,7 +168,7 @@ def retry_recording(
 
 def delete_recording(session: Session, member: Member, recording_id: str) -> None:
     """Remove the audio, transcript and summary. Records confirmed from the summary stay."""
-    meeting, recording = _lock_for_organiser(session, member, recording_id)
+    meeting, recording = _lock_recording_as_organiser(session, member, recording_id)
     require_minutes_unapproved(meeting)
     discard_transcript(session, meeting, recording)
     session.execute(

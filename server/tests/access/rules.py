@@ -49,4 +49,4 @@ class Route:
     upload: Callable | None = None
     """Returns the `(name, content)` of a multipart file."""
     listed_id: str = ""
-    """A `Scenario` attribute whose record the route shows to its admin and hides from outsiders."""
+    """A `Scenario` attribute whose record the route lists only for callers who may see it."""

@@ -7,8 +7,8 @@ from pydantic import AnyUrl
 
 from quorate.core.clock import get_now
 from tests.support.database import run_due_jobs
-from tests.support.environment import find_free_port
 from tests.support.meetings import build_meeting_body, create_meeting
+from tests.support.ports import find_free_port
 
 
 def load_calendars(mail_sink, recipient):

@@ -2,7 +2,6 @@
 
 import os
 import secrets
-import socket
 from email import message_from_bytes, policy
 
 import pytest
@@ -15,6 +14,7 @@ from quorate.core.database import get_engine
 from quorate.core.redis import get_redis
 from quorate.core.settings import get_settings
 from quorate.migrations.runner import apply_migrations
+from tests.support.ports import find_free_port
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -39,12 +39,6 @@ class MailSink:
         return [
             message for message in self.messages if message["To"].addresses[0].addr_spec == email
         ]
-
-
-def find_free_port():
-    with socket.socket() as probe:
-        probe.bind(("127.0.0.1", 0))
-        return probe.getsockname()[1]
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ComponentType } from "react";
 
 export type MeetingTab = "overview" | "minutes" | "outcomes" | "files";
 
@@ -100,13 +99,6 @@ export type TabPageProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,
   NativeStackScreenProps<StackParams>
 >;
-
-/** What a feature's `screens.ts` exports: its pages by route name, for each navigator. */
-export interface FeatureScreens {
-  signedOut?: { [Name in keyof SignedOutParams]?: ComponentType<PageProps<Name>> };
-  signedIn?: { [Name in keyof SignedInParams]?: ComponentType<PageProps<Name>> };
-  tabs?: { [Name in keyof TabParams]?: ComponentType<TabPageProps<Name>> };
-}
 
 declare global {
   namespace ReactNavigation {

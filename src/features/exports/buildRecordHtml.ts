@@ -10,7 +10,7 @@ import { RECORD_STYLES } from "./recordStyles";
 
 const { t } = i18n;
 
-/** A printed record outlives the current year and travels, so it states the year and the zone. */
+/** Includes the year and the zone, which the reader of a printed record cannot infer. */
 function formatInstant(value: DateInput): string {
   return parseDateTime(value).toLocaleString(DateTime.DATETIME_FULL);
 }

@@ -6,7 +6,7 @@ import {
   type RiskRow,
   type TaskSummary,
 } from "../../shared/api/generated";
-import type { Cursor } from "../../shared/api/pagination";
+import { type Cursor, MAX_PAGE_SIZE } from "../../shared/api/pagination";
 import type { AppThunk } from "../../store/sessionThunks";
 
 export interface MeetingRecord {
@@ -20,8 +20,6 @@ export interface MeetingRecord {
   currentApproval: ApprovalDetail | undefined;
   reopenedApprovals: ApprovalSummary[];
 }
-
-const MAX_PAGE_SIZE = 100;
 
 /** An export never uses a cached response, which could predate an approval or a reopening. */
 const UNCACHED = { forceRefetch: true, subscribe: false };

@@ -363,7 +363,7 @@ describe("detail", () => {
     expect(await screen.findByText("No decisions recorded yet.")).toBeVisible();
   });
 
-  test("a meeting that is gone says so", async () => {
+  test("a deleted meeting shows the unavailable state", async () => {
     await renderDetail(createErrorResponse(404, "not_found"));
 
     expect(await screen.findByText("No longer available")).toBeVisible();

@@ -6,7 +6,7 @@ export type Cursor = string | null;
 export type ListFilters<Arg> = Omit<Arg, "cursor">;
 
 /** The server's largest `limit`. */
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 
 /**
  * Hook options for a list that opens at its first row: mounting and `refetch` request one page

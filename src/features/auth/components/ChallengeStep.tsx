@@ -16,7 +16,7 @@ interface ChallengeStepProps {
   onBack: () => void;
 }
 
-/** What stands between a correct password and the session. */
+/** A step that must follow a correct password before the session starts. */
 export function ChallengeStep({ challenge, onBack }: ChallengeStepProps) {
   const dispatch = useAppDispatch();
 

@@ -44,7 +44,7 @@ interface LocalRecordingCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A recording that is only on this phone, with its upload state and its remedies. */
+/** A recording that is only on this phone, with its upload state and its actions. */
 export function LocalRecordingCard({ recording, showsMeeting, style }: LocalRecordingCardProps) {
   const { id, meetingId, meetingTitle, status, problem, durationSec } = recording;
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useRetryRecordingMutation } from "../../../shared/api/recordings";
 import { Button, EmptyState, ProgressBar, showErrorToast } from "../../../shared/components";
 import { LanguageDrawer } from "./LanguageDrawer";
 
-/** What stands in the summary's position until the recording is done. */
+/** Replaces the summary until the recording is done. */
 export function ProcessingStatus({ recording }: { recording: RecordingListItem }) {
   const { id: recordingId, state, error, language, allowedActions } = recording;
   const { t } = useTranslation();

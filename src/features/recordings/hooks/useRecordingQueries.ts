@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useCurrentMember } from "../../../hooks/useCurrentMember";
 import { getErrorBody } from "../../../shared/api/errors";
 import type { RecordingDetail, RecordingListItem } from "../../../shared/api/generated";
+import { MAX_PAGE_SIZE } from "../../../shared/api/pagination";
 import {
   useGetRecordingMetadataQuery,
   useGetRecordingQuery,
@@ -10,8 +11,6 @@ import {
 } from "../../../shared/api/recordings";
 import { getVisibleData, type QueryResult } from "../../../shared/components";
 import { PROCESSING_POLL_INTERVAL_MS } from "../model/limits";
-
-const MAX_PAGE_SIZE = 100;
 
 function usePolling(refetch: () => unknown, isEnabled: boolean): void {
   useEffect(() => {

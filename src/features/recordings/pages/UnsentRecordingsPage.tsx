@@ -6,7 +6,7 @@ import { useAppSelector } from "../../../store";
 import { selectUnsentRecordings } from "../../../store/uploadsSlice";
 import { LocalRecordingCard } from "../components/LocalRecordingCard";
 
-/** Every recording that is only on this phone, including those whose meeting is gone. */
+/** Every recording that is only on this phone, including those whose meeting was deleted. */
 export function UnsentRecordingsPage() {
   const { t } = useTranslation();
   const recordings = useAppSelector(selectUnsentRecordings);
