@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../core/theme";
 import { ErrorState, StaleDataBanner } from "./ErrorState";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
+import { ListCell } from "./ListCell";
 import { ListSectionHeader } from "./ListSectionHeader";
 import { getVisibleData, hasQueryFailed, type QueryResult, useRefreshControl } from "./queryState";
 import { ScrollContent } from "./ScrollContent";
@@ -103,6 +104,7 @@ export function QueryList<Item extends { id: string }>({
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={renderRow}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={header}
           ListFooterComponent={
             <View style={[styles.footer, hasFloatingButton && styles.floatingButtonFooter]}>

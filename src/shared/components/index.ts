@@ -28,6 +28,7 @@ export * from "./IconHeader";
 export * from "./IconText";
 export * from "./Input";
 export * from "./InputButton";
+export * from "./ListCell";
 export * from "./ListRow";
 export * from "./ListSectionHeader";
 export * from "./Logo";

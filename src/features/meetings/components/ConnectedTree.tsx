@@ -4,7 +4,14 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../core/theme";
 import type { ConnectedView } from "../../../shared/api/generated";
-import { Banner, Card, IconText, StatTile, useRefreshControl } from "../../../shared/components";
+import {
+  Banner,
+  Card,
+  IconText,
+  ListCell,
+  StatTile,
+  useRefreshControl,
+} from "../../../shared/components";
 import { buildTreeRows, type TreeRow } from "../utils/treeRows";
 import { ConnectedMeetingCard } from "./ConnectedMeetingCard";
 import { TreeConnectors } from "./TreeConnectors";
@@ -46,6 +53,7 @@ export function ConnectedTree({ view, openedId, onRefresh }: ConnectedTreeProps)
       data={rows}
       keyExtractor={(row, index) => row.meeting?.id ?? String(index)}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       initialScrollIndex={openedIndex >= MIN_SCROLL_INDEX ? openedIndex : undefined}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../core/theme";
 import type { Transcript, TranscriptSegmentDetail } from "../../../shared/api/generated";
-import { Banner, Button, EmptyState, SearchBar, Text } from "../../../shared/components";
+import { Banner, Button, EmptyState, ListCell, SearchBar, Text } from "../../../shared/components";
 import { normaliseText, splitWords } from "../../../shared/utils/textSearch";
 import { useDebouncedValue } from "../../../shared/utils/useDebouncedValue";
 import { usePlaybackValue } from "../hooks/usePlayback";
@@ -78,6 +78,7 @@ export function TranscriptView({ transcript, playback }: TranscriptViewProps) {
       <FlashList
         ref={listRef}
         data={matches}
+        CellRendererComponent={ListCell}
         keyExtractor={({ startSec, endSec }) => `${startSec}-${endSec}`}
         renderItem={({ item }) => (
           <TranscriptRow
