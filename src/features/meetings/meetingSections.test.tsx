@@ -45,3 +45,11 @@ test("a member's empty carried-over lists say that they show only the member's w
   expect(await screen.findByText("Tasks assigned to you appear here.")).toBeOnTheScreen();
   expect(await screen.findByText("Risks that you own appear here.")).toBeOnTheScreen();
 });
+
+test("a member's empty task section says that it shows only the member's tasks", async () => {
+  const member = buildMember({ role: "member" });
+
+  await renderSections("outcomes", { allowedActions: [] }, { member });
+
+  expect(await screen.findByText("Tasks assigned to you appear here.")).toBeOnTheScreen();
+});

@@ -25,7 +25,7 @@ export function MeetingTasksSection({ meetingId }: { meetingId: string }) {
       count={query.currentData?.pages[0]?.totalCount || undefined}
       action={isOrganiser ? addAction : undefined}
       query={query}
-      emptyText={t("tasks.empty.meeting")}
+      emptyText={isOrganiser ? t("tasks.empty.meeting") : t("tasks.empty.mine.description")}
       renderItem={(task, rowProps) => <TaskRow task={task} {...rowProps} />}
     />
   );
