@@ -1,10 +1,9 @@
 import pytest
 
-from quorate.audit.service import record_change
 from quorate.core.database import open_transaction
 from quorate.meetings.access import build_meeting_subject
 from quorate.meetings.models import Meeting
-from quorate.search.index import SearchText
+from quorate.search.index import SearchText, store_search_text
 from quorate.search.models import SearchSource
 from tests.support.database import count_queries
 from tests.support.meetings import create_meeting
@@ -28,7 +27,7 @@ def index_transcript(meeting, text):
     with open_transaction() as session:
         subject = build_meeting_subject(session.get(Meeting, meeting["id"]))
         search_text = SearchText(SearchSource.TRANSCRIPT, "recording", text)
-        record_change(session, None, subject, "transcribed", search_text=search_text)
+        store_search_text(session, subject, search_text)
 
 
 @pytest.mark.parametrize(
