@@ -39,7 +39,7 @@ test.each([
 
 test.each([
   ["meeting", "MeetingDetail", { meetingId: "target-1" }],
-  ["recording", "Recording", { recordingId: "target-1", meetingId: "subject-1" }],
+  ["recording", "Recording", { recordingId: "target-1" }],
   ["task", "TaskDetail", { taskId: "target-1" }],
   ["risk", "RiskDetail", { riskId: "target-1" }],
 ])("a tap opens the %s and marks the notification read", async (targetType, name, params) => {

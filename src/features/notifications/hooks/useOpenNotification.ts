@@ -8,17 +8,16 @@ export function useOpenNotification(): (notification: NotificationItem) => void 
   const navigation = useNavigation();
   const [markRead] = useMarkNotificationReadMutation();
 
-  const openTargetByType: Record<TargetType, (id: string, subjectId: string) => void> = {
+  const openTargetByType: Record<TargetType, (id: string) => void> = {
     meeting: (meetingId) => navigation.navigate("MeetingDetail", { meetingId }),
-    recording: (recordingId, meetingId) =>
-      navigation.navigate("Recording", { recordingId, meetingId }),
+    recording: (recordingId) => navigation.navigate("Recording", { recordingId }),
     task: (taskId) => navigation.navigate("TaskDetail", { taskId }),
     risk: (riskId) => navigation.navigate("RiskDetail", { riskId }),
   };
 
-  return ({ id, read, targetType, targetId, subjectId }) => {
+  return ({ id, read, targetType, targetId }) => {
     // If this fails, as it does offline, the notification stays unread and the target still opens.
     if (!read) void markRead({ id });
-    openTargetByType[targetType](targetId, subjectId);
+    openTargetByType[targetType](targetId);
   };
 }
