@@ -23,7 +23,7 @@ function scrollDown(page: Page): Promise<boolean> {
   return page.evaluate(() => {
     const scroller = document
       .elementsFromPoint(innerWidth / 2, innerHeight * 0.7)
-      .findLast((element) => getComputedStyle(element).overflowY === "auto");
+      .find((element) => element.matches("div") && getComputedStyle(element).overflowY === "auto");
     if (!scroller || scroller.scrollTop + scroller.clientHeight > scroller.scrollHeight - 40) {
       return false;
     }
