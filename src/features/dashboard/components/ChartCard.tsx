@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignContent: "center",
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   actions: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", columnGap: spacing.sm },
   total: {
     flexDirection: "row",

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
   },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, flexShrink: 0 },
   sortOrder: { flexShrink: 1 },
 });

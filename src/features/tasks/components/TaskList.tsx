@@ -62,7 +62,7 @@ export function TaskList({ criteria, toolbarAction, ...listProps }: TaskListProp
             label={sortLabel}
             aria-label={sortDescription}
             onPress={openSortDrawer}
-            style={styles.action}
+            style={styles.sort}
           />
         )}
         <CsvExportButton resource="tasks" name={t("tasks.tasks")} criteria={listCriteria} />
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
   },
-  count: { flexGrow: 1, marginRight: spacing.sm },
+  count: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
+  sort: { marginLeft: spacing.sm, marginRight: spacing.lg },
   action: { flexShrink: 1, marginHorizontal: spacing.sm },
 });
