@@ -3,13 +3,9 @@ import { useEffect, useRef } from "react";
 
 import { useClockValue } from "./useNow";
 
-/**
- * Calls `refetch` once a new `unit` has begun and the page is focused. For a response that
- * changes with the clock, which sends no live event.
- */
-export function useClockRefetch(refetch: () => unknown, unit: "minute" | "day"): void {
+/** Calls `refetch` once `periodStart` has changed and the page is focused. */
+export function usePeriodRefetch(refetch: () => unknown, periodStart: string): void {
   const isFocused = useIsFocused();
-  const periodStart = useClockValue((now) => now.startOf(unit).toString());
   const requestedPeriodRef = useRef(periodStart);
 
   useEffect(() => {
@@ -17,4 +13,10 @@ export function useClockRefetch(refetch: () => unknown, unit: "minute" | "day"):
     requestedPeriodRef.current = periodStart;
     refetch();
   }, [isFocused, periodStart, refetch]);
+}
+
+/** Refetches in each new `unit`: a response that changes with the clock sends no live event. */
+export function useClockRefetch(refetch: () => unknown, unit: "minute" | "day"): void {
+  const periodStart = useClockValue((now) => now.startOf(unit).toString());
+  usePeriodRefetch(refetch, periodStart);
 }

@@ -2,7 +2,7 @@ import type { DateTime } from "luxon";
 
 import { useTimeZone } from "../../../hooks/useTimeZone";
 import { useGetRangeDashboardQuery } from "../../../shared/api/dashboard";
-import { useClockRefetch } from "../../../shared/utils/useClockRefetch";
+import { usePeriodRefetch } from "../../../shared/utils/useClockRefetch";
 import { type RangeSelection, resolveRange } from "../dateRange";
 
 /** Loads the counts for `selection`, and again each minute while the tab is focused. */
@@ -12,7 +12,7 @@ export function useDashboardQuery(selection: RangeSelection, now: DateTime) {
     preset: typeof selection === "string" ? selection : undefined,
   });
   // The upcoming and overdue totals change with the clock.
-  useClockRefetch(query.refetch, "minute");
+  usePeriodRefetch(query.refetch, now.startOf("minute").toString());
 
   return query;
 }
