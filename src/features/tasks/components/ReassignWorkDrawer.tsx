@@ -92,9 +92,9 @@ function ReassignmentForm({ memberId, openWork, onClose }: ReassignmentFormProps
   return (
     <FormikProvider value={form}>
       <View style={styles.counts}>
-        <StatTile value={openWork.taskCount} label={t("tasks.reassign.tasks")} />
-        <StatTile value={openWork.reviewCount} label={t("tasks.reassign.reviews")} />
-        <StatTile value={openWork.riskCount} label={t("tasks.reassign.risks")} />
+        <StatTile isSizedToLabel value={openWork.taskCount} label={t("tasks.reassign.tasks")} />
+        <StatTile isSizedToLabel value={openWork.reviewCount} label={t("tasks.reassign.reviews")} />
+        <StatTile isSizedToLabel value={openWork.riskCount} label={t("tasks.reassign.risks")} />
       </View>
       {hasConflict ? (
         <Banner message={t("tasks.reassign.conflict")} isRounded />
