@@ -90,12 +90,18 @@ export class ScreenSession {
     return page;
   }
 
-  private async interceptRequests(page: Page, { override }: Screen, state: State): Promise<void> {
+  private async interceptRequests(page: Page, screen: Screen, state: State): Promise<void> {
+    const { override, stub } = screen;
     const failRequest = FAILURE_HANDLERS[state];
     if (failRequest) {
       await page.route(
         ({ origin, pathname }) => origin === this.apiUrl && pathname !== "/me",
         failRequest,
+      );
+    } else if (stub) {
+      await page.route(
+        ({ origin, pathname }) => origin === this.apiUrl && stub.path.test(pathname),
+        (route) => route.fulfill({ status: stub.status, json: stub.json }),
       );
     } else if (override) {
       await page.route(

@@ -8,6 +8,11 @@ const signInSteps: Step[] = [
   { fill: "auth.fields.password", text: password },
   { press: "auth.signIn.submit" },
 ];
+const twoFactorSetupSteps: Step[] = [
+  { fill: "auth.fields.password", text: password },
+  { press: "settings.twoFactor.setUp" },
+];
+const recoveryCodes = Array.from({ length: 10 }, (_, index) => `MW4KD-7HXQ${index}`);
 const getMemberRoute = ({ memberId }: RecordIds): Route => ["MemberDetail", { memberId }];
 
 const signedOutScreens: Screen[] = [
@@ -20,6 +25,16 @@ const signedOutScreens: Screen[] = [
     override: {
       path: /^\/auth\/sign-in$/,
       fields: { status: "2fa_required", challengeToken: "unused" },
+    },
+  },
+  {
+    name: "account-locked",
+    route: ["SignIn"],
+    steps: [...signInSteps, { waitFor: "auth.lock.title" }],
+    stub: {
+      path: /^\/auth\/sign-in$/,
+      status: 423,
+      json: { code: "account_locked", retryAt: "2999-01-01T00:00:00Z" },
     },
   },
   { name: "forgot-password", route: ["ForgotPassword", account] },
@@ -41,10 +56,18 @@ export const ACCOUNT_SCREENS: Screen[] = [
   {
     name: "two-factor-setup",
     route: ["TwoFactorSettings"],
+    steps: twoFactorSetupSteps,
+    isScrolled: true,
+  },
+  {
+    name: "recovery-codes",
+    route: ["TwoFactorSettings"],
     steps: [
-      { fill: "auth.fields.password", text: password },
-      { press: "settings.twoFactor.setUp" },
+      ...twoFactorSetupSteps,
+      { fill: "auth.twoFactor.code", text: "123456" },
+      { waitFor: "auth.recoveryCodes.title" },
     ],
+    stub: { path: /^\/auth\/2fa\/confirm$/, status: 200, json: { recoveryCodes } },
     isScrolled: true,
   },
   { name: "members", route: ["Admin"], states: LIST_STATES },
@@ -54,6 +77,14 @@ export const ACCOUNT_SCREENS: Screen[] = [
     steps: [{ selectTab: "admin.tabs.organisation" }],
     isScrolled: true,
   },
+  {
+    name: "require-two-factor",
+    route: ["Admin"],
+    steps: [
+      { selectTab: "admin.tabs.organisation" },
+      { toggle: "admin.organisation.requireTwoFactor" },
+    ],
+  },
   { name: "member", route: getMemberRoute, states: ["loading", "error", "unavailable", "long"] },
   { name: "member-rename", route: getMemberRoute, steps: [{ press: "admin.rename" }] },
   { name: "member-role", route: getMemberRoute, steps: [{ press: "admin.role" }] },
@@ -61,6 +92,16 @@ export const ACCOUNT_SCREENS: Screen[] = [
     name: "member-deactivate",
     route: getMemberRoute,
     steps: [{ press: "admin.member.deactivate" }],
+  },
+  {
+    name: "member-reassign",
+    route: getMemberRoute,
+    steps: [{ press: "admin.member.reassign" }, { waitFor: "tasks.reassign.intro" }],
+    override: {
+      path: /^\/members\/[^/]+(\/open-work)?$/,
+      fields: { active: false, taskCount: 12, reviewCount: 3, riskCount: 1 },
+    },
+    needsRestart: true,
   },
   { name: "invitation", route: ["InvitationEditor"] },
   { name: "audit-log", route: ["AuditLog"], states: LIST_STATES },

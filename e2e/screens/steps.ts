@@ -52,6 +52,11 @@ export async function performStep(page: Page, step: Step): Promise<void> {
       .getByRole("tab", { name: await buildLabelPattern(page, step.selectTab) })
       .first()
       .click();
+  } else if ("selectOption" in step) {
+    const name = await buildLabelPattern(page, step.selectOption);
+    await page.getByRole("radio", { name }).click();
+  } else if ("toggle" in step) {
+    await page.getByRole("switch", { name: await buildLabelPattern(page, step.toggle) }).click();
   } else if ("fill" in step) {
     const name = await buildLabelPattern(page, step.fill);
     await page.getByLabel(name).and(page.locator("input, textarea")).first().fill(step.text);

@@ -42,6 +42,8 @@ export type Route = {
 export type Step =
   | { press: ParseKeys }
   | { selectTab: ParseKeys }
+  | { selectOption: ParseKeys }
+  | { toggle: ParseKeys }
   | { fill: ParseKeys; text: string }
   | { waitFor: ParseKeys };
 
@@ -54,6 +56,8 @@ export interface Screen {
   states?: State[];
   /** Merges `fields` into the responses for `path`, for a state that the demo data lacks. */
   override?: { path: RegExp; fields: object };
+  /** Answers the requests for `path` without the server, so that they change no data. */
+  stub?: { path: RegExp; status: number; json: object };
   isSignedOut?: boolean;
   /** Also captures what is below the first viewport. */
   isScrolled?: boolean;

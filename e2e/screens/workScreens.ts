@@ -26,6 +26,11 @@ export const HOME_SCREENS: Screen[] = [
   },
   { name: "dashboard", route: dashboard, states: LIST_STATES, isScrolled: true },
   { name: "dashboard-range", route: dashboard, steps: [{ press: "dashboard.range.title" }] },
+  {
+    name: "dashboard-custom-range",
+    route: dashboard,
+    steps: [{ press: "dashboard.range.title" }, { selectOption: "dashboard.range.custom" }],
+  },
 ];
 
 export const TASK_SCREENS: Screen[] = [
