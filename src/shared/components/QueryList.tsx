@@ -68,6 +68,7 @@ export function QueryList<Item extends { id: string }>({
       <ScrollContent isPadded={false}>
         {header}
         {hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
+        {hasFloatingButton && <View style={styles.floatingButtonFooter} />}
       </ScrollContent>
     );
   }

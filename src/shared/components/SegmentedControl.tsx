@@ -6,6 +6,9 @@ import type { IconName } from "./icons";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+/** The segments share one row, so larger labels would break inside their words. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 export interface Segment<Value> {
   value: Value;
   label: string;
@@ -64,6 +67,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="label"
                 color={isSelected ? tone : "textMuted"}
                 align="center"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
               >
                 {segment.label}

@@ -38,5 +38,5 @@ export function HistoryPage({ route }: PageProps<"History">) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  title: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 });
