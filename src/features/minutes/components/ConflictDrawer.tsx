@@ -40,7 +40,7 @@ export function ConflictDrawer({
 
   return (
     <Drawer isOpen isFullHeight title={t("minutes.conflict.title")} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.versions}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.versions}>
         <View>
           <Text role="heading" variant="sectionTitle">
             {t("minutes.conflict.theirs")}
