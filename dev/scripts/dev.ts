@@ -37,6 +37,8 @@ function loadSecretKey(): string {
 }
 
 function printMail(recipient: string, mail: ParsedMail): void {
+  // The demo's calendar invitations would scroll the test logins out of view.
+  if (mail.attachments.some(({ contentType }) => contentType === "text/calendar")) return;
   console.log(`\n--- Mail to ${recipient}: ${mail.subject}\n${mail.text?.trim()}\n---\n`);
 }
 
@@ -96,7 +98,7 @@ async function runDevelopmentStack(expoArgs: string[], abortSignal: AbortSignal)
 
     console.log(`\nAPI:   ${apiUrl}`);
     console.log(`Logs:  ${LOG_DIRECTORY}`);
-    console.log(`Mails: printed here and saved in ${MAIL_DIRECTORY}\n`);
+    console.log(`Mails: saved in ${MAIL_DIRECTORY}; codes are also printed here\n`);
     const expo = startExpo(expoArgs, port);
     processes.push(expo);
 
