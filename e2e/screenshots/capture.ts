@@ -5,8 +5,10 @@ import { ROOT_DIRECTORY } from "../../dev/scripts/paths";
 import { expect, test, type Page } from "../harness";
 import { SCREENS } from "../screens/screens";
 import { ScreenSession } from "../screens/ScreenSession";
+import { waitUntilSettled } from "../screens/steps";
 import { STATES, type Screen, type State } from "../screens/types";
 import { writeContactSheets } from "./contactSheets";
+import { SCENARIOS } from "./scenarios";
 import { VARIANTS } from "./variants";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
@@ -63,6 +65,24 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
           failures.push(`${screen.name}.${state}: ${String(error).slice(0, 300)}`);
           await session.closePage();
         }
+      }
+    }
+    await session.closePage();
+
+    for (const { permissions, preparePage, ...screen } of SCENARIOS) {
+      if (!isSelected("state", "loaded") || !isSelected("screen", screen.name)) continue;
+      const options = permissions ? { ...variant, permissions } : variant;
+      const scenarioSession = new ScreenSession(openApp, stack.apiUrl, options);
+      try {
+        // For a route that opens a record, "empty" creates an organisation with minimal records.
+        const page = await scenarioSession.showScreen(screen, "empty");
+        await preparePage?.(page, variant);
+        await waitUntilSettled(page);
+        files.push(...(await captureScreen(page, screen, "loaded", directory)));
+      } catch (error) {
+        failures.push(`${screen.name}.loaded: ${String(error).slice(0, 300)}`);
+      } finally {
+        await scenarioSession.closePage();
       }
     }
 
